@@ -1,0 +1,32 @@
+// Tests name local times, and London has a clock change to get wrong.
+process.env.TZ = 'Europe/London'
+
+const expoTransform = {
+  '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
+}
+
+/** Screens and adapters run once as each phone platform, with only native modules mocked. */
+const phone = platform => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: 'mobile',
+  testMatch: ['**/*.test.ts?(x)', `!**/*.${platform === 'ios' ? 'android' : 'ios'}.test.ts?(x)`],
+  setupFiles: ['<rootDir>/testing/nativeMocks.js'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|standard-navigation))',
+  ],
+})
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { displayName: 'core', rootDir: 'packages/core', transform: expoTransform },
+    phone('ios'),
+    phone('android'),
+  ],
+}
