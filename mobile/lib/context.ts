@@ -1,0 +1,14 @@
+import type { Context } from '@thoughts/core/ports/context'
+import { loadDeviceId } from '@thoughts/core/storage/deviceId'
+import { openRepository } from '@thoughts/core/storage/localRepository'
+import { randomUUID } from 'expo-crypto'
+import { deviceStore } from './storage/deviceStore'
+
+const now = (): number => Date.now()
+
+/** The core, wired to this device. */
+export const context: Context = {
+  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID)),
+  now,
+  newId: randomUUID,
+}

@@ -1,0 +1,124 @@
+import * as v from 'valibot'
+import { LIMITS } from '../model/limits'
+import { SOURCES, type Source, type ThoughtText } from '../model/records'
+import { Refusal } from '../model/refusal'
+import type { NewId } from '../ports/context'
+import { firstLink, withoutLink } from './links'
+import { readListItems, type ListItem } from './listItems'
+import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text'
+
+const reviewRow = v.object({ id: v.string(), text: v.string(), checked: v.boolean() })
+
+export const draftSchema = v.object({
+  // Also the id of the thought it becomes, as each row's is, so that saving twice makes one.
+  id: v.string(),
+  source: v.picklist(SOURCES),
+  title: v.string(),
+  note: v.string(),
+  // A link that came apart from the text, as a share's does.
+  link: v.nullable(v.string()),
+  // Set when the user removed the link chip.
+  linksStayText: v.boolean(),
+  boardId: v.nullable(v.string()),
+  remindAt: v.nullable(v.string()),
+  // While there are rows the draft is under review as a list; title and note are its one-thought form.
+  rows: v.nullable(v.array(reviewRow)),
+})
+
+export type Draft = v.InferOutput<typeof draftSchema>
+export type ReviewRow = v.InferOutput<typeof reviewRow>
+
+export function blankDraft(id: string, source: Source, boardId: string | null = null): Draft {
+  const empty = { title: '', note: '', link: null, remindAt: null, rows: null }
+  return { id, source, boardId, linksStayText: false, ...empty }
+}
+
+export function isBlank({ title, note, link, remindAt, rows }: Draft): boolean {
+  return !title.trim() && !note.trim() && link === null && remindAt === null && rows === null
+}
+
+export function requireWithinInputLimit(text: string): void {
+  if (text.length > LIMITS.input) throw new Refusal('inputTooLong', text.length)
+}
+
+export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
+  return items.map(item => ({ id: newId(), ...item }))
+}
+
+/**
+ * Puts typed, pasted, shared or spoken text into the title. Several lines are offered as a list,
+ * with the first line as title and the rest as note for "Keep as one". A list with too many rows
+ * takes that form at once, and `refusal` says why.
+ */
+export function withTitleText(
+  draft: Draft,
+  text: string,
+  newId: NewId
+): { draft: Draft; refusal?: Refusal } {
+  requireWithinInputLimit(text)
+  const clean = tidy(text)
+  if (!clean.includes('\n')) return { draft: { ...draft, title: clean } }
+  const [title, rest] = splitFirstLine(clean)
+  const asOne = { ...draft, title, note: joinLines(rest, draft.note) }
+  const items = readListItems(clean)
+  if (items.length < 2) return { draft: asOne }
+  const withNote = items.concat(readListItems(draft.note))
+  if (withNote.length > LIMITS.listRows) {
+    return { draft: asOne, refusal: new Refusal('tooManyRows', withNote.length) }
+  }
+  return { draft: { ...asOne, rows: toRows(withNote, newId) } }
+}
+
+type DraftText = Pick<Draft, 'title' | 'note'> & Partial<Pick<Draft, 'link' | 'linksStayText'>>
+
+function liftLink({ title, note, link, linksStayText }: DraftText): ThoughtText {
+  if (link || linksStayText) return { title, note, link: link ?? null }
+  const inTitle = firstLink(title)
+  if (inTitle) {
+    const { href } = inTitle
+    // A lone link is its own title, shortened if need be: the link field holds all of it.
+    return { title: withoutLink(title, inTitle) || titleForLink(href), note, link: href }
+  }
+  const inNote = firstLink(note)
+  if (!inNote) return { title, note, link: null }
+  const ownLine =
+    /(?:^|\n)$/.test(note.slice(0, inNote.start).slice(-1)) && !note[inNote.end]?.match(/[^\n]/)
+  return { title, note: ownLine ? withoutLink(note, inNote) : note, link: inNote.href }
+}
+
+export function titleForLink(link: string): string {
+  return cutAt(link, LIMITS.title)[0]
+}
+
+/** The title, note and link that a draft's text is saved as. The note may be over its limit. */
+export function composeText(text: DraftText): ThoughtText {
+  const { title, note, link } = liftLink({
+    ...text,
+    title: tidy(text.title),
+    note: tidy(text.note),
+  })
+  return { ...fitTitle(title, note), link }
+}
+
+export function noteExcess({ note }: Pick<ThoughtText, 'note'>): number {
+  return Math.max(0, note.length - LIMITS.note)
+}
+
+/** Only ever on the user's word: cuts the note to its limit. */
+export function trimToFit(draft: Draft): Draft {
+  const { title, note, link } = composeText(draft)
+  return { ...draft, title, note: cutAt(note, LIMITS.note)[0], link }
+}
+
+export function withoutLinkChip(draft: Draft): Draft {
+  return { ...draft, link: null, linksStayText: true }
+}
+
+/** Leaves the review. Rows that the user changed are kept; untouched ones keep their bullets. */
+export function keepAsOne(draft: Draft): Draft {
+  const texts = (draft.rows ?? []).map(row => oneLine(row.text)).filter(Boolean)
+  const original = readListItems(joinLines(draft.title, draft.note)).map(item => item.text)
+  if (texts.join(' ') === original.join(' ')) return { ...draft, rows: null }
+  const [title = '', ...rest] = texts
+  return { ...draft, title, note: rest.join('\n'), rows: null }
+}

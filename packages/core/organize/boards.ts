@@ -1,0 +1,58 @@
+import { oneLine } from '../capture/text'
+import { LIMITS } from '../model/limits'
+import { BOARD_COLORS, type Board, type BoardColor } from '../model/records'
+import { Refusal } from '../model/refusal'
+import { iso } from '../model/time'
+import type { Context } from '../ports/context'
+import { deleteThoughts } from './thoughtActions'
+import { remove, revise, type Reversal } from './undo'
+
+export interface BoardFields {
+  name: string
+  color: BoardColor
+}
+
+function checked({ name, color }: BoardFields): BoardFields {
+  const tidy = oneLine(name)
+  if (tidy === '') throw new Refusal('boardNameEmpty')
+  if (tidy.length > LIMITS.boardName) {
+    throw new Refusal('boardNameTooLong', tidy.length - LIMITS.boardName)
+  }
+  return { name: tidy, color }
+}
+
+/** The least used swatch, so that new Boards differ without the user choosing. */
+export function freshColor(boards: readonly Board[]): BoardColor {
+  const uses = (color: BoardColor): number => boards.filter(board => board.color === color).length
+  return BOARD_COLORS.reduce((best, color) => (uses(color) < uses(best) ? color : best))
+}
+
+export function createBoard({ repository, now, newId }: Context, fields: BoardFields): Board {
+  const last = Math.max(-1, ...repository.list('board').map(board => board.sortOrder))
+  const createdAt = iso(now())
+  return repository.put('board', {
+    id: newId(),
+    ...checked(fields),
+    sortOrder: last + 1,
+    createdAt,
+    updatedAt: createdAt,
+    deletedAt: null,
+  })
+}
+
+export function editBoard(context: Context, id: string, fields: BoardFields): void {
+  revise(context, 'board', id, () => checked(fields))
+}
+
+/** Kept thoughts need no write: one whose Board is gone is in the Inbox. */
+export function deleteBoard(context: Context, id: string, thoughts: 'keep' | 'delete'): Reversal[] {
+  const { repository } = context
+  const doomed = repository
+    .list('thought')
+    .filter(thought => thoughts === 'delete' && thought.boardId === id)
+    .map(thought => thought.id)
+  return repository.batch(() => [
+    ...deleteThoughts(context, doomed),
+    ...remove(context, 'board', id),
+  ])
+}

@@ -1,0 +1,48 @@
+import type { Reminder, Thought } from '../model/records'
+import { Refusal } from '../model/refusal'
+import { iso } from '../model/time'
+import type { Context } from '../ports/context'
+
+/** Derived, so that two devices that each add a reminder write the same record. */
+export function reminderIdFor(thoughtId: string): string {
+  const head = (~parseInt(thoughtId.slice(0, 8), 16) >>> 0).toString(16).padStart(8, '0')
+  return head + thoughtId.slice(8)
+}
+
+/**
+ * When a thought will ring, or null. Done and Delete silence a reminder without writing to it,
+ * so Undo and Reopen bring it back by themselves.
+ */
+export function ringsAt(
+  thought: Thought,
+  reminder: Reminder | undefined,
+  now: number
+): string | null {
+  const armed = reminder?.state === 'scheduled' && reminder.deletedAt === null
+  const open = thought.status === 'active' && thought.deletedAt === null
+  return armed && open && reminder.fireAt > iso(now) ? reminder.fireAt : null
+}
+
+export function requireFuture(fireAt: string, now: number): void {
+  if (fireAt <= iso(now)) throw new Refusal('timePassed')
+}
+
+/** Sets or replaces a thought's one reminder; null removes it. */
+export function setReminder(
+  { repository, now }: Context,
+  thoughtId: string,
+  fireAt: string | null
+): void {
+  const id = reminderIdFor(thoughtId)
+  if (fireAt === null) return repository.softDelete('reminder', id)
+  requireFuture(fireAt, now())
+  repository.put('reminder', {
+    id,
+    thoughtId,
+    fireAt,
+    notificationId: null,
+    state: 'scheduled',
+    updatedAt: iso(now()),
+    deletedAt: null,
+  })
+}

@@ -1,0 +1,82 @@
+import type { Thought } from '../model/records'
+import { DAY, iso } from '../model/time'
+import type { Catalog } from '../organize/catalog'
+import type { Context } from '../ports/context'
+import { ringsAt } from '../reminders/reminder'
+import { snoozedAt } from './snooze'
+
+/**
+ * The three slots of For you. Each is a pile of thought ids, oldest first, and shows the first
+ * that is still eligible. A card that Undo makes eligible again is therefore back in its slot.
+ */
+export type Hand = readonly (readonly string[])[]
+
+export const EMPTY_HAND: Hand = [[], [], []]
+
+function eligibleAt(now: number): (thought: Thought) => boolean {
+  const isSnoozed = snoozedAt(now)
+  return thought => thought.status === 'active' && !isSnoozed(thought)
+}
+
+/** The best `count` thoughts by the resurfacing rule, found in one pass. */
+function nextUp(catalog: Catalog, now: number, count: number, taken: Set<string>): Thought[] {
+  const isEligible = eligibleAt(now)
+  const present = iso(now)
+  const soon = iso(now + DAY)
+  const best: { thought: Thought; due: boolean; shown: string }[] = []
+  // Oldest first, so that a tie is settled by the order of arrival.
+  for (let index = catalog.thoughts.length - 1; index >= 0; index--) {
+    const thought = catalog.thoughts[index]!
+    if (!isEligible(thought) || taken.has(thought.id)) continue
+    const reminder = catalog.reminders.get(thought.id)
+    const due = !!reminder && reminder.fireAt <= soon && ringsAt(thought, reminder, now) !== null
+    const last = thought.lastSurfacedAt
+    const shown = last !== null && last <= present ? last : ''
+    let place = best.length
+    for (let rival; (rival = best[place - 1]); place--) {
+      if (due === rival.due ? shown >= rival.shown : rival.due) break
+    }
+    if (place < count) best.splice(place, 0, { thought, due, shown })
+    if (best.length > count) best.pop()
+  }
+  return best.map(({ thought }) => thought)
+}
+
+/** Keeps the cards that are still eligible where they are, and fills the gaps. */
+export function refillHand(
+  { repository }: Pick<Context, 'repository'>,
+  hand: Hand,
+  catalog: Catalog,
+  now: number
+): { hand: Hand; cards: (Thought | undefined)[] } {
+  const isEligible = eligibleAt(now)
+  const piles = hand.map(pile => {
+    const top = pile.findIndex(id => {
+      const thought = repository.get('thought', id)
+      return thought !== undefined && isEligible(thought)
+    })
+    return top < 0
+      ? { ids: pile }
+      : { ids: pile.slice(0, top + 1), card: repository.get('thought', pile[top]!) }
+  })
+  const gaps = piles.filter(pile => !pile.card)
+  if (gaps.length > 0) {
+    const taken = new Set(piles.flatMap(pile => pile.ids))
+    nextUp(catalog, now, gaps.length, taken).forEach((thought, index) => {
+      const gap = gaps[index]!
+      Object.assign(gap, { ids: [...gap.ids, thought.id], card: thought })
+    })
+  }
+  return { hand: piles.map(pile => pile.ids), cards: piles.map(pile => pile.card) }
+}
+
+/** Not an edit: `updatedAt` stays, so looking on a stale device can't undo a Done made elsewhere. */
+export function markShown({ repository, now }: Context, ids: readonly string[]): void {
+  const lastSurfacedAt = iso(now())
+  repository.batch(() => {
+    for (const id of ids) {
+      const thought = repository.get('thought', id)
+      if (thought) repository.putVerbatim('thought', { ...thought, lastSurfacedAt })
+    }
+  })
+}

@@ -1,0 +1,134 @@
+import {
+  isPurged,
+  KINDS,
+  sameText,
+  visible,
+  type Kind,
+  type Records,
+  type Stored,
+  type Thought,
+} from '../model/records'
+import { Refusal } from '../model/refusal'
+import { DAY, iso } from '../model/time'
+import type { Clock } from '../ports/context'
+import type { KeyValueStore } from '../ports/keyValueStore'
+import type { Change, LocalRepository } from '../ports/repository'
+import { decodeRecord, encodeRecord, keyOf, parseKey } from './codec'
+
+const TOMBSTONE_LIFE = 30 * DAY
+// Leaves room between two edits for the writes that a merge makes.
+const STAMP_STEP = 10
+
+/** One JSON record per key, read once at launch and then served from memory. */
+export function openRepository(
+  store: KeyValueStore,
+  now: Clock,
+  deviceId: string
+): LocalRepository {
+  const tables: { [K in Kind]: Map<string, Stored<K>> } = {
+    board: new Map(),
+    thought: new Map(),
+    reminder: new Map(),
+  }
+  const unreadable = new Set<string>()
+  const listeners = new Set<(changes: Change[]) => void>()
+  let pending: Change[] | null = null
+
+  function batch<T>(writes: () => T): T {
+    if (pending) return writes()
+    const changes: Change[] = (pending = [])
+    try {
+      return writes()
+    } finally {
+      pending = null
+      if (changes.length > 0) listeners.forEach(listener => listener(changes))
+    }
+  }
+
+  function remember<K extends Kind>(kind: K, id: string, stored: Stored<K> | undefined): void {
+    const table = tables[kind]
+    pending?.push({ kind, id, before: visible(table.get(id)), after: visible(stored) } as Change)
+    if (stored) table.set(id, stored)
+    else table.delete(id)
+  }
+
+  function read(key: string): void {
+    const place = parseKey(key)
+    if (!place) return
+    const text = store.get(key)
+    const decoded = text === undefined ? undefined : decodeRecord(place.kind, text)
+    const stored = decoded?.id === place.id ? decoded : undefined
+    if (text !== undefined && !stored) unreadable.add(key)
+    else if (unreadable.size > 0) unreadable.delete(key)
+    remember(place.kind, place.id, stored)
+  }
+
+  function putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void {
+    const key = keyOf(kind, stored.id)
+    if (unreadable.has(key)) throw new Refusal('recordUnreadable')
+    store.set(key, encodeRecord(stored))
+    batch(() => remember(kind, stored.id, stored))
+  }
+
+  function countEdit(thought: Thought): Thought['edits'] {
+    const previous = tables.thought.get(thought.id)
+    if (previous && !isPurged(previous) && sameText(previous, thought)) return previous.edits
+    return { ...previous?.edits, [deviceId]: (previous?.edits[deviceId] ?? 0) + 1 }
+  }
+
+  function put<K extends Kind>(kind: K, record: Records[K]): Records[K] {
+    const previous = tables[kind].get(record.id)
+    const earliest = previous ? Date.parse(previous.updatedAt) + STAMP_STEP : 0
+    const stamped = { ...record, updatedAt: iso(Math.max(now(), earliest)) }
+    if ('edits' in stamped) stamped.edits = countEdit(stamped)
+    putVerbatim(kind, stamped)
+    return stamped
+  }
+
+  function purgeTombstones(): void {
+    const cutoff = iso(now() - TOMBSTONE_LIFE)
+    for (const kind of KINDS) {
+      for (const stored of tables[kind].values()) {
+        if (isPurged(stored) || stored.deletedAt === null || stored.deletedAt >= cutoff) continue
+        const edits = 'edits' in stored ? stored.edits : {}
+        putVerbatim(kind, { id: stored.id, purged: true, updatedAt: stored.updatedAt, edits })
+      }
+    }
+  }
+
+  const knownKeys = (): string[] =>
+    KINDS.flatMap(kind => [...tables[kind].keys()].map(id => keyOf(kind, id)))
+
+  store.keys().forEach(read)
+  store.onOutsideChange(key =>
+    batch(() => new Set(key === null ? [...knownKeys(), ...store.keys()] : [key]).forEach(read))
+  )
+
+  return {
+    deviceId,
+    list<K extends Kind>(kind: K) {
+      const records: Records[K][] = []
+      tables[kind].forEach(stored => {
+        const record = visible<K>(stored)
+        if (record) records.push(record)
+      })
+      return records
+    },
+    get: (kind, id) => visible(tables[kind].get(id)),
+    put,
+    softDelete(kind, id) {
+      const record = visible(tables[kind].get(id))
+      if (record) put(kind, { ...record, deletedAt: iso(now()) })
+    },
+    purgeTombstones: () => batch(purgeTombstones),
+    listStored: kind => [...tables[kind].values()],
+    getStored: (kind, id) => tables[kind].get(id),
+    putVerbatim,
+    batch,
+    subscribe(listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+    unreadableCount: () => unreadable.size,
+  }
+}
