@@ -1,0 +1,29 @@
+export type SyncReason =
+  | 'unsupported'
+  | 'signedOut'
+  | 'offline'
+  | 'accountChanged'
+  | 'quota'
+  | 'damaged'
+  | 'newerFormat'
+  | 'failed'
+
+export interface SyncStatus {
+  state: 'on' | 'off' | 'unavailable' | 'error'
+  /** The user's switch. */
+  enabled: boolean
+  /** Why the state is unavailable or error; otherwise null. */
+  reason: SyncReason | null
+  lastSyncAt: string | null
+}
+
+export interface SyncControls {
+  /** Throws a `Refusal` when the choice could not be kept. */
+  setEnabled(enabled: boolean): void
+  /** The user agreed to send this device's thoughts to the new iCloud account. */
+  acceptAccount(): void
+  stop(): void
+}
+
+/** Reports a status at once, and again whenever it changes. */
+export type StartSync = (onStatus: (status: SyncStatus) => void) => SyncControls
