@@ -1,0 +1,80 @@
+import * as v from 'valibot'
+import { fitTitle, joinLines } from '../capture/text'
+import { LIMITS } from '../model/limits'
+import { isWebLink } from '../model/link'
+import { recordSchemas, type ThoughtText } from '../model/records'
+import { iso } from '../model/time'
+
+export const BACKUP_VERSION = 1
+
+const { board, thought, reminder } = recordSchemas
+
+const id = v.pipe(v.string(), v.uuid(), v.toLowerCase())
+const wholeNumber = v.pipe(v.number(), v.safeInteger())
+// Other tools drop milliseconds or write an offset. A time without a zone would be a guess.
+const time = v.pipe(
+  v.string(),
+  v.regex(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/),
+  v.transform(Date.parse),
+  v.finite(),
+  v.transform(iso)
+)
+const optionalTime = v.nullish(time, null)
+
+/** Text that the app itself could have saved comes through unchanged. */
+function fitText<T extends ThoughtText>(record: T): T {
+  const { title, note, link } = record
+  const text = title.length > LIMITS.title ? fitTitle(title, note) : { title, note }
+  if (link === null || isWebLink(link)) return { ...record, ...text }
+  return { ...record, ...text, note: joinLines(text.note, link), link: null }
+}
+
+const savedBoard = v.object({
+  ...board.entries,
+  id,
+  sortOrder: wholeNumber,
+  createdAt: time,
+  updatedAt: time,
+  deletedAt: optionalTime,
+})
+
+const savedThought = v.pipe(
+  v.object({
+    id,
+    title: v.pipe(v.string(), v.regex(/\S/)),
+    note: v.nullish(v.string(), ''),
+    link: v.nullish(v.string(), null),
+    boardId: v.nullish(id, null),
+    status: thought.entries.status,
+    snoozeUntil: optionalTime,
+    notNowCount: v.pipe(wholeNumber, v.minValue(0)),
+    lastSurfacedAt: optionalTime,
+    source: thought.entries.source,
+    completedAt: optionalTime,
+    createdAt: time,
+    updatedAt: time,
+    deletedAt: optionalTime,
+  }),
+  v.transform(fitText),
+  v.forward(
+    v.check(({ title }) => v.is(thought.entries.title, title)),
+    ['title']
+  ),
+  v.forward(
+    v.check(({ note }) => v.is(thought.entries.note, note)),
+    ['note']
+  )
+)
+
+// `id` and `notificationId` are not read: one is derived, and the other belongs to a device.
+const savedReminder = v.object({ thoughtId: id, fireAt: time, state: reminder.entries.state })
+
+export const backupSchema = v.object({
+  exportedAt: time,
+  boards: v.array(savedBoard),
+  thoughts: v.array(savedThought),
+  reminders: v.array(savedReminder),
+})
+
+/** A backup file that has been checked from end to end. */
+export type Backup = v.InferOutput<typeof backupSchema>
