@@ -1,0 +1,36 @@
+import { randomUUID } from 'expo-crypto'
+import { choosePhoto } from './choosePhoto'
+import { modestCanvas } from './modestCanvas'
+import { failAs } from './scanProblems'
+import type { Photos } from './types'
+
+// The Cache API has its own quota: a few photos would fill localStorage, where the thoughts live.
+const CACHE = 'scan-photos'
+const KEPT_PREFIX = `/${CACHE}/`
+
+const objectUrls = new Map<string, string>()
+
+async function keep(uri: string): Promise<string> {
+  const canvas = await modestCanvas(uri)
+  const copy = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 })
+  const kept = KEPT_PREFIX + randomUUID()
+  await (await caches.open(CACHE)).put(kept, new Response(copy))
+  return kept
+}
+
+export const photos: Photos = {
+  choose: choosePhoto,
+  keep: uri => keep(uri).catch(failAs('failed')),
+  async resolve(uri) {
+    if (!uri.startsWith(KEPT_PREFIX)) return null
+    const copy = await (await caches.match(uri, { cacheName: CACHE }))?.blob()
+    if (!copy) return null
+    if (!objectUrls.has(uri)) objectUrls.set(uri, URL.createObjectURL(copy))
+    return objectUrls.get(uri)!
+  },
+  discard(uri) {
+    URL.revokeObjectURL(objectUrls.get(uri) ?? uri)
+    objectUrls.delete(uri)
+    if (uri.startsWith(KEPT_PREFIX)) void caches.open(CACHE).then(cache => cache.delete(uri))
+  },
+}
