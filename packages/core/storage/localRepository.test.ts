@@ -1,4 +1,5 @@
 import { DAY, iso } from '../model/time'
+import { reminderIdFor } from '../reminders/reminder'
 import { testDevice, TEST_NOW } from '../testing/device'
 import { encodeRecord, keyOf } from './codec'
 
@@ -79,4 +80,21 @@ test('a tombstone loses its content after 30 days and keeps its id, time and cou
   device.repository.purgeTombstones()
   device.restart()
   expect(device.repository.getStored('thought', id)).toEqual({ id, purged: true, updatedAt, edits })
+})
+
+test('a reminder is purged with its thought, and not before', () => {
+  const device = testDevice()
+  const remindAt = iso(TEST_NOW + 90 * DAY)
+  const [gone, kept] = ['Gone', 'Kept'].map(title => device.capture(title, { remindAt }))
+  const remindedOf = () => device.repository.list('reminder').map(({ thoughtId }) => thoughtId)
+  device.repository.softDelete('thought', gone.id)
+
+  device.time += 29 * DAY
+  device.repository.purgeTombstones()
+  expect(remindedOf()).toEqual([gone.id, kept.id])
+
+  device.time += 2 * DAY
+  device.repository.purgeTombstones()
+  expect(remindedOf()).toEqual([kept.id])
+  expect(device.repository.getStored('reminder', reminderIdFor(gone.id)).purged).toBe(true)
 })

@@ -87,9 +87,15 @@ export function openRepository(
 
   function purgeTombstones(): void {
     const cutoff = iso(now() - TOMBSTONE_LIFE)
+    const hasExpired = (record: Records[Kind]): boolean => {
+      if (record.deletedAt !== null && record.deletedAt < cutoff) return true
+      // Deleting a thought leaves its reminder alone, for Undo. They go together here.
+      const thought = 'thoughtId' in record ? tables.thought.get(record.thoughtId) : undefined
+      return thought !== undefined && isPurged(thought)
+    }
     for (const kind of KINDS) {
       for (const stored of tables[kind].values()) {
-        if (isPurged(stored) || stored.deletedAt === null || stored.deletedAt >= cutoff) continue
+        if (isPurged(stored) || !hasExpired(stored)) continue
         const edits = 'edits' in stored ? stored.edits : {}
         putVerbatim(kind, { id: stored.id, purged: true, updatedAt: stored.updatedAt, edits })
       }
