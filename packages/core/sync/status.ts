@@ -27,3 +27,15 @@ export interface SyncControls {
 
 /** Reports a status at once, and again whenever it changes. */
 export type StartSync = (onStatus: (status: SyncStatus) => void) => SyncControls
+
+const UNAVAILABLE: readonly SyncReason[] = ['unsupported', 'signedOut', 'offline', 'accountChanged']
+
+export function statusOf(
+  enabled: boolean,
+  reason: SyncReason | null,
+  lastSyncAt: string | null
+): SyncStatus {
+  if (!enabled) return { state: 'off', enabled, reason: null, lastSyncAt }
+  const state = reason === null ? 'on' : UNAVAILABLE.includes(reason) ? 'unavailable' : 'error'
+  return { state, enabled, reason, lastSyncAt }
+}

@@ -1,0 +1,33 @@
+import type { StartSync } from '@thoughts/core/sync/status'
+import { openSyncedRepository } from '@thoughts/core/sync/syncedRepository'
+import { AppState } from 'react-native'
+import { context } from '../context'
+import { crashLogger } from '../crash/crashLogger'
+import { deviceStore } from '../storage/deviceStore'
+import { connectivity } from './connectivity'
+import { iCloudStore } from './iCloudStore'
+
+function after(delay: number, task: () => void): () => void {
+  const timer = setTimeout(task, delay)
+  return () => clearTimeout(timer)
+}
+
+export const startSync: StartSync = onStatus => {
+  const { setEnabled, acceptAccount, requestSync, stop } = openSyncedRepository(
+    context,
+    { cloud: iCloudStore, connectivity, settings: deviceStore, crashLogger, after },
+    onStatus
+  )
+  // On leaving too: iOS soon stops timers, and a thought saved just before would wait for days.
+  const appState = AppState.addEventListener('change', state => {
+    if (state === 'active' || state === 'background') requestSync()
+  })
+  return {
+    setEnabled,
+    acceptAccount,
+    stop() {
+      appState.remove()
+      stop()
+    },
+  }
+}

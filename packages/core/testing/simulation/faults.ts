@@ -1,0 +1,121 @@
+import { isPurged, KINDS, visible, type Kind, type Stored } from '../../model/records'
+import { iso } from '../../model/time'
+import { reminderIdFor } from '../../reminders/reminder'
+import { parseKey } from '../../storage/codec'
+import { readCloudView } from '../../sync/cloudView'
+import type { SyncedDevice } from '../syncedDevice'
+import type { History } from './history'
+import { isDeletion, spell, wordsIn, type UserWrite } from './ledger'
+import { familyOf } from './userActions'
+
+// A merge may add a millisecond to a stamp; two writes by a user are at least this far apart.
+const STAMP_STEP = 10
+
+export function sharedRecords({ repository }: SyncedDevice): string[] {
+  return KINDS.flatMap(kind => repository.listStored(kind).map(spell)).sort()
+}
+
+function finalVersion({ devices }: History, key: string): Stored<Kind> | undefined {
+  const { kind, id } = parseKey(key)!
+  return devices[0]!.repository.getStored(kind, id)
+}
+
+function converged({ devices }: History): boolean {
+  const states = new Set(devices.map(device => sharedRecords(device).join()))
+  return states.size === 1 && devices.every(({ status }) => status.state === 'on')
+}
+
+/** A word may go only by being typed over, or with a thought that was deleted while it showed. */
+function keptTypedText({ devices, ledger }: History): boolean {
+  const { repository } = devices[0]!
+  const showing = new Set(repository.list('thought').flatMap(wordsIn))
+  const stayedDeleted = (id: string): boolean =>
+    !repository.get('thought', id) || ledger.everPurged.has(id)
+  return [...ledger.words].every(
+    word => showing.has(word) || [...(ledger.deletedWith.get(word) ?? [])].some(stayedDeleted)
+  )
+}
+
+function keptDeletions(history: History): boolean {
+  return [...history.ledger.writes].every(([key, writes]) => {
+    const uncontested = writes
+      .filter(isDeletion)
+      .some(deletion => writes.every(write => isDeletion(write) || deletion.seen.has(write)))
+    return !uncontested || visible(finalVersion(history, key)) === undefined
+  })
+}
+
+/** Apart from its text, a record ends as the last write left it. */
+function lastWriteStands(history: History): boolean {
+  const stamp = ({ version }: UserWrite): number => Date.parse(version.updatedAt)
+  const state = (version: Stored<Kind>): string =>
+    spell({ ...version, title: '', note: '', link: '', updatedAt: '', edits: {} } as Stored<Kind>)
+  return [...history.ledger.writes].every(([key, writes]) => {
+    const final = finalVersion(history, key)
+    if (!final) return false
+    const latest = Math.max(...writes.map(stamp))
+    return writes
+      .filter(write => stamp(write) > latest - STAMP_STEP)
+      .some(write =>
+        isPurged(final)
+          ? isDeletion(write) || key.startsWith('reminder')
+          : state(write.version) === state(final)
+      )
+  })
+}
+
+/** A rescued copy needs a cause: typing on one device, unseen by a write on another. */
+function copiedOnlyOnConflict({ devices, ledger }: History): boolean {
+  const families = devices[0]!.repository.list('thought').map(familyOf)
+  const contested = new Set<string>()
+  for (const writes of ledger.writes.values()) {
+    for (const write of writes.filter(({ typed }) => typed)) {
+      const concurrent = writes.some(
+        other => other !== write && !other.seen.has(write) && !write.seen.has(other)
+      )
+      if (concurrent && 'title' in write.version) contested.add(familyOf(write.version))
+    }
+  }
+  return families.every(
+    (family, index) => contested.has(family) || families.indexOf(family) === index
+  )
+}
+
+function alarmsMatch({ repository, notifier, time }: SyncedDevice): boolean {
+  const due = repository.list('thought').flatMap(({ id, status, title }) => {
+    const fireAt = repository.get('reminder', reminderIdFor(id))?.fireAt
+    return status === 'active' && fireAt && fireAt > iso(time) ? `${id} ${fireAt} ${title}` : []
+  })
+  const scheduled = [...notifier.scheduled.values()].map(
+    ({ thoughtId, fireAt, title }) => `${thoughtId} ${fireAt} ${title}`
+  )
+  const showing = [...notifier.shown.values()]
+  return (
+    due.sort().join() === scheduled.sort().join() &&
+    showing.every(({ thoughtId }) => repository.get('thought', thoughtId)?.status === 'active')
+  )
+}
+
+async function storedOnce({ cloud, devices }: History): Promise<boolean> {
+  const view = await readCloudView(cloud.values(), new Map(), async () => {})
+  const stored = [...view.values()]
+    .flatMap(share => share.chunks)
+    .flatMap(chunk => [...chunk.entries.values()].map(entry => spell(entry.stored)))
+  return stored.sort().join() === sharedRecords(devices[0]!).join()
+}
+
+/** The promises that a finished history breaks. */
+export async function faultsIn(history: History): Promise<string[]> {
+  const promises = {
+    'the devices converge': converged(history),
+    'typed text survives': keptTypedText(history),
+    'what is deleted stays deleted': keptDeletions(history),
+    'the last write stands': lastWriteStands(history),
+    'only a conflict makes a copy': copiedOnlyOnConflict(history),
+    'notifications match the records': history.devices.every(alarmsMatch),
+    'the cloud holds each record once': await storedOnce(history),
+    'a new account gets nothing unasked': history.pushesWithoutConsent === 0,
+    'nothing throws': history.devices.every(({ errors }) => errors.length === 0),
+  }
+  return Object.entries(promises).flatMap(([promise, kept]) => (kept ? [] : promise))
+}

@@ -1,0 +1,155 @@
+import { Refusal } from '../../model/refusal'
+import { DAY, HOUR, MINUTE } from '../../model/time'
+import { reverse, type Reversal } from '../../organize/undo'
+import { syncAlarms } from '../../reminders/alarms'
+import { markShown } from '../../resurface/hand'
+import { fakeCloud, type FakeCloud } from '../fakeCloud'
+import { seededRandom } from '../random'
+import { settle, syncedDevice, type SyncedDevice } from '../syncedDevice'
+import { openLedger, type Ledger } from './ledger'
+import { actAsUser, type Chance } from './userActions'
+
+const STEPS = 90
+const CLOCK_ERRORS = [0, 0, -5 * MINUTE, 5 * MINUTE, -3 * DAY, 3 * DAY, -400 * DAY, 400 * DAY]
+
+export interface History {
+  cloud: FakeCloud
+  devices: SyncedDevice[]
+  ledger: Ledger
+  /** Pushes to an account other than the first that the device's user had not agreed to. */
+  pushesWithoutConsent: number
+}
+
+function chanceFor(seed: number): Chance {
+  const random = seededRandom(seed)
+  const below = (limit: number): number => Math.floor(random() * limit)
+  let words = 0
+  return { below, pick: items => items[below(items.length)]!, word: () => `w${++words}` }
+}
+
+/** Two or three devices live through one seeded run of use and mishaps, then all reconnect. */
+export async function playHistory(seed: number): Promise<History> {
+  const chance = chanceFor(seed)
+  const { below, pick } = chance
+  const cloud = fakeCloud()
+  const ledger = openLedger()
+  const devices = Array.from({ length: 2 + below(2) }, (_, n) => syncedDevice(cloud, seed * 3 + n))
+  const history = { cloud, devices, ledger, pushesWithoutConsent: 0 }
+  const undoable = new Map<SyncedDevice, Reversal[]>()
+  const clockErrors = new Map<SyncedDevice, number>()
+  const agreedAccounts = new Map<SyncedDevice, string | null>()
+  let byUser = false
+
+  for (const device of devices) {
+    device.onChanges = changes => ledger.observe(device.repository, changes, byUser)
+    await device.work()
+    agreedAccounts.set(device, device.cloud.account)
+    const { write } = device.cloud
+    device.cloud.write = (key, value) => {
+      if (device.cloud.account !== agreedAccounts.get(device)) history.pushesWithoutConsent++
+      return write(key, value)
+    }
+  }
+
+  function asUser(device: SyncedDevice, action: () => Reversal[] | void): void {
+    byUser = true
+    try {
+      undoable.set(device, action() ?? [])
+    } catch (error) {
+      if (!(error instanceof Refusal && error.reason === 'storageFull')) throw error
+    }
+    byUser = false
+  }
+  const act = (device: SyncedDevice): void => asUser(device, () => actAsUser(device, chance))
+
+  async function moveClock(device: SyncedDevice, by: number): Promise<void> {
+    device.time += by
+    device.notifier.fireDue(device.time)
+    await syncAlarms(device, device.notifier)
+  }
+
+  function agree(device: SyncedDevice): void {
+    if (device.status.reason !== 'accountChanged' || device.cloud.account === null) return
+    agreedAccounts.set(device, device.cloud.account)
+    device.sync.acceptAccount()
+  }
+
+  const events: [weight: number, happen: (device: SyncedDevice) => unknown][] = [
+    [30, act],
+    [4, device => asUser(device, () => reverse(device, undoable.get(device) ?? []))],
+    [
+      3,
+      device =>
+        markShown(
+          device,
+          device.catalog().thoughts.map(({ id }) => id)
+        ),
+    ],
+    [14, device => settle(device)],
+    [5, () => settle(...devices)],
+    // Part of a round, so that whatever comes next lands in the middle of it.
+    [6, device => device.work(1 + below(8))],
+    [3, device => device.online && device.cloud.upload()],
+    [5, device => device.online && device.cloud.download(behind => below(behind + 1))],
+    [5, device => device.setOnline(!device.online)],
+    [1, device => device.sync.setEnabled(below(2) === 0)],
+    [3, device => device.relaunch()],
+    [
+      5,
+      async device => {
+        if (device.online) device.cloud.download()
+        device.store.writesLeft = below(3)
+        if (below(3) === 0) act(device)
+        await device.work()
+        await device.relaunch()
+      },
+    ],
+    [
+      3,
+      async device => {
+        const error = pick(CLOCK_ERRORS)
+        await moveClock(device, error - (clockErrors.get(device) ?? 0))
+        clockErrors.set(device, error)
+      },
+    ],
+    [
+      2,
+      async () => {
+        const spell = 31 * DAY + below(20 * DAY)
+        for (const device of devices) {
+          await moveClock(device, spell)
+          if (device.online) await device.relaunch()
+        }
+      },
+    ],
+    [
+      2,
+      device => {
+        const change = (): void => device.cloud.switchAccount(pick(['home', 'home', 'work', null]))
+        return below(2) ? change() : device.relaunch(change)
+      },
+    ],
+    [3, agree],
+  ]
+  const lots = events.flatMap(([weight, happen]) => Array<typeof happen>(weight).fill(happen))
+
+  for (let step = 0; step < STEPS; step++) {
+    // Often no time at all, so that stamps tie.
+    const elapsed = pick([0, 0, 1, 1000, HOUR])
+    for (const device of devices) device.time += elapsed
+    const device = pick(devices)
+    await pick(lots)(device)
+    await device.work(0)
+  }
+
+  for (const device of devices) {
+    device.notifier.fireDue(device.time)
+    if (device.cloud.account !== 'home') device.cloud.switchAccount('home')
+    device.setOnline(true)
+    device.sync.setEnabled(true)
+  }
+  await settle(...devices)
+  devices.forEach(agree)
+  await settle(...devices)
+  return history
+}

@@ -1,0 +1,88 @@
+import { isPurged, visible, type Kind, type Stored, type Thought } from '../../model/records'
+import type { Change, LocalRepository } from '../../ports/repository'
+import { keyOf } from '../../storage/codec'
+
+/** Something that a user did to a record. */
+export interface UserWrite {
+  version: Stored<Kind>
+  typed: boolean
+  /** Earlier writes that its device had certainly seen. Any other may be concurrent with it. */
+  seen: Set<UserWrite>
+}
+
+/** What the users did, kept apart from the sync code so that its results can be judged. */
+export interface Ledger {
+  /** By the record's storage key. */
+  writes: Map<string, UserWrite[]>
+  /** Words that were typed and that no user has since typed over. */
+  words: Set<string>
+  /** For each word, the thoughts that a user deleted while it showed in them. */
+  deletedWith: Map<string, Set<string>>
+  everPurged: Set<string>
+  observe(repository: LocalRepository, changes: Change[], byUser: boolean): void
+}
+
+/** Every typed word is unique: a `w` and a number. */
+export function wordsIn(thought: Thought | undefined): string[] {
+  return thought ? (`${thought.title} ${thought.note} ${thought.link}`.match(/w\d+/g) ?? []) : []
+}
+
+/** A record as devices share it, in one spelling. */
+export function spell(stored: Stored<Kind>): string {
+  const shared = { ...stored, lastSurfacedAt: null, edits: undefined }
+  const edits = 'edits' in stored ? Object.entries(stored.edits).sort() : []
+  return JSON.stringify([Object.entries(shared).sort(), edits])
+}
+
+export function openLedger(): Ledger {
+  const bySpelling = new Map<string, UserWrite>()
+  const knowledge = new Map<string, Set<UserWrite>>()
+
+  function noteWords(id: string, before: Thought | undefined, after: Thought | undefined): boolean {
+    const [had, has] = [wordsIn(before), wordsIn(after)]
+    for (const word of had) {
+      if (!after) ledger.deletedWith.set(word, new Set(ledger.deletedWith.get(word)).add(id))
+      else if (!has.includes(word)) ledger.words.delete(word)
+    }
+    const isUndo = !before && ledger.writes.has(keyOf('thought', id))
+    const fresh = isUndo ? [] : has.filter(word => !had.includes(word))
+    fresh.forEach(word => ledger.words.add(word))
+    return fresh.length > 0
+  }
+
+  const ledger: Ledger = {
+    writes: new Map(),
+    words: new Set(),
+    deletedWith: new Map(),
+    everPurged: new Set(),
+    observe(repository, changes, byUser) {
+      for (const change of changes) {
+        const key = keyOf(change.kind, change.id)
+        const version = repository.getStored(change.kind, change.id)!
+        const place = `${repository.deviceId} ${key}`
+        const known = knowledge.get(place) ?? new Set()
+        knowledge.set(place, known)
+        if (isPurged(version)) ledger.everPurged.add(change.id)
+        if (byUser) {
+          const typed =
+            change.kind === 'thought' && noteWords(change.id, change.before, change.after)
+          const write = { version, typed, seen: new Set(known) }
+          ledger.writes.set(key, [...(ledger.writes.get(key) ?? []), write])
+          // Two devices can write the very same version, and then nobody knows whose arrived.
+          const spelling = spell(version)
+          if (bySpelling.has(spelling)) bySpelling.set(spelling, { ...write, seen: new Set() })
+          else bySpelling.set(spelling, write)
+          known.add(write)
+          continue
+        }
+        const source = bySpelling.get(spell(version))
+        if (source) [source, ...source.seen].forEach(write => known.add(write))
+      }
+    },
+  }
+  return ledger
+}
+
+export function isDeletion({ version }: UserWrite): boolean {
+  return visible(version) === undefined
+}
