@@ -11,12 +11,14 @@ const { board, thought, reminder } = recordSchemas
 
 const id = v.pipe(v.string(), v.uuid(), v.toLowerCase())
 const wholeNumber = v.pipe(v.number(), v.safeInteger())
-// Other tools drop milliseconds or write an offset. A time without a zone would be a guess.
+// Stored times have four-digit years.
+const LAST_MINUTE = Date.UTC(9999, 11, 31, 23, 59)
+// Other tools respell times, and Hermes parses only the standard form. A missing zone is refused.
 const time = v.pipe(
   v.string(),
-  v.regex(/^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/),
-  v.transform(Date.parse),
-  v.finite(),
+  v.regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/),
+  v.transform(text => Date.parse(text.replace(' ', 'T').replace(/(\d\d)(\d\d)$/, '$1:$2'))),
+  v.check(moment => moment >= 0 && moment <= LAST_MINUTE),
   v.transform(iso)
 )
 const optionalTime = v.nullish(time, null)

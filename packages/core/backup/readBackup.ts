@@ -2,7 +2,7 @@ import * as v from 'valibot'
 import { BackupProblem, requireRestorableSize } from './backupProblem'
 import { BACKUP_VERSION, backupSchema, type Backup } from './format'
 
-const envelope = v.object({ version: v.number(), exportedAt: v.unknown() })
+const envelope = v.object({ version: v.unknown(), exportedAt: v.unknown() })
 
 /** Whether the text ends inside the object that it opens. */
 function endsEarly(json: string): boolean {
@@ -23,7 +23,7 @@ function parseJson(json: string): unknown {
     return JSON.parse(json)
   } catch {
     // The parser's own message quotes the file, so it goes no further.
-    const ours = json.startsWith('{') && /"(exportedAt|boards|thoughts)"/.test(json)
+    const ours = /"(exportedAt|boards|thoughts)"\s*:/.test(json)
     throw new BackupProblem(!ours ? 'notBackup' : endsEarly(json) ? 'cutOff' : 'unreadable')
   }
 }
@@ -50,8 +50,8 @@ export function readBackup(text: string): Backup {
   // Trimming also removes a byte order mark.
   const file = parseJson(text.trim())
   if (!v.is(envelope, file)) throw new BackupProblem('notBackup')
-  if (file.version > BACKUP_VERSION) throw new BackupProblem('newer')
-  if (file.version !== BACKUP_VERSION) throw new BackupProblem('notBackup')
+  if (Number(file.version) > BACKUP_VERSION) throw new BackupProblem('newer')
+  if (file.version !== BACKUP_VERSION) throw new BackupProblem('badRecord', 'version')
 
   const result = v.safeParse(backupSchema, file, { abortEarly: true })
   if (!result.success) throw new BackupProblem('badRecord', placeOf(result.issues[0]))
