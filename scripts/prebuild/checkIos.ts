@@ -1,0 +1,95 @@
+import plist from '@expo/plist'
+import assert from 'node:assert/strict'
+import { readdirSync } from 'node:fs'
+import { join } from 'node:path'
+import { BUNDLE_ID, FIREBASE_PACKAGES, type Project } from './project'
+
+const APP = 'ios/PersonalTaskReminder'
+const EXTENSION = 'ios/Thoughts'
+const APP_GROUP = `group.${BUNDLE_ID}`
+
+// The parser's objects have no prototype, which a strict comparison would hold against them.
+const readPlist = (project: Project, path: string) =>
+  structuredClone(plist.parse(project.read(path)))
+
+function checkApp(project: Project): void {
+  const info = readPlist(project, `${APP}/Info.plist`)
+  assert.equal(info.CFBundleDisplayName, 'Thoughts')
+  assert.equal(info.UIUserInterfaceStyle, 'Automatic')
+  assert.equal(info.AppGroupIdentifier, APP_GROUP)
+  assert.deepEqual(info.CFBundleURLTypes, [{ CFBundleURLSchemes: ['thoughts', BUNDLE_ID] }])
+  assert.equal(info.UIBackgroundModes, undefined)
+  assert.equal(info.NSUbiquitousContainers, undefined)
+
+  const usages = Object.keys(info).filter(key => key.endsWith('UsageDescription'))
+  assert.deepEqual(
+    usages.sort(),
+    ['Camera', 'Microphone', 'PhotoLibrary', 'SpeechRecognition'].map(
+      name => `NS${name}UsageDescription`
+    )
+  )
+  for (const key of usages) {
+    assert.match(info[key], /^(?!Allow )\w.{20,}\.$/, `${key} needs a sentence of our own`)
+  }
+
+  assert.deepEqual(readPlist(project, `${APP}/PersonalTaskReminder.entitlements`), {
+    'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${BUNDLE_ID}`,
+    'com.apple.security.application-groups': [APP_GROUP],
+  })
+}
+
+function checkShareExtension(project: Project): void {
+  const info = readPlist(project, `${EXTENSION}/ShareExtension-Info.plist`)
+  assert.equal(info.CFBundleDisplayName, 'Thoughts')
+  assert.deepEqual(info.NSExtension.NSExtensionAttributes.NSExtensionActivationRule, {
+    NSExtensionActivationSupportsText: true,
+    NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+    NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+  })
+  assert.deepEqual(readPlist(project, `${EXTENSION}/ShareExtension.entitlements`), {
+    'com.apple.security.application-groups': [APP_GROUP],
+  })
+
+  const xcode = project.read(`${APP}.xcodeproj/project.pbxproj`)
+  assert.ok(xcode.includes('com.apple.product-type.app-extension'), 'the extension has no target')
+  const targetIds = new Set(xcode.match(/(?<=PRODUCT_BUNDLE_IDENTIFIER = "?)[\w.-]+/g))
+  assert.deepEqual(targetIds, new Set([BUNDLE_ID, `${BUNDLE_ID}.share-extension`]))
+}
+
+function checkSplash(project: Project): void {
+  assert.equal(readPlist(project, `${APP}/Info.plist`).UILaunchStoryboardName, 'BootSplash')
+  const [colorSet] = readdirSync(join(project.root, APP, 'Colors.xcassets'))
+  const { colors } = JSON.parse(project.read(`${APP}/Colors.xcassets/${colorSet}/Contents.json`))
+  const [light, dark] = colors
+  assert.deepEqual(dark.appearances, [{ appearance: 'luminosity', value: 'dark' }])
+  assert.deepEqual(
+    [light, dark].map(({ color }) => Number(color.components.green)),
+    [1, 0]
+  )
+}
+
+function checkLibraries(project: Project): void {
+  const podfile = project.read('ios/Podfile')
+  assert.match(podfile, /^ENV\['EXPO_MLKIT_OCR_DISABLE_MLKIT'\] = '1'$/m)
+  const handlers = /setup_permissions\(\[([^\]]*)/.exec(podfile)?.[1]?.match(/\w+/g)
+  assert.deepEqual(handlers, ['Camera', 'Microphone', 'Notifications', 'SpeechRecognition'])
+
+  const { firebase } = project
+  const linked = project.linked('ios')
+  assert.ok(linked.has('react-native-cloud-storage'), 'iCloud is not linked')
+  for (const name of FIREBASE_PACKAGES) assert.equal(linked.has(name), firebase, name)
+  const properties = JSON.parse(project.read('ios/Podfile.properties.json'))
+  assert.equal(properties['ios.useFrameworks'], firebase ? 'dynamic' : undefined)
+  assert.equal(
+    project.read(`${APP}/AppDelegate.swift`).includes('FirebaseApp.configure()'),
+    firebase
+  )
+  assert.equal(readdirSync(join(project.root, APP)).includes('GoogleService-Info.plist'), firebase)
+}
+
+export function checkIos(project: Project): void {
+  checkApp(project)
+  checkShareExtension(project)
+  checkSplash(project)
+  checkLibraries(project)
+}
