@@ -27,7 +27,7 @@ export interface Chunk {
   damaged: boolean
 }
 
-/** Field by field rather than record by record, which compresses to about two thirds. */
+/** Field by field rather than record by record, which leaves room for more thoughts. */
 type Table = [kind: Kind, columns: Record<string, unknown[]>]
 
 const CHECKSUM_LENGTH = 8

@@ -95,13 +95,15 @@ export async function playHistory(seed: number): Promise<History> {
     [1, device => device.sync.setEnabled(below(2) === 0)],
     [3, device => device.relaunch()],
     [
-      5,
+      10,
       async device => {
         if (device.online) device.cloud.download()
         device.store.writesLeft = below(3)
         if (below(3) === 0) act(device)
         await device.work()
-        await device.relaunch()
+        // Either the app died at that write, or the disk was full for a while.
+        if (below(2)) await device.relaunch()
+        else device.store.writesLeft = Infinity
       },
     ],
     [

@@ -1,0 +1,34 @@
+import type { Draft } from '../capture/draft'
+import type { Thought } from '../model/records'
+import { revise } from '../organize/undo'
+import type { TestDevice } from './device'
+import { fakeCloud, type FakeCloud } from './fakeCloud'
+import { settle, syncedDevice, type SyncedDevice } from './syncedDevice'
+
+interface Household {
+  cloud: FakeCloud
+  a: SyncedDevice
+  b: SyncedDevice
+  /** The one thought, which both devices hold. */
+  id: string
+}
+
+export async function twoDevicesWith(title: string, fields?: Partial<Draft>): Promise<Household> {
+  const cloud = fakeCloud()
+  const [a, b] = [syncedDevice(cloud, 1), syncedDevice(cloud, 2)]
+  const { id } = a.capture(title, fields)
+  await settle(a, b)
+  return { cloud, a, b, id }
+}
+
+export function edit(device: TestDevice, id: string, fields: Partial<Thought>): void {
+  revise(device, 'thought', id, () => fields)
+}
+
+/** Each thought as `title` or `title: note`, sorted. */
+export function textsOn(device: TestDevice): string[] {
+  return device.repository
+    .list('thought')
+    .map(({ title, note }) => (note ? `${title}: ${note}` : title))
+    .sort()
+}
