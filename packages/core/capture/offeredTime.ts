@@ -1,12 +1,28 @@
 import dayjs, { type Dayjs } from 'dayjs'
-import { findMentions, type ClockMention, type DayMention, type Mention } from './timeMentions'
+import {
+  findMentions,
+  USUAL_HOURS,
+  type ClockMention,
+  type DayMention,
+  type Mention,
+} from './timeMentions'
 import { rewordForChrono } from './timeWording'
 
-const MORNING = 9
+const { morning: MORNING, evening: EVENING, night: NIGHT } = USUAL_HOURS
 const NOON = 12
 // "At 6" is in the evening and "at 7" in the morning, unless the words or the clock say otherwise.
 const EARLIEST_HOUR = 7
+const SMALL_HOURS = 4
 const LATER_TODAY_HOURS = 3
+const FURTHEST_YEARS = 20
+/** Words that settle which half of the day an hour is in. */
+const IMPLIED_PARTS: [words: RegExp, hour: number][] = [
+  [/\b(?:breakfast|wake up)\b/i, MORNING],
+  [
+    /\b(?:dinner|supper|drinks|pub|bed|bedtime|babysitter|cinema|movie|concert)\b(?! money)/i,
+    EVENING,
+  ],
+]
 
 const monthFirstByLocale = new Map<string, boolean>()
 
@@ -25,16 +41,22 @@ function writesMonthFirst(locale: string): boolean {
 
 /** The hours that a mention may mean, likeliest first. */
 function hoursOf({ hour, eitherHalf }: ClockMention, partOfDay: number | undefined): number[] {
-  if (!eitherHalf || hour === NOON) return [hour]
+  if (!eitherHalf) return [hour]
+  // "12 tonight" and "2 at night" run on into the next day.
+  if (partOfDay === NIGHT && hour % NOON < SMALL_HOURS) return [(hour % NOON) + 2 * NOON]
+  if (hour === NOON) return [hour]
   if (partOfDay !== undefined) return [partOfDay < NOON ? hour : hour + NOON]
   return hour < EARLIEST_HOUR ? [hour + NOON] : [hour, hour + NOON]
 }
 
 function timesOn(date: Dayjs, { clock, partOfDay }: Mention): Dayjs[] {
-  const at = (hour: number, minute = 0): Dayjs => date.startOf('day').hour(hour).minute(minute)
-  return clock
-    ? hoursOf(clock, partOfDay).map(hour => at(hour, clock.minute))
-    : [at(partOfDay ?? MORNING)]
+  const hours = clock ? hoursOf(clock, partOfDay) : [partOfDay ?? MORNING]
+  return hours.map(hour =>
+    date
+      .startOf('day')
+      .hour(hour)
+      .minute(clock?.minute ?? 0)
+  )
 }
 
 /** "Today" and "tonight" still mean today once their usual hour has gone. */
@@ -48,7 +70,9 @@ function laterToday({ clock, partOfDay }: Mention, now: Dayjs): Dayjs[] {
 function nextOccurrence({ date, repeats }: DayMention, now: Dayjs): Dayjs[] {
   // A date in the last few weeks is about what happened then, not about next year.
   if (!repeats || (repeats === 'year' && date.isAfter(now.subtract(1, 'month')))) return []
-  return [date.add(1, repeats)]
+  const next = date.add(1, repeats)
+  // Not every month has a 31st.
+  return repeats === 'week' || next.date() === date.date() ? [next] : []
 }
 
 /** Every time that a mention may mean, likeliest first. */
@@ -69,22 +93,25 @@ function readingsOf(mention: Mention, now: Dayjs): Dayjs[] {
 }
 
 /** A day and an hour may stand apart, as in "Tomorrow dentist at 4". */
-function joinMentions(mentions: Mention[]): Mention[] {
+function joinMentions(mentions: Mention[], text: string): Mention[] {
   const dated = mentions.filter(({ day, moment }) => day ?? moment)
-  const undated = mentions.filter(mention => !dated.includes(mention))
-  const clock = undated.find(mention => mention.clock)?.clock
-  const partOfDay = undated.find(mention => mention.partOfDay)?.partOfDay
-  return (dated.length > 0 ? dated : [{}]).map((mention: Mention) => ({
-    ...mention,
-    clock: mention.clock ?? clock,
-    partOfDay: mention.partOfDay ?? partOfDay,
-  }))
+  const loose = mentions.find(mention => mention.clock && !mention.day)?.clock
+  const named = mentions.find(mention => mention.partOfDay)?.partOfDay
+  return (dated.length > 0 ? dated : [{}]).map((mention: Mention) => {
+    const clock = mention.clock ?? loose
+    const implied = clock && IMPLIED_PARTS.find(([words]) => words.test(text))?.[1]
+    return { ...mention, clock, partOfDay: named ?? implied }
+  })
 }
 
 /** The first future time that a text names, to offer as a reminder. English wording only. */
 export function offerTime(text: string, now: number, locale: string): string | null {
   const present = dayjs(now)
-  const mentions = findMentions(rewordForChrono(text, writesMonthFirst(locale)), present)
-  const readings = joinMentions(mentions).flatMap(mention => readingsOf(mention, present))
-  return readings.find(time => time.isAfter(present))?.toISOString() ?? null
+  const reworded = rewordForChrono(text, writesMonthFirst(locale))
+  const mentions = joinMentions(findMentions(reworded, present), reworded)
+  const readings = mentions.flatMap(mention => readingsOf(mention, present))
+  const horizon = present.add(FURTHEST_YEARS, 'year')
+  return (
+    readings.find(time => time.isAfter(present) && time.isBefore(horizon))?.toISOString() ?? null
+  )
 }

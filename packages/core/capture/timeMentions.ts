@@ -1,5 +1,6 @@
-import { casual, type ParsingResult } from 'chrono-node/en'
+import { casual, type ParsedResult } from 'chrono-node/en'
 import dayjs, { type Dayjs } from 'dayjs'
+import { BEFORE_DAY, DAY, everywhere, GAP, PART_OF_DAY, PHRASE_END } from './timeWords'
 
 export interface DayMention {
   date: Dayjs
@@ -24,84 +25,103 @@ export interface Mention {
   partOfDay?: number
 }
 
-const PARTS_OF_DAY = { morning: 9, afternoon: 15, evening: 18, night: 20 }
-const PART_OF_DAY = /morning|afternoon|evening|(?<!mid|fort)night/
+export const USUAL_HOURS = { morning: 9, afternoon: 15, evening: 18, night: 20 }
+// Alone, as in "night light" or "morning routine", a part of the day names no time.
+const PLACED_PART = new RegExp(
+  String.raw`(?<=\bto)night\b|\b${PART_OF_DAY}\b(?:(?<=\b(?:this|${DAY}|\d+(?:st|nd|rd|th)?|\d at) \w+)|(?<=\bin the \w+)(?<!night)${PHRASE_END}|(?= (?:on |is |of )?${DAY}\b))`,
+  'i'
+)
 const PAST = /\b(?:last|past|ago|yesterday)\b/
-const PAST_CUE = /\b(?:since|was|were|was on|last) $/i
+const PAST_CUE = /\b(?:since|was|was on|last) $/
 // After "at 5": a thing counted or measured, or the rest of a street address.
 const COUNTED =
-  /^(?:[-/°']\w| ?(?:[a-z]+[^\Wsu]s|each|per|an?(?= (?:day|week|month|go|time))|for ¦|kg|k?m|cm|mph|ft|o?z|degree|percent|month|year|week|different|more|other|new)(?![\w']))/
-const STREET = /^ (?:\w+ ){1,2}(?:road|rd|street|st|lane|avenue|ave|close|drive|way|court)\b/i
+  /^(?:[-/°']\w| ?(?:[a-z]+[^\Wsu]s|of|each|per|an?|for ¦|kg|k?m|cm|mph|ft|oz|percent|month|year|week|different|more|other|new)(?![\w']))/
+const STREET = /^ (?:\w+ ){1,2}(?:road|rd|street|st|lane|avenue|ave|close|drive|way|court)\b/
 
 const reader = casual.clone()
 // chrono has no reading of "the 15th" without a month.
+const DAY_OF_MONTH = new RegExp(
+  String.raw`(?:(?<=\b(?:the|${BEFORE_DAY}) )|\b(?=\w+,? at \d))(\d\d?)(?:st|nd|rd|th)(?:${PHRASE_END}|(?= \d| of \w+ month))`,
+  'i'
+)
 reader.parsers.push({
-  pattern: () =>
-    /(?<=\b(?:the|on|by|due|before|(?:mon|tues?|wed|thu|thurs?|fri|sat|sun)|\w+day) )(\d\d?)(?:st|nd|rd|th)(?= ?(?:$|[^\w\s])| (?:\d|(?:at|to|for|and|or|so|if|with|from|in|please|of (?:the|this|each|every) month)\b))/i,
-  extract: (context, match) =>
-    context.createParsingComponents().imply('hour', 12).assign('day', Number(match[1])),
+  pattern: () => DAY_OF_MONTH,
+  extract: (_, match) => ({ day: Number(match[1]) }),
 })
 
-function dayOf({ start, text }: ParsingResult, before: string, now: Dayjs): DayMention | undefined {
-  const words = text.toLowerCase()
+/** One of chrono's findings, with the lower-case text of it and around it. */
+interface Finding {
+  result: ParsedResult
+  words: string
+  before: string
+  after: string
+}
+
+function weekdayOf({ result, words, before }: Finding, now: Dayjs): DayMention | undefined {
+  const { start, end } = result
+  // "Photos from Saturday" looks back, and "weekend bag" names no day.
+  if (/\bfrom $/.test(before) && !end && !start.isCertain('hour')) return undefined
+  const placed = /\b(?:at|for|over|by|before|on) the $/.test(before)
+  if (words.includes('weekday') || (/^\W*weekend/.test(words) && !placed)) return undefined
+  if (words.includes('next')) return { date: dayjs(start.date()) }
+  const date = now.add((start.get('weekday')! - now.day() + 7) % 7, 'day')
+  return words.includes('this') ? { date } : { date, repeats: 'week' }
+}
+
+function dayOf(finding: Finding, now: Dayjs): DayMention | undefined {
+  const { start } = finding.result
+  if (/^next week\b(?!')/.test(finding.words)) return { date: now.add(8 - (now.day() || 7), 'day') }
+  if (!start.isCertain('day'))
+    return start.isCertain('weekday') ? weekdayOf(finding, now) : undefined
   const date = dayjs(new Date(start.get('year')!, start.get('month')! - 1, start.get('day')!))
-  if (/^next week\b/.test(words)) return { date: now.add(8 - (now.day() || 7), 'day') }
-  if (start.isCertain('day')) {
-    if (start.isCertain('year')) return { date }
-    return { date, repeats: start.isCertain('month') ? 'year' : 'month' }
-  }
-  if (!start.isCertain('weekday')) return undefined
-  // "Photos from Saturday" looks back; "weekend bag" names no day.
-  if (/\bfrom $/i.test(before) && !start.isCertain('hour')) return undefined
-  if (/weekday/.test(words)) return undefined
-  if (/^\W*weekend/.test(words) && !/\b(?:at|for|over|by|before) the $/i.test(before)) {
-    return undefined
-  }
-  if (/next/.test(words)) return { date }
-  const coming = now.add((start.get('weekday')! - now.day() + 7) % 7, 'day')
-  return /this/.test(words) ? { date: coming } : { date: coming, repeats: 'week' }
+  if (start.isCertain('year')) return { date }
+  return { date, repeats: start.isCertain('month') ? 'year' : 'month' }
 }
 
-function clockOf({ start, text }: ParsingResult, after: string): ClockMention | undefined {
-  const words = text.toLowerCase()
-  if (/\bmidnight/.test(words)) return undefined
+function clockOf({ result: { start }, words, before, after }: Finding): ClockMention | undefined {
+  if (words.includes('midnight')) {
+    // "By midnight on Friday" is the end of Friday.
+    const placed = words !== 'midnight' || /\b(?:at|by|before|until) $/.test(before)
+    return placed ? { hour: 23, minute: 59, eitherHalf: false } : undefined
+  }
   if (!start.isCertain('hour')) return undefined
-  const [hour, minute] = [start.get('hour')!, start.get('minute') ?? 0]
-  if (/\d ?[ap]m\b|noon\b(?<!afternoon)|midday/.test(words)) {
-    return { hour, minute, eitherHalf: false }
-  }
-  const exact = /\d:[0-5]\d/.test(words)
-  const bare = /\bat \d\d?\b(?!\.\d)/.test(words)
+  const time = { hour: start.get('hour')!, minute: start.get('minute') ?? 0 }
+  if (/\d ?[ap]m\b|noon|midday|\b0\d:/.test(words)) return { ...time, eitherHalf: false }
   const counts = /\d$/.test(words) && (COUNTED.test(after) || STREET.test(after))
-  if (!exact && (!bare || counts)) return undefined
-  return { hour, minute, eitherHalf: hour >= 1 && hour <= 12 && !/\b0\d:/.test(words) }
+  const isTime = /\d:[0-5]\d/.test(words) || (/\bat \d\d?\b(?!\.\d)/.test(words) && !counts)
+  return isTime ? { ...time, eitherHalf: time.hour >= 1 && time.hour <= 12 } : undefined
 }
 
-function mentionOf(result: ParsingResult, text: string, now: Dayjs): Mention {
-  const words = result.text.toLowerCase()
-  const before = text.slice(0, result.index)
-  const after = text.slice(result.index + result.text.length)
+function mentionOf(finding: Finding, now: Dayjs): Mention {
+  const { result, words, before } = finding
   if (PAST.test(words) || PAST_CUE.test(before) || words === 'now') return {}
-  if (result.tags().has('result/relativeDate') && !/^next week\b|after|from|end of/.test(words)) {
-    // Only "in" points at a time: "for 20 minutes" and "2 weeks" are lengths.
-    if (!/^(?:with)?in .*(?:min|hour|hr|\dh|day|week|wk|month)/.test(words)) return {}
-    if (result.tags().has('result/relativeDateAndTime')) return { moment: dayjs(result.date()) }
+  const tags = result.start.tags()
+  if (tags.has('result/relativeDate') && !/^next week|after|end of/.test(words)) {
+    // "For 20 minutes" is a length, and "in a second" a manner of speaking.
+    if (!/^(?:with)?in .*(?:min|hour|hr|\dh|day|week|wk|month|year)|from now/.test(words)) return {}
     const date = dayjs(result.date())
-    return { day: { date }, clock: clockOf(result, after) }
+    return /min|hour|hr|\dh/.test(words)
+      ? { moment: date }
+      : { day: { date }, clock: clockOf(finding) }
   }
-  let day = dayOf(result, before, now)
-  const clock = clockOf(result, after)
-  const part = PART_OF_DAY.exec(words)?.[0] as keyof typeof PARTS_OF_DAY | undefined
-  if (part && words.includes(`this ${part}`)) day ??= { date: now }
-  const placed = day ?? clock ?? (/\bin the $/i.test(before) && part !== 'night')
-  if (/\bmidnight/.test(words) && (day || /\b(?:at|by|before|until) $/i.test(before))) {
-    return { day, clock: { hour: 23, minute: 59, eitherHalf: false } }
-  }
-  return { day, clock, partOfDay: part && placed ? PARTS_OF_DAY[part] : undefined }
+  return { day: dayOf(finding, now), clock: clockOf(finding) }
 }
 
-/** chrono's findings in reading order, less those that only look like a day or a time. */
+/** What a text says about when, in reading order, less what only looks like a day or a time. */
 export function findMentions(text: string, now: Dayjs): Mention[] {
-  const results = reader.parse(text, now.toDate()) as ParsingResult[]
-  return results.map(result => mentionOf(result, text, now))
+  // Parts of the day are kept from chrono, which loses the Friday of "movie night Friday".
+  const part = PLACED_PART.exec(text)?.[0].toLowerCase()
+  const rest = text
+    .toLowerCase()
+    .replace(everywhere`\b(?:this ${PART_OF_DAY}|tonight)\b`, 'today')
+    .replace(everywhere`\blast night\b`, 'yesterday')
+    .replace(everywhere`\b${PART_OF_DAY}\b`, GAP)
+  const mentions = reader.parse(rest, now.toDate()).map(result => {
+    const before = rest.slice(0, result.index)
+    const after = rest.slice(result.index + result.text.length)
+    return mentionOf({ result, words: result.text, before, after }, now)
+  })
+  return part
+    ? [...mentions, { partOfDay: USUAL_HOURS[part as keyof typeof USUAL_HOURS] }]
+    : mentions
 }

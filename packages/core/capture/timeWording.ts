@@ -1,163 +1,95 @@
 import { LIMITS } from '../model/limits'
+import { rewordClockTimes } from './clockWording'
 import { cutAt } from './text'
+import {
+  BEFORE_DAY,
+  DAY,
+  everywhere,
+  GAP,
+  MONTH,
+  ORDINAL,
+  PHRASE_END,
+  rewrite,
+  WEEKDAY,
+  type Rewrite,
+} from './timeWords'
 
-type Rewrite = [pattern: RegExp, replace: (match: string, ...groups: string[]) => string]
-
-const pattern = (parts: TemplateStringsArray, ...values: string[]): RegExp =>
-  new RegExp(String.raw(parts, ...values), 'gi')
-
-/** Stands where words were hidden, so that chrono doesn't join what was on either side. */
-const GAP = ' ¦ '
 // Room for a title's worth of words beside a long link.
 const LOOKED_AT = 10 * LIMITS.title
-const ADDRESS = /:\/\/|^\W?www\.|\w\.(?:com|org|net|[a-z]{2,}\/)|\w@[a-z]/i
+// Wider than the links that get saved: no kind of address holds a time.
+const ADDRESS = /:\/\/|^\W?www\.|\w\.(?:com\b|org\b|net\b|[a-z]{2,}\/)|\w@[a-z]/i
 
-const NUMBERS = (
-  'oh one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen ' +
-  'sixteen seventeen eighteen nineteen'
-).split(' ')
-const TENS = ['twenty', 'thirty', 'forty', 'fifty']
-const DIGIT = NUMBERS.slice(1, 10).join('|')
-const SPOKEN_HOUR = `(?:${NUMBERS.slice(1, 13).join('|')})`
-const SPOKEN_MINUTE = `(?:(?:${TENS.join('|')})(?:[ -](?:${DIGIT}))?|oh (?:${DIGIT})|${NUMBERS.slice(10).join('|')})`
-const HOUR = `(?:${SPOKEN_HOUR}|1[0-2]|[1-9])`
-const WEEKDAY = '(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?'
-const MONTH =
-  '(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sept?(?:ember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)'
-const DAY = `(?:${WEEKDAY}|today|tonight|tomorrow|morning|afternoon|evening|night)`
-const BEFORE_DAY = '(?:on|by|for|due|before|until|till?|this|next|every)'
-const BEFORE_HOUR = '(?:at|by|before|after|around|until|till?)'
-const MERIDIEM = '(?:[ap]m)'
-/** What follows a number that is not counting anything. */
-const PHRASE_END = String.raw`(?= ?(?:$|[,;!?)¦]|[.:](?!\d)|[-–—] )| (?:${DAY}|on|at|in|to|with|and|or|so|if|for|from|about|re|this|next|then|please|latest|sharp)\b)`
-
-function numberOf(spoken: string): number {
-  return spoken
-    .toLowerCase()
-    .split(/[ -]/)
-    .map(word => (TENS.includes(word) ? 20 + 10 * TENS.indexOf(word) : NUMBERS.indexOf(word)))
-    .reduce((sum, value) => sum + (value < 0 ? Number(spoken) : value), 0)
-}
-
-function clock(hour: string, minutes = 0): string {
-  const whole = minutes < 0 ? numberOf(hour) - 1 || 12 : numberOf(hour)
-  return `${whole}:${String((minutes + 60) % 60).padStart(2, '0')}`
-}
+const hidden = (): string => ` ${GAP} `
 
 const SHORTHAND: Rewrite[] = [
-  [pattern`\b(?:tomm?orr?ow|tomoz|tomo|tmrw?|tmw|2moro)\b`, () => 'tomorrow'],
-  [pattern`\btonite\b`, () => 'tonight'],
-  [pattern`\bweds\b`, () => 'wed'],
-  [pattern`\bwke?nd\b`, () => 'weekend'],
-  [pattern`\b(?:the )?day after tomorrow\b`, () => 'in 2 days'],
-  [pattern`\b(in a) fortnight\b`, () => 'in 2 weeks'],
-  [pattern`\ba week (?:on )?(${WEEKDAY}|today|tomorrow)\b`, (_, day) => `1 week after ${day}`],
-  [pattern`\bend of (?:the |this )?week\b`, () => 'this friday'],
-  [pattern`\b(?:lunch ?time|(?<=${DAY} )lunch(?=$|[,.]))\b`, () => 'noon'],
-  [pattern`\b(${DAY}|this) (am|pm|eve)\b`, (_, day, part) => `${day} ${partNamed(part)}`],
-  [pattern`(?<![a-z])([ap])\.m\b\.?`, (_, half) => `${half}m`],
-  [pattern`@ ?(?=\d)`, () => ' at '],
-  [pattern`(?<=\d|${SPOKEN_HOUR})[ -]?ish\b`, () => " o'clock"],
+  [everywhere`\b(?:tomm?orr?ow|tomoz|tomo|tmrw?|tmw|2moro)\b`, () => 'tomorrow'],
+  [everywhere`\btonite\b`, () => 'tonight'],
+  [everywhere`\b(tue|wed)s\b`, (_, day) => day],
+  [everywhere`\bwke?nd\b`, () => 'weekend'],
+  [everywhere`\b(?:the )?day after tomorrow\b`, () => 'in 2 days'],
+  [everywhere`\bin a fortnight\b`, () => 'in 2 weeks'],
+  [everywhere`\ba week (?:on )?(?=${WEEKDAY}\b|today|tomorrow)`, () => '1 week after '],
+  [everywhere`(?<=\b(?:days?|weeks?) )from(?= ${DAY}\b)`, () => 'after'],
+  [everywhere`\bend of (?:the |this )?week\b`, () => 'this friday'],
+  [everywhere`\b(?:(?<=\b(?:at|by|${DAY}) )lunch ?time|(?<=\b${DAY} )lunch$)`, () => 'noon'],
+  [everywhere`(?<![a-z])([ap])\.m\b\.?`, (_, half) => `${half}m`],
+  [everywhere`(?<=\b(?:${DAY}|this) )am\b`, () => 'morning'],
+  [everywhere`(?<=\b(?:${DAY}|this) )pm\b`, () => 'afternoon'],
+  [everywhere`(?<=\b(?:${DAY}|this) )eve\b`, () => 'evening'],
+  [everywhere`\bat (?:about|around|approx)\b`, () => 'at'],
+  [everywhere`@ ?(?=\d)`, () => ' at '],
+  // Of two names for a day, the date is the exact one; of two days in a move, the second counts.
+  [everywhere`\b${WEEKDAY},? (?:the )?(?=${ORDINAL})`, () => 'on the '],
+  [everywhere`(?<=\b(?:move|change|reschedule|switch|swap)\w* .*)\b(?:from )?${DAY} to\b`, hidden],
 ]
 
-function partNamed(short: string): string {
-  return { a: 'morning', p: 'afternoon' }[short[0]!.toLowerCase()] ?? 'evening'
-}
+const NOT_PLACED = String.raw`(?<!\b(?:${BEFORE_DAY}|\d+[ap]m) )`
+const DAY_DETAIL = String.raw`[.,]? (?:\d|at |noon|${DAY}\b|${MONTH} \d)`
 
 const LOOKALIKES: Rewrite[] = [
-  [pattern`\b(?:black|good|cyber|easter|palm|mothering|shrove|ash) ${WEEKDAY}\b`, () => GAP],
-  [pattern`(?<!\b${BEFORE_DAY} )\bsunday (?:roast|times|best|school|league|papers?)\b`, () => GAP],
-  // "sun", "sat" and "wed" are days only where nothing else would make sense.
+  [everywhere`\b(?:black|good|cyber|easter|palm|mothering|shrove|ash) \w+day\b`, hidden],
+  [everywhere`${NOT_PLACED}\bsunday (?:roast|times|best|school|league|papers?)\b`, hidden],
+  [everywhere`\b(?:sun|sat)[ -](?:cream|hat|screen|nav|prep|practice|test)s?\b|c'mon`, hidden],
+  [everywhere`${NOT_PLACED}\bsun\b(?!${DAY_DETAIL}|:)(?!(?<!\b(?:the|of|in|some) sun)$)`, hidden],
+  [everywhere`\b(?:the sat|sat (?:down|in|on|by|next|up|still))\b`, hidden],
+  [new RegExp(`${NOT_PLACED}\\bSAT\\b(?!${DAY_DETAIL})`, 'g'), hidden],
+  [everywhere`\b24[/-]7\b|[£$€#]\d[\d.,/:-]*|\b\d[\d.]*%|\b\d+,\d{3}\b`, hidden],
   [
-    pattern`(?<!\b${BEFORE_DAY} )\b(?:sun|sat|mon)\b(?![.,]? (?:\d|at |the \d|${DAY}\b|noon|${MONTH} \d))(?<!(?:\d|[ap]m) ...)(?!(?<!\b(?:the|of|in|some|a) ...)[.:]?$|:)`,
-    () => GAP,
-  ],
-  [pattern`\b(?:sun|sat)[ -](?:cream|hat|screen|nav|prep|practice|test)s?\b`, () => GAP],
-  [pattern`\b24[/-]7\b|[£$€#]\d[\d.,/:-]*|\d[\d.]*%`, () => GAP],
-  [
-    pattern`\b(?:sizes?|aged?|ages|years?|pages?|chapters?|rooms?|flat|version|scored?|got|rated|ratio|scale|psalm) \d+[/:.]\d+(?![\d/]| ?${MERIDIEM})`,
-    () => GAP,
+    everywhere`\b(?:size|aged?|year|page|chapter|flat|version|scored?|got|rated|ratio|scale)s? \d+[/:.]\d+\b(?!/| ?[ap]m)`,
+    hidden,
   ],
 ]
 
-const CLOCK_TIMES: Rewrite[] = [
-  [
-    pattern`\b(?:at )?(?:a )?(half|quarter|five|ten|twenty(?:[ -]five)?|5|10|20|25) (?:past|after) (${HOUR})\b`,
-    (_, minutes, hour) => `at ${clock(hour, minutesNamed(minutes))}`,
-  ],
-  [
-    pattern`\b(?:${BEFORE_HOUR} (?=five|ten|twenty)|(?:at )?(?:a )?(?=quarter))(quarter|five|ten|twenty(?:[ -]five)?) to (${HOUR})\b`,
-    (_, minutes, hour) => `at ${clock(hour, -minutesNamed(minutes))}`,
-  ],
-  [
-    pattern`(?<=\b(?:${BEFORE_HOUR}|${DAY}) )half (${HOUR})\b`,
-    (_, hour) => clock(hour, minutesNamed('half')),
-  ],
-  [
-    pattern`\b(?:(?<=\b(?:${BEFORE_HOUR}|${DAY}|for) )|(?=\w+ [\w -]{3,12} (?:${MERIDIEM}|${DAY})\b))(${HOUR})[ -](${SPOKEN_MINUTE}|(?<=at \d+ )[0-5][05](?! ?[ap]?m\w))\b`,
-    (_, hour, minutes) => clock(hour, numberOf(minutes)),
-  ],
-  [pattern`\b(${HOUR}) o'? ?clock\b`, (_, hour) => clock(hour)],
-  [
-    pattern`\b(${HOUR})(?= (?:${MERIDIEM}|in the (?:morning|afternoon|evening))\b)`,
-    (_, hour) => clock(hour),
-  ],
-  [pattern`(?<=\bat )${SPOKEN_HOUR}\b(?! of\b|-)`, hour => String(numberOf(hour))],
-  [
-    pattern`\b(?:by|before|after|around|until|till?) (${HOUR})${PHRASE_END}`,
-    (_, hour) => `at ${numberOf(hour)}`,
-  ],
-  [pattern`(?<=\b${DAY} )(${HOUR})(?:[-–]${HOUR})?$`, (_, hour) => `at ${numberOf(hour)}`],
-  [
-    pattern`(?<=\b(?:${BEFORE_HOUR}|${DAY}|\d(?:st|nd|rd|th)|\d ${MONTH}) )(\d\d?)[.h]([0-5]\d)(?![.\d])`,
-    (_, hour, minutes) => `${hour}:${minutes}`,
-  ],
-  [
-    pattern`\b(\d\d?)\.([0-5]\d)(?= ?${MERIDIEM}\b| (?:on )?${DAY}\b)`,
-    (_, hour, minutes) => `${hour}:${minutes}`,
-  ],
-  // Without "at", chrono takes the hour of "3 May 10:30" for a year.
-  [
-    pattern`(?<=\b${MONTH},? )(?=\d\d?(?::\d\d| ?${MERIDIEM}\b|[-–]\d\d? ?${MERIDIEM}\b))`,
-    () => 'at ',
-  ],
+// chrono takes the 10 of "3 May 10:30" and "3 May 10 guests" for a year.
+const NUMBER_AFTER_DATE: Rewrite = [
+  everywhere`(?<=\d(?:st|nd|rd|th)? (?:of )?${MONTH},? |\b${MONTH} \d\d?(?:st|nd|rd|th)?,? )(?=\d\d(?!\d))`,
+  hidden,
 ]
 
-function minutesNamed(spoken: string): number {
-  return { half: 30, quarter: 15 }[spoken.toLowerCase()] ?? numberOf(spoken)
-}
-
-const NUMERIC_DATE = pattern`(?<![\w/.:-])(\d\d?)(?:/(\d\d?)(/\d{2,4})?|[.-](\d\d?)[.-](20\d\d|\d\d))(?![\w/-]|[.:]\d)`
+const NUMERIC_DATE = everywhere`(?<![\w/.:-])(?:\d\d?/\d\d?(?:/\d{2,4})?|\d\d?([.-])\d\d?\1(?:20)?\d\d)(?![\w/-]|[.:]\d)`
+const FRACTION = /^[1-9]\/(?:[2-9]|10|16)$/
 const DATE_CUE = new RegExp(`\\b(?:${BEFORE_DAY}|${WEEKDAY}|deadline|expires|ends|closes):? $`, 'i')
-const STANDS_ALONE = new RegExp(`^(?:${PHRASE_END}| \\d\\d?(?::| ?${MERIDIEM}))`, 'i')
+const STANDS_ALONE = new RegExp(`^(?:${PHRASE_END}| \\d\\d?(?::| ?[ap]m))`, 'i')
 
 /** Hides fractions, and puts the month first as chrono expects. */
-function readNumericDates(text: string, monthFirst: boolean): string {
-  return text.replace(
-    NUMERIC_DATE,
-    (match, first, slashed, slashedYear, dotted, dottedYear, at) => {
-      const second: string = slashed ?? dotted
-      const year: string = slashedYear ?? (dottedYear ? `/${dottedYear}` : '')
-      const couldBeFraction = !year && /^[1-9]\/(?:[2-9]|10|16)$/.test(match)
-      const placedAsDate =
-        STANDS_ALONE.test(text.slice(at + match.length)) ||
-        (DATE_CUE.test(text.slice(0, at)) && !/\bfor $/i.test(text.slice(0, at)))
-      if (couldBeFraction && !placedAsDate) return GAP
-      return (monthFirst ? `${first}/${second}` : `${second}/${first}`) + year
-    }
-  )
+function orderNumericDates(text: string, monthFirst: boolean): string {
+  return text.replace(NUMERIC_DATE, (match: string, _: string, at: number) => {
+    const placed =
+      DATE_CUE.test(text.slice(0, at)) || STANDS_ALONE.test(text.slice(at + match.length))
+    if (FRACTION.test(match) && !placed) return GAP
+    const [first, second, ...year] = match.split(/\D/)
+    return (monthFirst ? [first, second, ...year] : [second, first, ...year]).join('/')
+  })
 }
 
 /** The start of a text, reworded so that chrono reads its times as a person would. */
 export function rewordForChrono(text: string, monthFirst: boolean): string {
-  const words = cutAt(text.trim(), LOOKED_AT)[0]
+  const words = cutAt(text, LOOKED_AT)[0]
     .normalize('NFKC')
     .replace(/’/g, "'")
+    .trim()
     .split(/\s+/)
-    .map(word => (ADDRESS.test(word) ? GAP.trim() : word))
-  const reworded = [...SHORTHAND, ...LOOKALIKES, ...CLOCK_TIMES].reduce(
-    (current, [found, replace]) => current.replace(found, replace).replace(/ {2,}/g, ' '),
-    cutAt(words.join(' '), LIMITS.title)[0]
-  )
-  return readNumericDates(reworded, monthFirst)
+    .map(word => (ADDRESS.test(word) ? GAP : word))
+  const plain = rewrite(cutAt(words.join(' '), LIMITS.title)[0], [...SHORTHAND, ...LOOKALIKES])
+  return orderNumericDates(rewrite(rewordClockTimes(plain), [NUMBER_AFTER_DATE]), monthFirst)
 }
