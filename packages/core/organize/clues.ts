@@ -2,39 +2,111 @@ import { domainOf } from '../model/link'
 import type { ThoughtText } from '../model/records'
 import { fold } from './fold'
 
-/** A word, a pair of characters or a link's domain that may tell where a thought belongs. */
+/** A word, a few characters or a link's domain that may tell where a thought belongs. */
 export interface Clue {
   key: string
-  /** The share of all thoughts expected to hold it, before any have been seen. */
-  commonness: number
+  /** 1 for an ordinary word of a title. */
   weight: number
+  /** The share of anyone's thoughts that would hold it: high for grammar, which fits any Board. */
+  usualRate: number
+  inNote?: true
 }
 
-// Thai, Lao, Burmese, Khmer, kana and Han.
-const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3041-\\u30ff\\u3400-\\u9fff'
-const WORD = new RegExp(`([${UNSPACED}]+)|(?:(?![${UNSPACED}])[\\p{L}\\p{M}\\p{N}])+`, 'gu')
+// Groups: Han, katakana and Hangul; hiragana; Thai, Lao, Burmese and Khmer. Then all other words.
+const RUN =
+  /([\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)|([\u3041-\u3096]+)|([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]+)|(?:(?![\u0e00-\u0eff\u3041-\ud7a3])[\p{L}\p{M}\p{N}])+/gu
+const CAPITALISED = /(?<=[^.!?:] )\p{Lu}[\p{L}\p{M}]+|^\p{Lu}{2,}/gu
+const LINK_IN_TEXT = /https?:\/\/\S*/g
+
+type Worth = Omit<Clue, 'key'>
+
+const GRAMMAR: Worth = { weight: 0.1, usualRate: 0.15 }
+const SHORT_WORD: Worth = { weight: 0.75, usualRate: 0.15 }
+const WORD: Worth = { weight: 1, usualRate: 0.002 }
+const PART_OF_WORD: Worth = { weight: 0.4, usualRate: 0.01 }
+/** Of a person, a place or a website. */
+const NAME: Worth = { weight: 2.5, usualRate: 0.002 }
+// In every language the commonest words are the shortest, which stands in for a list of them.
+const WORTH_BY_LENGTH: Record<number, Worth> = {
+  2: GRAMMAR,
+  3: SHORT_WORD,
+  4: { weight: 0.9, usualRate: 0.01 },
+}
 const STEM_LENGTH = 6
 const NOTE_START = 200
-// In every language the commonest words are the shortest, which stands in for a stop list.
-const COMMONNESS_BY_LENGTH = [0.3, 0.3, 0.2, 0.06, 0.02, 0.01, 0.005]
+const NOTE_WORD_WEIGHT = 0.5
+const WHOLE_NOTE_WEIGHT = 1.5
 
-export function wordsOf(text: string): string[] {
-  const words: string[] = []
-  for (const [word, unspaced] of fold(text).matchAll(WORD)) {
-    if (!unspaced) words.push(word.replace(/(?<=...)s$/, '').slice(0, STEM_LENGTH))
-    else for (let at = 0; at === 0 || at < word.length - 1; at++) words.push(word.slice(at, at + 2))
-  }
-  return words
+/** Near enough to make "tomato" and "tomatoes" one word. */
+function stemOf(word: string): string {
+  let end = word.length
+  if (end > 3 && word[end - 1] === 's') end--
+  if (end > 3 && word[end - 1] === 'e') end--
+  return word.slice(0, Math.min(end, STEM_LENGTH))
 }
 
-export function cluesOf({ title, note, link }: ThoughtText): Clue[] {
-  const clues = new Map<string, Clue>()
-  const add = (key: string, weight: number): void => {
-    const commonness = COMMONNESS_BY_LENGTH[Math.min(key.length, STEM_LENGTH)]!
-    if (!clues.has(key)) clues.set(key, { key, commonness, weight })
+/** Where spaces don't mark words, overlapping pieces stand for them. */
+function piecesOf(run: string, length: number, worth: Worth): Clue[] {
+  return Array.from({ length: Math.max(1, run.length - length + 1) }, (_, at) => ({
+    key: run.slice(at, at + length),
+    ...worth,
+  }))
+}
+
+export function wordsOf(text: string): Clue[] {
+  const clues: Clue[] = []
+  for (const [word, dense, hiragana, alphabetic] of fold(text)
+    .replace(LINK_IN_TEXT, '')
+    .matchAll(RUN)) {
+    if (dense) clues.push(...piecesOf(word, 2, word.length > 1 ? WORD : SHORT_WORD))
+    else if (hiragana) clues.push(...piecesOf(word, 3, GRAMMAR))
+    else if (alphabetic) clues.push(...piecesOf(word, 4, PART_OF_WORD))
+    else if (word.length > 1) {
+      clues.push({ key: stemOf(word), ...(WORTH_BY_LENGTH[word.length] ?? WORD) })
+    }
   }
-  if (title !== link) wordsOf(title).forEach(word => add(word, 1))
-  wordsOf(note.slice(0, NOTE_START)).forEach(word => add(word, 0.5))
-  if (link) add(`//${domainOf(link)}`, 1.5)
-  return [...clues.values()]
+  return clues
+}
+
+/** A link saved without a title has no other words. */
+function pathOf(link: string): string {
+  return link.replace(/^\w+:\/\/[^/?#]*|[?#].*/g, '')
+}
+
+/** Each clue of a text once, where it counts most. */
+function distinctClues({ title, note, link }: ThoughtText): Clue[] {
+  const noted = wordsOf(note.slice(0, NOTE_START))
+  const share = Math.min(NOTE_WORD_WEIGHT, WHOLE_NOTE_WEIGHT / noted.length)
+  const clues = new Map<string, Clue>()
+  for (const clue of noted)
+    clues.set(clue.key, { ...clue, weight: clue.weight * share, inNote: true })
+  for (const clue of wordsOf(title === link ? pathOf(link) : title)) clues.set(clue.key, clue)
+  const domain = link && { key: `//${domainOf(link)}`, ...NAME }
+  return domain ? [...clues.values(), domain] : [...clues.values()]
+}
+
+export function keysOf(text: ThoughtText): string[] {
+  return distinctClues(text).map(clue => clue.key)
+}
+
+/** People, shops and places, known by their capitals unless the whole title is set in them. */
+function namesIn(title: string): string[] {
+  const names = title.match(CAPITALISED) ?? []
+  const headline = names.length > 2 || title === title.toUpperCase()
+  return headline ? [] : names.map(name => stemOf(fold(name)))
+}
+
+// Only texts that ask for a suggestion are kept, so thousands of filed thoughts cost nothing here.
+const knownClues = new WeakMap<ThoughtText, Clue[]>()
+
+export function cluesOf(text: ThoughtText): Clue[] {
+  let clues = knownClues.get(text)
+  if (!clues) {
+    const names = namesIn(text.title)
+    clues = distinctClues(text).map(clue =>
+      names.includes(clue.key) ? { ...clue, ...NAME } : clue
+    )
+    knownClues.set(text, clues)
+  }
+  return clues
 }

@@ -2,7 +2,8 @@ import { sameText, type Board, type Thought, type ThoughtText } from '../model/r
 import { compareText } from '../model/time'
 import type { Change } from '../ports/repository'
 import type { Catalog } from './catalog'
-import { cluesOf, wordsOf, type Clue } from './clues'
+import { cluesOf, keysOf, wordsOf, type Clue } from './clues'
+import { likeliestBoard, type BoardProfile } from './likeliestBoard'
 
 export interface Suggester {
   apply(changes: readonly Change[]): void
@@ -10,30 +11,27 @@ export interface Suggester {
   suggest(text: ThoughtText): string | null
 }
 
-/** How many thoughts a Board has, and how many of them hold each clue. */
-interface Tally {
-  size: number
-  counts: Map<string, number>
-}
+type Tally = Pick<BoardProfile, 'size' | 'counts'>
 
-const IMAGINED = 20
-const SURE = 4
-const LEAD = 2
+const NOTHING_FILED: Tally = { size: 0, counts: new Map() }
 
-const knownClues = new WeakMap<ThoughtText, Clue[]>()
-
+/** Learns where things go from what the user has filed, done thoughts included. */
 export function createSuggester(catalog: Catalog): Suggester {
-  const names = new Map<string, string[]>()
+  const names = new Map<string, Clue[]>()
   // Kept for deleted Boards too, since Undo or sync can bring one back without touching a thought.
   const tallies = new Map<string, Tally>()
+  // What was counted, rather than a change's `before`, so that hearing a change twice is harmless.
   const learned = new Map<string, Thought>()
+  // Holds until something is learned, which Done, Not now and a save to the Inbox never cause.
+  let current: { boards: BoardProfile[]; answers: WeakMap<ThoughtText, string | null> } | undefined
 
   function count(thought: Thought | undefined, step: 1 | -1): void {
     if (!thought?.boardId) return
     const tally = tallies.get(thought.boardId) ?? { size: 0, counts: new Map<string, number>() }
     tallies.set(thought.boardId, tally)
+    current = undefined
     tally.size += step
-    for (const { key } of cluesOf(thought)) {
+    for (const key of keysOf(thought)) {
       const total = (tally.counts.get(key) ?? 0) + step
       if (total > 0) tally.counts.set(key, total)
       else tally.counts.delete(key)
@@ -50,8 +48,16 @@ export function createSuggester(catalog: Catalog): Suggester {
   }
 
   function learnBoard(id: string, board: Board | undefined): void {
+    current = undefined
     if (board) names.set(id, wordsOf(board.name))
     else names.delete(id)
+  }
+
+  // In a fixed order, so that rounding can't make the answer depend on the order of changes.
+  function profiles(): BoardProfile[] {
+    return [...names]
+      .map(([id, name]) => ({ id, name, ...(tallies.get(id) ?? NOTHING_FILED) }))
+      .sort((a, b) => compareText(a.id, b.id))
   }
 
   catalog.boards.forEach(board => learnBoard(board.id, board))
@@ -65,27 +71,9 @@ export function createSuggester(catalog: Catalog): Suggester {
       }
     },
     suggest(text) {
-      const clues = knownClues.get(text) ?? cluesOf(text)
-      knownClues.set(text, clues)
-      const boards = [...names].map(([id, name]) => ({
-        id,
-        name,
-        tally: tallies.get(id),
-        score: 0,
-      }))
-      const filed = boards.reduce((sum, { tally }) => sum + (tally?.size ?? 0), 0)
-      for (const { key, commonness, weight } of clues) {
-        const total = boards.reduce((sum, { tally }) => sum + (tally?.counts.get(key) ?? 0), 0)
-        for (const board of boards) {
-          const size = board.tally?.size ?? 0
-          const here = board.tally?.counts.get(key) ?? 0
-          const elsewhere = (total - here + commonness * IMAGINED) / (filed - size + IMAGINED)
-          board.score += weight * Math.max(0, Math.log(here / (size + IMAGINED) / elsewhere))
-          if (board.name.includes(key)) board.score += SURE / board.name.length
-        }
-      }
-      const [best, next] = boards.sort((a, b) => b.score - a.score)
-      return best && best.score >= SURE && best.score - (next?.score ?? 0) >= LEAD ? best.id : null
+      const { boards, answers } = (current ??= { boards: profiles(), answers: new WeakMap() })
+      if (!answers.has(text)) answers.set(text, likeliestBoard(cluesOf(text), boards))
+      return answers.get(text) ?? null
     },
   }
 }
