@@ -62,6 +62,10 @@ const config: ExpoConfig = {
     // Set here because react-native-cloud-storage's plugin would add a public iCloud Drive folder.
     entitlements: {
       'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${BUNDLE_ID}`,
+      // The container stays empty. Without one, iOS doesn't say whether iCloud is signed in.
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.icloud-container-identifiers': [`iCloud.${BUNDLE_ID}`],
+      'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${BUNDLE_ID}`],
     },
   },
   android: {

@@ -34,6 +34,9 @@ function checkApp(project: Project): void {
 
   assert.deepEqual(readPlist(project, `${APP}/PersonalTaskReminder.entitlements`), {
     'com.apple.developer.ubiquity-kvstore-identifier': `$(TeamIdentifierPrefix)${BUNDLE_ID}`,
+    'com.apple.developer.icloud-services': ['CloudDocuments'],
+    'com.apple.developer.icloud-container-identifiers': [`iCloud.${BUNDLE_ID}`],
+    'com.apple.developer.ubiquity-container-identifiers': [`iCloud.${BUNDLE_ID}`],
     'com.apple.security.application-groups': [APP_GROUP],
   })
 }
