@@ -1,18 +1,26 @@
 // Tests name local times, and London has a clock change to get wrong.
 process.env.TZ = 'Europe/London'
 
-const expoTransform = {
-  '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }],
-}
+const transformFor = platform => ({
+  '\\.[jt]sx?$': [
+    'babel-jest',
+    { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+  ],
+})
+
+// Jest's resolver doesn't follow this package's pattern of exports.
+const chrono = { '^chrono-node/en$': require.resolve('chrono-node/en') }
 
 /** Screens and adapters run once as each phone platform, with only native modules mocked. */
 const phone = platform => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: 'mobile',
+  transform: transformFor(platform),
   testMatch: ['**/*.test.ts?(x)', `!**/*.${platform === 'ios' ? 'android' : 'ios'}.test.ts?(x)`],
   setupFiles: ['<rootDir>/testing/nativeMocks.js'],
   moduleNameMapper: {
+    ...chrono,
     '^@/(.*)$': '<rootDir>/$1',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
@@ -25,7 +33,12 @@ const phone = platform => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { displayName: 'core', rootDir: 'packages/core', transform: expoTransform },
+    {
+      displayName: 'core',
+      rootDir: 'packages/core',
+      transform: transformFor('ios'),
+      moduleNameMapper: chrono,
+    },
     phone('ios'),
     phone('android'),
   ],

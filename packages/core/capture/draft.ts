@@ -8,6 +8,11 @@ import { readListItems, type ListItem } from './listItems'
 import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text'
 
 const reviewRow = v.object({ id: v.string(), text: v.string(), checked: v.boolean() })
+const scannedPage = v.object({
+  photo: v.string(),
+  rowIds: v.array(v.string()),
+  leftOut: v.number(),
+})
 
 export const draftSchema = v.object({
   // Also the id of the thought it becomes, as each row's is, so that saving twice makes one.
@@ -23,13 +28,14 @@ export const draftSchema = v.object({
   remindAt: v.nullable(v.string()),
   // While there are rows the draft is under review as a list; title and note are its one-thought form.
   rows: v.nullable(v.array(reviewRow)),
+  pages: v.array(scannedPage),
 })
 
 export type Draft = v.InferOutput<typeof draftSchema>
 export type ReviewRow = v.InferOutput<typeof reviewRow>
 
 export function blankDraft(id: string, source: Source, boardId: string | null = null): Draft {
-  const empty = { title: '', note: '', link: null, remindAt: null, rows: null }
+  const empty = { title: '', note: '', link: null, remindAt: null, rows: null, pages: [] }
   return { id, source, boardId, linksStayText: false, ...empty }
 }
 

@@ -1,5 +1,6 @@
 import { find } from 'linkifyjs'
 import { isWebLink } from '../model/link'
+import type { Thought } from '../model/records'
 
 export interface FoundLink {
   href: string
@@ -57,10 +58,22 @@ export function asLink(text: string): string | null {
 }
 
 /** Equal for addresses that differ only in scheme, `www.`, a last slash or campaign tags. */
-export function linkIdentity(link: string): string {
+function linkIdentity(link: string): string {
   return link
     .replace(/^https?:\/\/(?:www\.)?([^/?#]*)/i, (_, host: string) => host.toLowerCase())
     .replace(/(?<=[?&])(?:utm_\w+|fbclid|gclid)=[^&#]*&?/g, '')
     .replace(/[?&](?=#|$)/, '')
     .replace(/\/(?=[?#]|$)/, '')
+}
+
+const identities = new WeakMap<Thought, string>()
+
+/** The newest thought that already has this link. */
+export function findSavedLink(thoughts: readonly Thought[], link: string): Thought | undefined {
+  const wanted = linkIdentity(link)
+  return thoughts.find(thought => {
+    if (thought.link === null) return false
+    if (!identities.has(thought)) identities.set(thought, linkIdentity(thought.link))
+    return identities.get(thought) === wanted
+  })
 }

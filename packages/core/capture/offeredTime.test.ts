@@ -5,9 +5,6 @@ import { TEST_NOW } from '../testing/device'
 import { TIMED_PHRASES, UNTIMED_PHRASES } from '../testing/timePhrases'
 import { offerTime } from './offeredTime'
 
-// Jest misreads chrono's export patterns; Metro and Node don't.
-jest.mock('chrono-node/en', () => require('chrono-node').en, { virtual: true })
-
 /** The offer in local time, with the year left out when it is 2027. */
 function offer(text: string, now = TEST_NOW, locale = 'en-GB'): string | null {
   const time = offerTime(text, now, locale)

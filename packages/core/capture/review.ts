@@ -7,7 +7,7 @@ import { oneLine, tidy } from './text'
 
 type Rows = readonly ReviewRow[]
 
-function withinRowLimit(rows: ReviewRow[]): ReviewRow[] {
+export function withinRowLimit(rows: ReviewRow[]): ReviewRow[] {
   if (rows.length > LIMITS.listRows) throw new Refusal('tooManyRows', rows.length)
   return rows
 }

@@ -1,0 +1,58 @@
+import type { Thought } from '../model/records'
+import { compareText, iso } from '../model/time'
+import { snoozedAt } from '../resurface/snooze'
+import { boardOf, type Catalog } from './catalog'
+
+/** The thoughts of the Inbox or of one Board, newest first. */
+export interface Shelf {
+  current: Thought[]
+  later: Thought[]
+  done: Thought[]
+}
+
+export type Fold = 'later' | 'done'
+
+export type ListEntry =
+  | Thought
+  | { type: 'day'; id: string; thoughts: Thought[] }
+  | { type: 'fold'; id: Fold; count: number; open: boolean }
+  | { type: 'clear'; id: 'clear' }
+
+export function shelve(catalog: Catalog, boardId: string | null, now: number): Shelf {
+  const isSnoozed = snoozedAt(now)
+  const shelf: Shelf = { current: [], later: [], done: [] }
+  for (const thought of catalog.thoughts) {
+    if ((boardOf(catalog.boards, thought)?.id ?? null) !== boardId) continue
+    shelf[thought.status === 'done' ? 'done' : isSnoozed(thought) ? 'later' : 'current'].push(
+      thought
+    )
+  }
+  return shelf
+}
+
+const FOLD_ORDER: Record<Fold, (a: Thought, b: Thought) => number> = {
+  later: (a, b) => compareText(a.snoozeUntil ?? '', b.snoozeUntil ?? ''),
+  done: (a, b) => compareText(b.completedAt ?? '', a.completedAt ?? ''),
+}
+
+/** The rows of a list: thoughts under their day, then Later and Done. */
+export function listEntries(shelf: Shelf, open: Record<Fold, boolean>): ListEntry[] {
+  let entries: ListEntry[] = []
+  let day: { type: 'day'; id: string; thoughts: Thought[] } | undefined
+  for (const thought of shelf.current) {
+    if (!day || thought.createdAt < day.id) {
+      day = { type: 'day', id: iso(new Date(thought.createdAt).setHours(0, 0, 0, 0)), thoughts: [] }
+      entries.push(day)
+    }
+    day.thoughts.push(thought)
+    entries.push(thought)
+  }
+  if (shelf.current.length + shelf.later.length === 0) entries.push({ type: 'clear', id: 'clear' })
+  for (const id of ['later', 'done'] as const) {
+    const thoughts = shelf[id]
+    if (thoughts.length > 0)
+      entries.push({ type: 'fold', id, count: thoughts.length, open: open[id] })
+    if (open[id]) entries = entries.concat([...thoughts].sort(FOLD_ORDER[id]))
+  }
+  return entries
+}
