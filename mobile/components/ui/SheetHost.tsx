@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { coveredProps } from './modality'
+import { SheetContext, useSheetStack, type SheetEntry } from './sheetStack'
+
+/** Draws the open sheets over the app, and keeps the app out of reach meanwhile. */
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
+  const sheets = useSheetStack(state => state.sheets)
+  const top = sheets.filter(sheet => !sheet.closing).at(-1)
+  return (
+    <>
+      <View style={styles.app} {...coveredProps(top !== undefined)}>
+        {children}
+      </View>
+      {sheets.map(sheet => (
+        <Layer key={sheet.id} sheet={sheet} covered={top !== undefined && top.id > sheet.id} />
+      ))}
+    </>
+  )
+}
+
+function Layer({
+  sheet: { id, closing, element },
+  covered,
+}: {
+  sheet: SheetEntry
+  covered: boolean
+}): ReactNode {
+  return <SheetContext value={{ id, closing, covered }}>{element}</SheetContext>
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } })

@@ -1,0 +1,69 @@
+import { duration, PRESSED_SCALE } from '@/constants/motion'
+import { createContext, use, useState, type ReactNode } from 'react'
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import { PressSurface } from './PressSurface'
+import { useTapRest } from './useTapRest'
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** What a screen reader says. Null lets the visible text speak. */
+  label: string | null
+  onPress(): void
+  /** Counts a double tap as one. For controls that act on whatever comes next. */
+  single?: boolean
+  /** For a button that stays on, such as the chosen chip. */
+  on?: boolean
+  style?: StyleProp<ViewStyle>
+  pressedStyle?: StyleProp<ViewStyle>
+  children?: ReactNode
+}
+
+/** True during a swipe: with a mouse, letting go would otherwise count as a tap. */
+export const TapsHeld = createContext(false)
+
+/** The base of everything that can be pressed. */
+export function Tap({
+  label,
+  onPress,
+  onLongPress,
+  single,
+  on,
+  style,
+  pressedStyle,
+  ...props
+}: TapProps): ReactNode {
+  const held = use(TapsHeld)
+  const [pressed, setPressed] = useState(false)
+  const [resting, rest] = useTapRest()
+  const press = (): void => {
+    if (held) return
+    if (single) rest()
+    onPress()
+  }
+  return (
+    <PressSurface
+      role="button"
+      aria-label={label ?? undefined}
+      aria-pressed={on}
+      accessibilityState={{ selected: on }}
+      {...props}
+      onPress={press}
+      onLongPress={onLongPress && (event => held || onLongPress(event))}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
+      style={[
+        styles.base,
+        style,
+        pressed && !held && (pressedStyle ?? styles.pressed),
+        props.disabled && styles.disabled,
+        resting && styles.resting,
+      ]}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  base: { transitionProperty: 'transform', transitionDuration: `${duration.press}ms` },
+  pressed: { transform: [{ scale: PRESSED_SCALE }], opacity: 0.8 },
+  disabled: { opacity: 0.45 },
+  resting: { pointerEvents: 'none' },
+})

@@ -1,0 +1,13 @@
+import type { TextInput, TextInputProps } from 'react-native'
+
+/** Return calls back instead of breaking the line, and the keyboard stays. */
+export function returnKeyProps(onReturn: () => void): TextInputProps {
+  return { submitBehavior: 'submit', onSubmitEditing: onReturn }
+}
+
+export function focusAtEnd(input: TextInput): void {
+  input.focus()
+}
+
+/** A field that wraps starts one line high and grows. */
+export const growingProps: TextInputProps = { multiline: true }

@@ -1,0 +1,44 @@
+export const forYou = {
+  title: 'For you',
+  empty: 'Nothing to look at right now',
+  emptyHint: 'A few of your thoughts will come back here, gently.',
+  capture: 'Capture',
+}
+
+export const inbox = {
+  title: 'Inbox',
+  empty: 'Inbox is clear.',
+  emptyHint: 'New thoughts wait here until you file them.',
+  later: 'Later · {{count, number}}',
+  done: 'Done · {{count, number}}',
+  hint: 'Swipe for Done or Not now. Hold to move.',
+  select: 'Select',
+  selectHint: 'Tap thoughts, or a day to take all of it.',
+  selected: '{{count, number}} selected',
+  selectDay: 'Select all from {{day}}',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  group: '{{count}} look like {{board}}',
+  groupTitle: 'These look like {{board}}',
+  fileGroup: 'File {{count}} in {{board}}',
+  search: 'Search',
+  searchPrompt: 'Find any thought',
+  searchHint: 'By its title, note or link, in every Board, done or not.',
+  noResults: 'Nothing matches',
+  noResultsHint: 'Try fewer or different words.',
+  results_one: '{{count, number}} result',
+  results_other: '{{count, number}} results',
+}
+
+export const sort = {
+  title: 'Sort',
+  progress: '{{position, number}} of {{total, number}}',
+  skip: 'Skip',
+  keys: 'Keys 1–9 file in the first nine Boards.',
+  finished: 'All sorted',
+  finishedHint: 'Everything has its place.',
+  finishedWithSkips: 'That’s everything for now',
+  skipped_one: 'The one you skipped is waiting in the Inbox.',
+  skipped_other: 'The {{count, number}} you skipped are waiting in the Inbox.',
+  leave: 'Go to Inbox',
+}

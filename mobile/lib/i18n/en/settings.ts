@@ -1,0 +1,58 @@
+export const settings = {
+  title: 'Settings',
+  appearance: 'Appearance',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  notifications: 'Notifications',
+  permission: { granted: 'On', denied: 'Off', undetermined: 'Not asked yet' },
+  askedLater: 'The app asks when you set your first reminder.',
+  ringing: 'Reminders ring at their time.',
+  unreadable_one:
+    '{{count}} stored record is damaged or from a newer version. It is set aside, untouched.',
+  unreadable_other:
+    '{{count}} stored records are damaged or from a newer version. They are set aside, untouched.',
+  about: 'About',
+  version: 'Version {{version}}',
+  aboutText:
+    'A calm place to put a thought down. There is no account: your thoughts stay on this device and, on iPhone and iPad, in your own iCloud.',
+}
+
+export const sync = {
+  title: 'iCloud sync',
+  state: { on: 'On', off: 'Off', unavailable: 'Unavailable', error: 'Error' },
+  reason: {
+    unsupported: 'iCloud sync is for iPhone and iPad. Everything is kept on this device.',
+    signedOut: 'Sign in to iCloud to sync. Everything is kept on this device.',
+    offline: 'You’re offline. Changes will sync when you’re connected.',
+    accountChanged: 'The iCloud account has changed, so sync has stopped.',
+    quota: 'iCloud has no more room for this app. Everything is kept on this device.',
+    damaged: 'A copy in iCloud couldn’t be read. Nothing on this device was lost.',
+    newerFormat: 'Another device has a newer version of the app. Update this one to sync.',
+    failed: 'The last sync didn’t finish. It will be tried again.',
+  },
+  last: 'Last synced {{time}}',
+  acceptAccount: 'Sync these thoughts to the new account',
+}
+
+export const backup = {
+  export: 'Export data',
+  exportFailed: 'Export failed — check free space.',
+  restoreFrom: 'Restore from backup',
+  restore: 'Restore',
+  confirm: 'Restore this backup?',
+  boards_one: '{{count, number}} Board',
+  boards_other: '{{count, number}} Boards',
+  adds: 'It adds {{boards}} and {{thoughts}}.',
+  updates_one: '{{count, number}} record is replaced by its newer version.',
+  updates_other: '{{count, number}} records are replaced by their newer versions.',
+  keeps: 'Nothing is deleted, and your newer edits are kept.',
+  nothingNew: 'Everything in this backup is already here.',
+  restored: 'Backup restored',
+  problem: {
+    notBackup: 'That file isn’t a backup from this app. Nothing was changed.',
+    cutOff: 'That backup is cut off or damaged. Nothing was changed.',
+    newer: 'That backup is from a newer version. Update the app first. Nothing was changed.',
+    tooLarge: 'That file is over 50 MB, too large for a backup. Nothing was changed.',
+    badRecord: 'That backup has a wrong value at {{place}}. Nothing was changed.',
+    unreadable: 'That file couldn’t be read. Nothing was changed.',
+  },
+}
