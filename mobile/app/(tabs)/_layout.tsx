@@ -1,0 +1,22 @@
+import { TabBar } from '@/components/shell/TabBar'
+import { discardHand } from '@/stores/forYou'
+import { refreshClock } from '@/stores/records'
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+
+function onTabFocus(name: string): void {
+  refreshClock()
+  if (name !== 'index') discardHand()
+}
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
+      tabBar={props => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="index" />
+    </Tabs>
+  )
+}

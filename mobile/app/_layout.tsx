@@ -1,0 +1,30 @@
+import { AppShell } from '@/components/shell/AppShell'
+import { Services } from '@/components/shell/Services'
+import { SheetHost } from '@/components/ui/SheetHost'
+import { startCrashReports } from '@/lib/crash/crashLogger'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
+
+// Whatever address opens the app, the tabs are underneath to go back to.
+export const unstable_settings = { anchor: '(tabs)' }
+
+const PASSING = { animation: 'none' } as const
+
+startCrashReports()
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppShell>
+      <SheetHost>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="capture" options={PASSING} />
+          <Stack.Screen name="share" options={PASSING} />
+        </Stack>
+      </SheetHost>
+      <Services />
+    </AppShell>
+  )
+}

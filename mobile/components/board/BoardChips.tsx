@@ -1,0 +1,136 @@
+import { gutter, space } from '@/constants/scales'
+import { context } from '@/lib/context'
+import { attempt } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { notifyProblem } from '@/stores/notice'
+import { useRecords } from '@/stores/records'
+import type { Board } from '@thoughts/core/model/records'
+import { createBoard, freshColor } from '@thoughts/core/organize/boards'
+import Inbox from 'lucide-react-native/icons/inbox'
+import Plus from 'lucide-react-native/icons/plus'
+import { useRef, useState, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { Chip } from '../ui/Chip'
+import { Dot } from '../ui/Dot'
+import { Icon } from '../ui/Icon'
+import { openSheet } from '../ui/sheetStack'
+import { BoardFormSheet } from './BoardFormSheet'
+
+const STARTERS = (['school', 'home', 'plans', 'personal'] as const).map(key =>
+  t(`boards.starters.${key}`)
+)
+
+/** A Board, or the name of a starter Board that a tap would create. */
+export type BoardChoice = Board | string
+
+/** Starters are offered while there are no Boards, and each keeps its place once it is created. */
+export function useBoardChoices(): BoardChoice[] {
+  const boards = [...useRecords(state => state.boards).values()]
+  const [starters] = useState(boards.length === 0 ? STARTERS : [])
+  const first = starters.map(name => boards.find(board => board.name === name) ?? name)
+  return [...first, ...boards.filter(board => !first.includes(board))]
+}
+
+export function boardIdFor(choice: BoardChoice, onProblem = notifyProblem): string | undefined {
+  if (typeof choice !== 'string') return choice.id
+  const color = freshColor(context.repository.list('board'))
+  return attempt(() => createBoard(context, { name: choice, color }), onProblem)?.id
+}
+
+interface Props {
+  choices: readonly BoardChoice[]
+  /** The chosen Board, null for the Inbox. Left out where a tap acts rather than chooses. */
+  value?: string | null
+  suggested?: string | null
+  withoutInbox?: boolean
+  /** One scrolling line, rather than as many lines as it takes. */
+  line?: boolean
+  onPick(boardId: string | null): void
+  onProblem?(message: string): void
+}
+
+export function BoardChips({
+  choices,
+  value,
+  suggested,
+  withoutInbox,
+  line,
+  onPick,
+  onProblem,
+}: Props): ReactNode {
+  const scroller = useRef<ScrollView>(null)
+  const chooses = value !== undefined
+  const pick = (choice: BoardChoice): void => {
+    const id = boardIdFor(choice, onProblem)
+    if (id) onPick(id)
+  }
+  const chips = (
+    <>
+      {!withoutInbox && (
+        <Chip
+          text={t('common.inbox')}
+          label={t('boards.fileIn', { board: t('common.inbox') })}
+          leading={<Icon glyph={Inbox} size="small" tone={value === null ? 'accent' : 'soft'} />}
+          on={chooses ? value === null : undefined}
+          onPress={() => onPick(null)}
+        />
+      )}
+      {choices.map((choice, place) => {
+        const board = typeof choice === 'string' ? undefined : choice
+        const name = typeof choice === 'string' ? choice : choice.name
+        const isSuggested = board !== undefined && board.id === suggested
+        const on = chooses ? board !== undefined && board.id === value : undefined
+        return (
+          <Chip
+            // By place, so that a starter and the Board it becomes are one control.
+            key={place}
+            text={name}
+            label={t(isSuggested ? 'boards.fileInSuggested' : 'boards.fileIn', { board: name })}
+            leading={<Dot tone={board?.color ?? 'outline'} hollow={!board} />}
+            on={on}
+            outlined={isSuggested}
+            single={!chooses}
+            onPress={() => pick(choice)}
+            onLayout={
+              line && on
+                ? ({ nativeEvent }) =>
+                    scroller.current?.scrollTo({
+                      x: nativeEvent.layout.x - LEAD_IN,
+                      animated: false,
+                    })
+                : undefined
+            }
+          />
+        )
+      })}
+      <Chip
+        text={t('boards.new')}
+        label={t('boards.new')}
+        leading={<Icon glyph={Plus} size="small" />}
+        onPress={() => openSheet(<BoardFormSheet onCreated={onPick} />)}
+      />
+    </>
+  )
+  if (!line) return <View style={styles.wrap}>{chips}</View>
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {chips}
+    </ScrollView>
+  )
+}
+
+// The chosen chip is scrolled into view with its neighbours to the left still showing.
+const LEAD_IN = 220
+
+const styles = StyleSheet.create({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: space.sm, paddingHorizontal: gutter },
+})

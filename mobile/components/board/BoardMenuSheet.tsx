@@ -1,0 +1,73 @@
+import { goBack } from '@/hooks/navigation'
+import { context } from '@/lib/context'
+import { t } from '@/lib/i18n'
+import { offerUndo, tryWrite } from '@/stores/notice'
+import { quote } from '@/stores/thoughtCommands'
+import type { Board } from '@thoughts/core/model/records'
+import { deleteBoard } from '@thoughts/core/organize/boards'
+import Palette from 'lucide-react-native/icons/palette'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactElement, ReactNode } from 'react'
+import { ChoiceSheet } from '../ui/ChoiceSheet'
+import { MenuRow } from '../ui/MenuRow'
+import { TitledSheet } from '../ui/Sheet'
+import { openSheet, useCloseSheet } from '../ui/sheetStack'
+import { BoardFormSheet } from './BoardFormSheet'
+
+function askToDelete({ id, name }: Board): ReactElement {
+  const count = context.repository.list('thought').filter(({ boardId }) => boardId === id).length
+  const remove = (thoughts: 'keep' | 'delete'): void => {
+    const reversals = tryWrite(() => deleteBoard(context, id, thoughts))
+    if (!reversals) return
+    goBack()
+    offerUndo(t('notice.deleted', { what: quote(name) }), reversals)
+  }
+  const choices = [
+    { label: t('boards.keepThoughts'), run: () => remove('keep') },
+    { label: t('boards.deleteThoughts'), destroys: true, run: () => remove('delete') },
+  ]
+  return (
+    <ChoiceSheet
+      title={t('boards.confirmDelete', { board: name })}
+      text={
+        count > 0
+          ? t('boards.confirmDeleteHint', { thoughts: t('common.thoughts', { count }) })
+          : undefined
+      }
+      choices={
+        count > 0
+          ? choices
+          : [{ label: t('common.delete'), destroys: true, run: () => remove('keep') }]
+      }
+    />
+  )
+}
+
+export function BoardMenuSheet({ board }: { board: Board }): ReactNode {
+  const close = useCloseSheet()
+  const goOn = (next: ReactElement): void => {
+    close()
+    openSheet(next)
+  }
+  return (
+    <TitledSheet title={board.name}>
+      <MenuRow
+        glyph={Pencil}
+        label={t('boards.rename')}
+        onPress={() => goOn(<BoardFormSheet editing={{ board, part: 'rename' }} />)}
+      />
+      <MenuRow
+        glyph={Palette}
+        label={t('boards.recolor')}
+        onPress={() => goOn(<BoardFormSheet editing={{ board, part: 'recolor' }} />)}
+      />
+      <MenuRow
+        glyph={Trash}
+        tone="danger"
+        label={t('common.delete')}
+        onPress={() => goOn(askToDelete(board))}
+      />
+    </TitledSheet>
+  )
+}

@@ -1,0 +1,58 @@
+import { dockClearance, gutter, space } from '@/constants/scales'
+import { useAppIsActive } from '@/hooks/useAppIsActive'
+import { afterPaint } from '@/lib/afterPaint'
+import { t } from '@/lib/i18n'
+import { noteCardsSeen, useCards, watchHand } from '@/stores/forYou'
+import { useIsFocused } from 'expo-router'
+import Leaf from 'lucide-react-native/icons/leaf'
+import { useEffect, useLayoutEffect, type ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { openCapture } from '../capture/openCapture'
+import { Dock } from '../shell/Dock'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { Header, Screen } from '../ui/Screen'
+import { useSheetIsOpen } from '../ui/sheetStack'
+import { ForYouCard } from './ForYouCard'
+
+export function ForYouScreen(): ReactNode {
+  const cards = useCards(state => state.cards)
+  const inFront = useIsFocused()
+  const appIsActive = useAppIsActive()
+  const uncovered = !useSheetIsOpen()
+  const undealt = cards === null
+
+  useLayoutEffect(() => (inFront ? watchHand() : undefined), [inFront, undealt])
+  useEffect(() => {
+    if (cards && inFront && appIsActive && uncovered) return afterPaint(() => noteCardsSeen(cards))
+  }, [cards, inFront, appIsActive, uncovered])
+
+  const shown = cards?.filter(card => card !== undefined)
+  return (
+    <Screen inTabs>
+      <Header title={t('forYou.title')} />
+      {shown?.length === 0 ? (
+        <EmptyState glyph={Leaf} title={t('forYou.empty')} hint={t('forYou.emptyHint')}>
+          <Button kind="washed" label={t('forYou.capture')} onPress={() => openCapture(null)} />
+        </EmptyState>
+      ) : (
+        <ScrollView contentContainerStyle={styles.stack}>
+          {/* By place, so that the button just tapped is the same one on the card that follows. */}
+          {shown?.map((thought, place) => (
+            <ForYouCard key={place} thought={thought} />
+          ))}
+        </ScrollView>
+      )}
+      <Dock />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  stack: {
+    gap: space.md,
+    paddingHorizontal: gutter,
+    paddingTop: space.sm,
+    paddingBottom: dockClearance,
+  },
+})

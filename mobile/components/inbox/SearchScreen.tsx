@@ -1,0 +1,69 @@
+import { gutter, space } from '@/constants/scales'
+import { useVisibleRecords } from '@/hooks/useVisibleRecords'
+import { afterPaint } from '@/lib/afterPaint'
+import { t } from '@/lib/i18n'
+import { prepareSearch, searchThoughts } from '@thoughts/core/organize/search'
+import Search from 'lucide-react-native/icons/search'
+import { useEffect, useState, type ReactNode } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { BackButton } from '../shell/BackButton'
+import { Snackbar } from '../shell/Snackbar'
+import { Field } from '../ui/Field'
+import { KeyboardSpace } from '../ui/KeyboardSpace'
+import { Screen } from '../ui/Screen'
+import { Text } from '../ui/Text'
+import { ThoughtList } from './ThoughtList'
+
+const PROMPT = { glyph: Search, title: t('inbox.searchPrompt'), hint: t('inbox.searchHint') }
+const NO_RESULTS = { glyph: Search, title: t('inbox.noResults'), hint: t('inbox.noResultsHint') }
+
+export function SearchScreen(): ReactNode {
+  const { thoughts } = useVisibleRecords()
+  const [query, setQuery] = useState('')
+  const results = searchThoughts(thoughts, query)
+  useEffect(() => afterPaint(() => prepareSearch(thoughts)), [thoughts])
+  return (
+    <Screen>
+      <View style={styles.bar}>
+        <BackButton />
+        <Field
+          boxed
+          autoFocus
+          label={t('inbox.search')}
+          placeholder={t('inbox.search')}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+          onReturn={() => Keyboard.dismiss()}
+          style={styles.field}
+        />
+      </View>
+      <Text aria-live="polite" variant="label" tone="soft" style={styles.inset}>
+        {results.length > 0 && t('inbox.results', { count: results.length })}
+      </Text>
+      <ThoughtList
+        withPlace
+        entries={results}
+        topFor={query}
+        empty={query.trim() ? NO_RESULTS : PROMPT}
+      />
+      <Snackbar style={styles.inset} />
+      <KeyboardSpace />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: gutter,
+    paddingVertical: space.md,
+  },
+  field: { flex: 1 },
+  inset: { paddingHorizontal: gutter, paddingBottom: space.xs },
+})

@@ -1,0 +1,76 @@
+import { gutter } from '@/constants/scales'
+import { t } from '@/lib/i18n'
+import { stopSelecting, toggleSelected, useSelection } from '@/stores/selection'
+import { act } from '@/stores/thoughtCommands'
+import type { Shelf } from '@thoughts/core/organize/listing'
+import Check from 'lucide-react-native/icons/check'
+import FolderInput from 'lucide-react-native/icons/folder-input'
+import Moon from 'lucide-react-native/icons/moon'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { MoveSheet } from '../board/MoveSheet'
+import { ActionBar } from '../shell/ActionBar'
+import { CloseButton } from '../shell/BackButton'
+import { Snackbar } from '../shell/Snackbar'
+import { Button } from '../ui/Button'
+import { useDismissKey } from '../ui/modality'
+import { Header } from '../ui/Screen'
+import { openSheet } from '../ui/sheetStack'
+
+/** Leaves out thoughts that have left the list since they were ticked. */
+function useSelectedIds({ current, later, done }: Shelf): string[] {
+  const ids = useSelection(state => state.ids)
+  return current
+    .concat(later, done)
+    .filter(({ id }) => ids?.has(id))
+    .map(({ id }) => id)
+}
+
+export function SelectionHeader({ shelf }: { shelf: Shelf }): ReactNode {
+  const count = useSelectedIds(shelf).length
+  const active = shelf.current.concat(shelf.later).map(({ id }) => id)
+  const hasAll = useSelection(({ ids }) => active.every(id => ids?.has(id)))
+  useDismissKey(true, stopSelecting)
+  return (
+    <Header
+      title={t('inbox.selected', { count })}
+      leading={<CloseButton onPress={stopSelecting} />}
+    >
+      <Button
+        label={t(hasAll ? 'inbox.selectNone' : 'inbox.selectAll')}
+        onPress={() => toggleSelected(active)}
+      />
+    </Header>
+  )
+}
+
+export function SelectionActions({
+  shelf,
+  boardId,
+}: {
+  shelf: Shelf
+  boardId: string | null
+}): ReactNode {
+  const ids = useSelectedIds(shelf)
+  const finish = (type: 'done' | 'notNow' | 'delete'): void => {
+    if (act({ type }, ids)) stopSelecting()
+  }
+  const move = (): void => openSheet(<MoveSheet ids={ids} from={boardId} onMoved={stopSelecting} />)
+  return (
+    <>
+      <Snackbar style={styles.snackbar} />
+      <ActionBar
+        disabled={ids.length === 0}
+        actions={[
+          { label: t('thought.move'), glyph: FolderInput, run: move },
+          { label: t('thought.done'), glyph: Check, run: () => finish('done') },
+          { label: t('thought.notNow'), glyph: Moon, run: () => finish('notNow') },
+          { label: t('common.delete'), glyph: Trash, run: () => finish('delete') },
+        ]}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ snackbar: { paddingHorizontal: gutter } })

@@ -1,0 +1,28 @@
+import { t } from '@/lib/i18n'
+import { openSystemSettings } from '@/lib/systemSettings'
+import { useServices } from '@/stores/services'
+import type { ReactNode } from 'react'
+import { settingsAction } from '../settings/settingsAction'
+import { Message } from '../ui/Message'
+
+/** Says what stands between a reminder and its ringing, with the way to mend it. */
+export function ReminderNotice({ onlyIfOff }: { onlyIfOff?: boolean }): ReactNode {
+  const access = useServices(state => state.reminderAccess)
+  const reminders = useServices(state => state.reminders)
+  if (access?.permission === 'denied') {
+    return (
+      <>
+        <Message kind="caution" text={t('reminder.off')} action={settingsAction('notifications')} />
+        {!openSystemSettings && <Message text={t('reminder.offInBrowser')} />}
+      </>
+    )
+  }
+  if (!access || onlyIfOff) return null
+  if (access.permission === 'undetermined') {
+    const ask = { label: t('reminder.allow'), run: () => void reminders?.askPermission() }
+    return <Message kind="caution" text={t('reminder.off')} action={ask} />
+  }
+  if (!access.exactAlarms)
+    return <Message kind="caution" text={t('reminder.inexact')} action={settingsAction('alarms')} />
+  return access.onlyWhileOpen && <Message text={t('reminder.onlyWhileOpen')} />
+}

@@ -1,0 +1,44 @@
+import { context } from '@/lib/context'
+import { explain } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { notifyProblem } from '@/stores/notice'
+import { useRecords } from '@/stores/records'
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
+import Download from 'lucide-react-native/icons/download'
+import type { ReactNode } from 'react'
+import { ChoiceSheet } from '../ui/ChoiceSheet'
+import { MenuRow } from '../ui/MenuRow'
+import { Message } from '../ui/Message'
+import { openSheet } from '../ui/sheetStack'
+import { SettingsCard } from './SettingsCard'
+
+async function exportData(): Promise<void> {
+  await (await import('@/stores/backup')).exportData()
+}
+
+async function restore(): Promise<void> {
+  const offer = await (await import('@/stores/backup')).chooseBackup()
+  if (!offer) return
+  const choices = [{ label: t('backup.restore'), run: offer.restore }]
+  openSheet(<ChoiceSheet title={t('backup.confirm')} text={offer.summary} choices={choices} />)
+}
+
+const run = (task: () => Promise<void>): void =>
+  void task().catch(error => notifyProblem(explain(error)))
+
+export function BackupCard(): ReactNode {
+  const unreadable = useRecords(() => context.repository.unreadableCount())
+  return (
+    <SettingsCard>
+      <MenuRow glyph={Download} label={t('backup.export')} onPress={() => run(exportData)} />
+      <MenuRow
+        glyph={ArchiveRestore}
+        label={t('backup.restoreFrom')}
+        onPress={() => run(restore)}
+      />
+      {unreadable > 0 && (
+        <Message kind="caution" text={t('settings.unreadable', { count: unreadable })} />
+      )}
+    </SettingsCard>
+  )
+}

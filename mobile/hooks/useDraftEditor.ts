@@ -1,0 +1,94 @@
+import { context } from '@/lib/context'
+import { attempt, explain } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { commitDraft, putDraft, useDrafts } from '@/stores/drafts'
+import { notify, offerUndo, type Notice } from '@/stores/notice'
+import { nameThoughts, placeName } from '@/stores/thoughtCommands'
+import {
+  blankDraft,
+  isBlank,
+  requireWithinInputLimit,
+  withTitleText,
+  type Draft,
+} from '@thoughts/core/capture/draft'
+import { iso } from '@thoughts/core/model/time'
+import { useState } from 'react'
+
+export interface DraftEditor {
+  problem: string | null
+  /** Says what has just happened, since the snackbar is out of sight behind a sheet. */
+  confirmation: Omit<Notice, 'expiresAt'> | null
+  report(problem: string | null): void
+  update(change: (draft: Draft) => Draft): void
+  typeTitle(text: string): void
+  typeNote(text: string): void
+  clear(): void
+  /** False if nothing was saved. */
+  save(): boolean
+  saveAndContinue(): void
+}
+
+/** Handlers read the store, not the last render, so that a fast second event sees the first. */
+export function useDraftEditor(key: string): DraftEditor {
+  const [problem, report] = useState<string | null>(null)
+  const [confirmation, confirm] = useState<DraftEditor['confirmation']>(null)
+
+  const update: DraftEditor['update'] = change => {
+    const draft = useDrafts.getState()[key] ?? blankDraft(context.newId(), 'typed')
+    report(null)
+    confirm(null)
+    attempt(() => putDraft(key, change(draft)), report)
+  }
+
+  return {
+    problem,
+    confirmation,
+    report,
+    update,
+    typeTitle: text =>
+      update(draft => {
+        // Words typed into an emptied draft owe nothing to how the earlier ones came.
+        const base = isBlank(draft) ? blankDraft(draft.id, 'typed', draft.boardId) : draft
+        const next = withTitleText(base, text, context.newId)
+        if (next.refusal) report(explain(next.refusal))
+        return next.draft
+      }),
+    typeNote: note =>
+      update(draft => {
+        requireWithinInputLimit(note)
+        return { ...draft, note }
+      }),
+    clear() {
+      const cleared = useDrafts.getState()[key]
+      if (!cleared) return
+      update(() => blankDraft(context.newId(), 'typed'))
+      const undo = { label: t('common.undo'), run: () => update(() => cleared) }
+      confirm({ text: t('capture.cleared'), action: undo })
+    },
+    save() {
+      const isList = !!useDrafts.getState()[key]?.rows
+      const saved = commitDraft(key, report)
+      if (!saved) return false
+      const place = placeName(saved[0]?.boardId ?? null)
+      if (!isList) notify(t('notice.saved', { place }))
+      else {
+        const ids = saved.map(({ id }) => id)
+        const fields = { deletedAt: iso(context.now()) }
+        offerUndo(
+          t('notice.savedNamed', { what: nameThoughts(ids), place }),
+          ids.map(id => ({ kind: 'thought', id, fields }))
+        )
+      }
+      return true
+    },
+    saveAndContinue() {
+      if (!useDrafts.getState()[key]?.title.trim()) return
+      const [thought] = commitDraft(key, report) ?? []
+      if (!thought) return
+      putDraft(key, blankDraft(context.newId(), 'typed', thought.boardId))
+      report(null)
+      const place = placeName(thought.boardId)
+      confirm({ text: t('notice.savedNamed', { what: nameThoughts([thought.id]), place }) })
+    },
+  }
+}

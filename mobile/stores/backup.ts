@@ -1,0 +1,59 @@
+import { backupFiles } from '@/lib/backup/backupFiles'
+import { context } from '@/lib/context'
+import { explain } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { BackupProblem } from '@thoughts/core/backup/backupProblem'
+import { exportBackup } from '@thoughts/core/backup/exportBackup'
+import { readBackup } from '@thoughts/core/backup/readBackup'
+import { planRestore, restoreBackup } from '@thoughts/core/backup/restore'
+import dayjs from 'dayjs'
+import { notify, notifyProblem, tryWrite } from './notice'
+
+export async function exportData(): Promise<void> {
+  const name = `thoughts-${dayjs(context.now()).format('YYYY-MM-DD')}.json`
+  await backupFiles
+    .save(name, exportBackup(context))
+    .catch(() => notifyProblem(t('backup.exportFailed')))
+}
+
+interface RestoreOffer {
+  summary: string
+  restore(): void
+}
+
+function offerRestore(text: string): RestoreOffer | undefined {
+  const backup = readBackup(text)
+  const { boards, thoughts, updated } = planRestore(context, backup).counts
+  if (boards + thoughts + updated === 0) return void notify(t('backup.nothingNew'))
+  const adds = t('backup.adds', {
+    boards: t('backup.boards', { count: boards }),
+    thoughts: t('common.thoughts', { count: thoughts }),
+  })
+  const lines = [
+    boards + thoughts > 0 && adds,
+    updated > 0 && t('backup.updates', { count: updated }),
+    t('backup.keeps'),
+  ]
+  return {
+    summary: lines.filter(Boolean).join(' '),
+    restore: () =>
+      tryWrite(() => {
+        restoreBackup(context, backup)
+        notify(t('backup.restored'))
+      }),
+  }
+}
+
+/** Asks for a file and checks all of it. Nothing is written until the offer is taken. */
+export async function chooseBackup(): Promise<RestoreOffer | undefined> {
+  try {
+    const text = await backupFiles.pick()
+    return text === null ? undefined : offerRestore(text)
+  } catch (error) {
+    return void notifyProblem(
+      error instanceof BackupProblem
+        ? t(`backup.problem.${error.reason}`, { place: error.place })
+        : explain(error)
+    )
+  }
+}

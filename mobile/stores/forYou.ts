@@ -1,0 +1,54 @@
+import { context } from '@/lib/context'
+import type { Thought } from '@thoughts/core/model/records'
+import { EMPTY_HAND, markShown, refillHand } from '@thoughts/core/resurface/hand'
+import { AppState } from 'react-native'
+import { create } from 'zustand'
+import { useRecords } from './records'
+
+/** Null until a hand is dealt. A slot with nothing to show is undefined. */
+export const useCards = create<{ cards: readonly (Thought | undefined)[] | null }>(() => ({
+  cards: null,
+}))
+
+let hand = EMPTY_HAND
+const shown = new Set<string>()
+
+function refill(): void {
+  const next = refillHand(context, hand, useRecords.getState(), context.now())
+  hand = next.hand
+  const { cards } = useCards.getState()
+  if (next.cards.some((card, slot) => !cards || card !== cards[slot])) {
+    useCards.setState({ cards: next.cards })
+  }
+}
+
+/** The next look at For you gets a new hand. */
+export function discardHand(): void {
+  hand = EMPTY_HAND
+  shown.clear()
+  useCards.setState({ cards: null })
+}
+
+/** Keeps the slots filled for as long as For you is the screen in front. */
+export function watchHand(): () => void {
+  refill()
+  return useRecords.subscribe(refill)
+}
+
+export function noteCardsSeen(cards: readonly (Thought | undefined)[]): void {
+  const fresh = cards.flatMap(card => (card && !shown.has(card.id) ? card.id : []))
+  fresh.forEach(id => shown.add(id))
+  try {
+    markShown(context, fresh)
+  } catch {
+    // With storage full the same cards come round again, which needs no message.
+  }
+}
+
+let wasInBackground = false
+AppState.addEventListener('change', state => {
+  if (state === 'background') wasInBackground = true
+  if (state !== 'active' || !wasInBackground) return
+  wasInBackground = false
+  discardHand()
+})

@@ -1,0 +1,77 @@
+import { context } from '@/lib/context'
+import { explain } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { blankDraft, isBlank, withTitleText, type Draft } from '@thoughts/core/capture/draft'
+import { draftFromShare, type SharedContent } from '@thoughts/core/capture/share'
+import { iso } from '@thoughts/core/model/time'
+import { create } from 'zustand'
+import { INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
+import { notify, notifyProblem, tryWrite } from './notice'
+
+/** The drafts from outside that are still to be shown, in turn. Dismissed ones only wait. */
+export const useOffers = create<{ keys: readonly string[] }>(() => ({
+  keys: waitingKeys(useDrafts.getState()),
+}))
+
+export function waitingKeys(drafts: ReturnType<typeof useDrafts.getState>): string[] {
+  return Object.keys(drafts)
+    .filter(key => key.startsWith(INCOMING_DRAFTS) && drafts[key] && !isBlank(drafts[key]))
+    .sort()
+}
+
+export function offer(keys: readonly string[]): void {
+  useOffers.setState(state => ({ keys: [...new Set([...state.keys, ...keys])] }))
+}
+
+export function finishOffer(key: string): void {
+  useOffers.setState(({ keys }) => ({ keys: keys.filter(other => other !== key) }))
+}
+
+let arrivals = 0
+
+function waitingTwin({ title, note, link }: Draft): string | undefined {
+  const drafts = useDrafts.getState()
+  return waitingKeys(drafts).find(key => {
+    const other = drafts[key]
+    return other?.title === title && other.note === note && other.link === link
+  })
+}
+
+function enqueue(draft: Draft): void {
+  const twin = waitingTwin(draft)
+  const key =
+    twin ?? `${INCOMING_DRAFTS}${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
+  if (!twin) tryWrite(() => putDraft(key, draft))
+  offer([key])
+}
+
+/** Stores a share at once, so that it survives whatever happens before the user looks at it. */
+export function receiveShare(
+  content: SharedContent,
+  { maybeReplay } = { maybeReplay: false }
+): void {
+  const received = tryWrite(() => draftFromShare(content, context.newId))
+  if (received === null && !maybeReplay) notify(t('capture.nothingToSave'))
+  if (!received) return
+  if (received.refusal) notifyProblem(explain(received.refusal))
+  if (!maybeReplay || waitingTwin(received.draft)) return enqueue(received.draft)
+  // A replay at launch looks just like sharing the same thing again, so the user has the last word.
+  notify(t('capture.sharedBefore'), {
+    label: t('capture.reviewAgain'),
+    run: () => enqueue(received.draft),
+  })
+}
+
+/** Text from the capture address goes beside a draft in progress, never over it. */
+export function receiveText(text: string): void {
+  const received = tryWrite(() =>
+    withTitleText(blankDraft(context.newId(), 'typed'), text, context.newId)
+  )
+  if (!received) return
+  if (received.refusal) notifyProblem(explain(received.refusal))
+  const typed = useDrafts.getState()[TYPED_DRAFT]
+  const inProgress = typed !== undefined && !isBlank(typed)
+  if (inProgress && !isBlank(received.draft)) return enqueue(received.draft)
+  if (!inProgress) tryWrite(() => putDraft(TYPED_DRAFT, received.draft))
+  offer([TYPED_DRAFT])
+}

@@ -1,0 +1,49 @@
+import { context } from '@/lib/context'
+import { attempt } from '@/lib/explain'
+import { t } from '@/lib/i18n'
+import { reverse, UNDO_WINDOW, type Reversal } from '@thoughts/core/organize/undo'
+import { create } from 'zustand'
+
+export interface Notice {
+  text: string
+  action?: { label: string; run(): void }
+  expiresAt: number
+}
+
+const PROBLEM_WINDOW = 2 * UNDO_WINDOW
+
+/** The snackbar's line, which is also the one pending undo: a newer notice replaces it. */
+export const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }))
+
+let expiry: ReturnType<typeof setTimeout> | undefined
+
+export function dismissNotice(): void {
+  clearTimeout(expiry)
+  useNotice.setState({ notice: null })
+}
+
+export function notify(text: string, action?: Notice['action'], life = UNDO_WINDOW): void {
+  clearTimeout(expiry)
+  expiry = setTimeout(dismissNotice, life)
+  useNotice.setState({ notice: { text, action, expiresAt: context.now() + life } })
+}
+
+export function notifyProblem(text: string): void {
+  notify(text, undefined, PROBLEM_WINDOW)
+}
+
+export function runNoticeAction(): void {
+  const { notice } = useNotice.getState()
+  dismissNotice()
+  // Timers stand still while a phone app is in the background.
+  if (notice && context.now() <= notice.expiresAt) notice.action?.run()
+}
+
+/** Runs a write, and shows its failure in the snackbar. */
+export function tryWrite<T>(write: () => T): T | undefined {
+  return attempt(write, notifyProblem)
+}
+
+export function offerUndo(text: string, reversals: readonly Reversal[]): void {
+  notify(text, { label: t('common.undo'), run: () => tryWrite(() => reverse(context, reversals)) })
+}

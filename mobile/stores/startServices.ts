@@ -1,0 +1,61 @@
+import { afterPaint } from '@/lib/afterPaint'
+import { context } from '@/lib/context'
+import { crashLogger } from '@/lib/crash/crashLogger'
+import { deviceLocale } from '@/lib/locale'
+import { speech } from '@/lib/voice/speech'
+import { refreshClock } from './records'
+import { useServices } from './services'
+import { startSuggesting } from './suggestions'
+
+type Stop = () => void
+
+/**
+ * Starts what the first screen doesn't need, one part per frame so that an early tap is answered.
+ * A part that fails doesn't hold back the others.
+ */
+export function startServices(openThought: (id: string) => void): Stop {
+  const set = useServices.setState
+  const parts: (() => Promise<Stop | void> | Stop | void)[] = [
+    async () => set({ voiceSupported: await speech.isSupported(deviceLocale) }),
+    async () => {
+      const { startReminders } = await import('@/lib/reminders/reminderService')
+      const reminders = startReminders({
+        onOpen(id) {
+          refreshClock()
+          openThought(id)
+        },
+        onAccess: reminderAccess => set({ reminderAccess }),
+      })
+      set({ reminders })
+      return reminders.stop
+    },
+    async () => set({ offerTime: (await import('@thoughts/core/capture/offeredTime')).offerTime }),
+    startSuggesting,
+    () => context.repository.purgeTombstones(),
+    async () => {
+      const { startSync } = await import('@/lib/sync/syncService')
+      const sync = startSync(syncStatus => set({ syncStatus }))
+      set({ sync })
+      return sync.stop
+    },
+    // Fetched now, so that a browser that goes offline can still export.
+    async () => void (await import('./backup')),
+  ]
+
+  const stops: Stop[] = []
+  let stopped = false
+  const startFrom = (index: number): void => {
+    const part = parts[index]
+    if (!part || stopped) return
+    Promise.resolve()
+      .then(part)
+      .then(stop => stop && (stopped ? stop() : stops.push(stop)), crashLogger.record)
+    afterPaint(() => startFrom(index + 1))
+  }
+  afterPaint(() => startFrom(0))
+
+  return () => {
+    stopped = true
+    stops.forEach(stop => stop())
+  }
+}
