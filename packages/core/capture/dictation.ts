@@ -55,13 +55,15 @@ export function startDictation(
     const startedAt = Date.now()
     let transcript = NOTHING_HEARD
 
-    function onEnd(problem: SpeechProblem | null): unknown {
-      if (problem && problem !== 'silence') return finish(problem)
+    function onEnd(problem: SpeechProblem | null): void {
       const wasShort = !transcript.phrases.length && Date.now() - startedAt < SHORT_RUN_MS
       shortRuns = wasShort ? shortRuns + 1 : 0
-      if (shortRuns >= MAX_SHORT_RUNS) return finish(problem ?? 'failed')
-      restartTimer = setTimeout(listen, RESTART_MS)
-      return update({ level: 0 })
+      if ((problem && problem !== 'silence') || shortRuns >= MAX_SHORT_RUNS) {
+        finish(problem ?? 'failed')
+      } else {
+        restartTimer = setTimeout(listen, RESTART_MS)
+        update({ level: 0 })
+      }
     }
 
     speech.start(locale, (event: SpeechEvent) => {

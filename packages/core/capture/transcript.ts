@@ -63,16 +63,16 @@ function startOfInterim(before: Transcript, text: string, quietFor: number): num
   const [hadWords, hasWords] = [utterance.join(' ').split(' ').length, text.split(' ').length]
   const isAfresh =
     quietFor >= PAUSE_MS
-      ? (hasWords < hadWords && has < had - 1) || !startsWith(text, utterance, REVISION)
+      ? (hasWords < hadWords && has < had) || !startsWith(text, utterance, REVISION)
       : quietFor >= BREATH_MS && has < had / 2
   return isAfresh ? phrases.length : utteranceStart
 }
 
 function startOfFinal({ phrases, utteranceStart, isFinal }: Transcript, text: string): number {
+  const earlierLetters = lettersOf(phrases.slice(0, utteranceStart).join('')).length
   const restatesAll =
     utteranceStart > 0 &&
-    alignWithStart(phrases.join(' '), text).changes <
-      alignWithStart(phrases.slice(0, utteranceStart).join(' '), '').changes * REVISION
+    alignWithStart(phrases.join(' '), text).changes < earlierLetters * REVISION
   if (restatesAll) return 0
   // iOS can repeat its last final, and Chrome on Android calls every growing result final.
   return !isFinal || startsWith(text, phrases.slice(utteranceStart), 0)

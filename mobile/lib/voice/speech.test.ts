@@ -1,0 +1,180 @@
+import { startDictation, type Dictation } from '@thoughts/core/capture/dictation'
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
+import { Platform } from 'react-native'
+import { speech } from './speech'
+
+const mockRequest = jest.fn()
+jest.mock(
+  '../../../node_modules/react-native-permissions/dist/commonjs/specs/NativeRNPermissions',
+  () => ({ request: (name: string) => mockRequest(name) })
+)
+jest.mock('expo-speech-recognition/build/ExpoSpeechRecognitionModule', () => ({
+  ExpoSpeechRecognitionModule: Object.assign(new globalThis.expo.EventEmitter(), {
+    start: jest.fn(),
+    abort: jest.fn(),
+    getSupportedLocales: jest.fn(),
+    isRecognitionAvailable: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
+  }),
+}))
+
+const native = jest.mocked(ExpoSpeechRecognitionModule)
+const isIos = Platform.OS === 'ios'
+const LOCALES = ['cmn-Hans-CN', 'de-AT', 'de-DE', 'en-AU', 'en-GB', 'en-US']
+const settle = (ms = 0) => jest.advanceTimersByTimeAsync(ms)
+const lastOptions = () => native.start.mock.lastCall![0]
+
+const emit = (name: string, body: object | null = null) => native.emit(name as never, body as never)
+const say = (transcript: string, isFinal = false) =>
+  emit('result', {
+    isFinal,
+    results: transcript ? [{ transcript, confidence: 0, segments: [] }] : [],
+  })
+function fail(error: string) {
+  emit('error', { error, message: 'from the system' })
+  emit('end')
+}
+
+async function dictate(locale = 'en-GB') {
+  let state: Dictation
+  const { stop } = startDictation(speech, locale, next => (state = next))
+  await settle()
+  return { stop, state: () => state }
+}
+
+beforeEach(() => {
+  jest.useFakeTimers()
+  speech.stop()
+  jest.clearAllTimers()
+  jest.clearAllMocks()
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isIos ? '18.0' : 34)
+  mockRequest.mockResolvedValue('granted')
+  native.isRecognitionAvailable.mockReturnValue(true)
+  native.getSupportedLocales.mockResolvedValue({ locales: LOCALES, installedLocales: LOCALES })
+})
+
+test('it asks permission, listens on the device, and gives the microphone and the audio back', async () => {
+  const { stop, state } = await dictate()
+  expect(mockRequest.mock.calls.flat()).toEqual(
+    isIos
+      ? ['ios.permission.MICROPHONE', 'ios.permission.SPEECH_RECOGNITION']
+      : ['android.permission.RECORD_AUDIO']
+  )
+  expect(lastOptions()).toMatchObject({
+    lang: 'en-GB',
+    requiresOnDeviceRecognition: true,
+    continuous: true,
+  })
+  emit('start')
+  const levels = [-2, 5, 12].map(value => (emit('volumechange', { value }), state().level))
+  expect(levels).toEqual([0, 0.5, 1])
+  say('Buy stamps', true)
+  say(' call')
+  say(' Call the vet', true)
+  say('', true)
+  expect(stop().phrases).toEqual(['Buy stamps', 'Call the vet'])
+  expect(native.abort).toHaveBeenCalledTimes(1)
+  fail('aborted')
+  expect(native.setAudioSessionActiveIOS).toHaveBeenCalledTimes(isIos ? 1 : 0)
+})
+
+test("the last run's late events don't reach the next", async () => {
+  const first = await dictate()
+  emit('start')
+  first.stop()
+  const second = await dictate()
+  say('old words', true)
+  fail('aborted')
+  emit('start')
+  say('milk')
+  await settle(1000)
+  expect(second.state()).toMatchObject({ status: 'listening', phrases: ['milk'] })
+  expect(native.start).toHaveBeenCalledTimes(2)
+})
+
+test('stopping during the permission prompt never opens the microphone', async () => {
+  let answer = (_: string) => {}
+  mockRequest.mockReturnValueOnce(new Promise(resolve => (answer = resolve)))
+  ;(await dictate()).stop()
+  answer('granted')
+  await settle()
+  expect(native.start).not.toHaveBeenCalled()
+})
+
+test('a start that overtakes its abort is aborted again', async () => {
+  ;(await dictate()).stop()
+  emit('start')
+  expect(native.abort).toHaveBeenCalledTimes(2)
+})
+
+test.each(['denied', 'blocked'])('a %s permission is reported', async status => {
+  mockRequest.mockResolvedValue(status)
+  expect((await dictate()).state()).toMatchObject({ status: 'stopped', problem: 'denied' })
+  expect(native.start).not.toHaveBeenCalled()
+})
+
+test.each([
+  ['network', 'network'],
+  ['interrupted', 'interrupted'],
+  ['not-allowed', 'denied'],
+  ['audio-capture', 'failed'],
+])('the error %s is %s at once, with no end event, and the words stay', async (error, problem) => {
+  const { state } = await dictate()
+  emit('start')
+  say('milk')
+  emit('error', { error, message: '' })
+  expect(state()).toMatchObject({ status: 'stopped', phrases: ['milk'], problem })
+  expect(native.abort).toHaveBeenCalledTimes(1)
+})
+
+test('a missing on-device model falls back once; failing again means dictation is off', async () => {
+  const { state } = await dictate()
+  emit('start')
+  fail(isIos ? 'service-not-allowed' : 'language-not-supported')
+  await settle(500)
+  expect(native.start.mock.calls.map(([options]) => options.requiresOnDeviceRecognition)).toEqual([
+    true,
+    false,
+  ])
+  fail('service-not-allowed')
+  expect(state().problem).toBe('dictationOff')
+})
+
+test('with no list of locales and no continuous mode, as on Android 12, it restarts at each pause', async () => {
+  if (!isIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31)
+  native.getSupportedLocales.mockResolvedValue({ locales: [], installedLocales: [] })
+  const { stop } = await dictate('pl-PL')
+  for (const word of ['mleko', 'chleb']) {
+    expect(lastOptions()).toMatchObject({
+      lang: 'pl-PL',
+      requiresOnDeviceRecognition: false,
+      continuous: isIos,
+    })
+    emit('start')
+    say(word, true)
+    emit('end')
+    await settle(500)
+  }
+  expect(stop().phrases).toEqual(['mleko', 'chleb'])
+})
+
+test.each([
+  ['en-DE', 'en-US'],
+  ['en_AU', 'en-AU'],
+  ['de', 'de-DE'],
+  ['zh-Hans-CN', 'cmn-Hans-CN'],
+])('%s is heard as %s', async (locale, lang) => {
+  await dictate(locale)
+  expect(lastOptions().lang).toBe(lang)
+})
+
+test('support follows the list of locales, or without one whether there is a recognizer', async () => {
+  expect([await speech.isSupported('en-DE'), await speech.isSupported('cy-GB')]).toEqual([
+    true,
+    false,
+  ])
+  native.getSupportedLocales.mockRejectedValue(new Error('error_14'))
+  expect(await speech.isSupported('cy-GB')).toBe(true)
+  native.isRecognitionAvailable.mockReturnValue(false)
+  expect(await speech.isSupported('en-GB')).toBe(false)
+})
