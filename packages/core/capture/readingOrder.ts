@@ -4,12 +4,14 @@ import { withTypedMark } from './scanMarks'
 
 const UNIT = 'x|×|k?g|[mcd]?l|lbs?|oz|pts?|pints?|pcs?|pk|packs?|tins?|cans?|bags?|doz(?:en)?'
 const QUANTITY = new RegExp(
-  String.raw`^\(?[x×£$€]? ?[\d½¼¾]+(?:[.,/]\d+)? ?(?:${UNIT}|[£$€])?[.)]?$`,
+  String.raw`^\(?[x×£$€]? ?[\d½¼¾]+(?:[.,/]\d+)? ?(?:${UNIT}|[£$€])?[.)]?$` +
+    // A handwritten 1 is often read as a letter, or missed.
+    String.raw`|^[il|]? ?(?:kg?|g|l|x)?$`,
   'i'
 )
 
 // Distances in line heights.
-const GUTTER = 1
+const GUTTER = 0.7
 const WIDE_GUTTER = 3
 const MARGIN_WOBBLE = 1.5
 
@@ -122,19 +124,20 @@ function columnsOf(pieces: Piece[]): Piece[][] {
 
 /** How many lines start a column at this margin; 0 if it is no margin. */
 function marginSupport(pieces: Piece[], margin: number, height: number): number {
-  const clear = pieces.filter(piece => piece.right <= margin - height * GUTTER)
+  const clear = pieces.filter(piece => piece.right <= margin)
   const right = pieces.filter(piece => piece.left >= margin)
   const crossing = pieces.length - clear.length - right.length
   const starts = right.filter(piece => piece.left < margin + height * MARGIN_WOBBLE)
   if (clear.length < 2 || starts.length < 2 || crossing > clear.length) return 0
-  // A column starts nowhere left of its margin; a heading or a long item may only run over it.
+  // Lines that start just left of it show that the real margin is further over.
   const strays = pieces.filter(
     piece => piece.left < margin && piece.left > margin - height * MARGIN_WOBBLE
   )
   // Lines indented under headings are never level with them.
   const isBeside = starts.some(start => clear.some(piece => rise(piece, start) < 0.9))
-  const gutter = margin - Math.max(...clear.map(piece => piece.right))
-  return isBeside || gutter > height * WIDE_GUTTER ? Math.max(0, starts.length - strays.length) : 0
+  const gutter = margin - median(clear.map(piece => piece.right))
+  if (gutter < height * (isBeside ? GUTTER : WIDE_GUTTER)) return 0
+  return Math.max(0, starts.length - strays.length)
 }
 
 function rowsOf(column: Piece[]): string[] {

@@ -1,9 +1,9 @@
-// What recognizers make of hand-drawn marks. A lookalike letter is a mark only before a space, and
-// a lookalike Chinese character only outside Chinese text, so "Oats" and "口红" stay whole.
+// What recognizers make of hand-drawn marks. A lookalike letter is a mark only before a new word,
+// and a lookalike Chinese character only outside Chinese text, so "Oats" and "口红" stay whole.
 const ALONE = String.raw`(?![\u3040-\u9fff])`
 const TICK = new RegExp(String.raw`^(?:[√区]${ALONE}|×(?! ?\d))`)
 const BOX = new RegExp(
-  String.raw`^(?:[口囗ロ回〇]${ALONE}|\[[1|J]?(?= |$)(?! ?\])|[|lI1L]\]|[Oo0](?= |$))`
+  String.raw`^(?:[口囗ロ回〇]${ALONE}|\[[1|J]?(?= |$)(?! ?\])|[|lI1L]\]|[Oo0](?= |$|[A-Z][a-z]{2}))`
 )
 const BULLET = new RegExp(
   String.raw`^(?:[一ー]${ALONE}|[。、，°º_=~»|]+|[.,:]+(?!\d)|-{2,}|[-=]?>(?!\d))`

@@ -5,7 +5,8 @@ import { findRegions, type Region } from './regions'
 
 /** Detection runs on a small copy; the letters are then read from the photo itself. */
 const DETECTION_SIDE = 736
-const MIN_CONFIDENCE = 0.5
+/** Low, because a misread row is easier to notice and correct than a missing one. */
+const MIN_CONFIDENCE = 0.35
 const SURE = 0.9
 const ORIENTATION_SAMPLES = 3
 
@@ -38,7 +39,7 @@ async function detect(models: Models, photo: ImageBitmap): Promise<Region[]> {
   const [width, height] = [padded(photo.width), padded(photo.height)]
   const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true })!
   context.imageSmoothingQuality = 'high'
-  // The stretched copy underneath fills the padding with the photo's own colours.
+  // The photo's edge, stretched, fills the padding with something that can't be taken for text.
   context.drawImage(photo, 0, 0, 1, photo.height, 0, 0, width, height)
   context.drawImage(photo, 0, 0, photo.width * scale, photo.height * scale)
   const { values } = await models.detect(context.getImageData(0, 0, width, height))

@@ -8,6 +8,8 @@ export interface Reading {
 }
 
 const STRIP_HEIGHT = 48
+/** The model reads in fixed steps, and skips narrow handwritten letters unless they are widened. */
+const STRETCH = 1.3
 
 export async function readRegion(
   models: Models,
@@ -39,7 +41,7 @@ export async function readRegion(
 
 function cutStrip(photo: ImageBitmap, { x, y, width, height, angle }: Region): ImageData {
   const scale = STRIP_HEIGHT / height
-  const length = Math.max(STRIP_HEIGHT, Math.round(width * scale))
+  const length = Math.max(STRIP_HEIGHT, Math.round(width * scale * STRETCH))
   const context = new OffscreenCanvas(length, STRIP_HEIGHT).getContext('2d', {
     willReadFrequently: true,
   })!
@@ -47,7 +49,7 @@ function cutStrip(photo: ImageBitmap, { x, y, width, height, angle }: Region): I
   context.fillRect(0, 0, length, STRIP_HEIGHT)
   context.imageSmoothingQuality = 'medium'
   context.translate(length / 2, STRIP_HEIGHT / 2)
-  context.scale(scale, scale)
+  context.scale(scale * STRETCH, scale)
   context.rotate(-angle)
   context.drawImage(photo, -x, -y)
   return context.getImageData(0, 0, length, STRIP_HEIGHT)

@@ -16,20 +16,37 @@ const MIN_THICKNESS = 3
 const GROWTH = 1.8
 /** Shorter than this for its height, a region's shape says nothing about its direction. */
 const ELONGATED = 2.2
+/** Shorter than this, tall and hanging letters skew it, and the page's direction is safer. */
+const OWN_DIRECTION = 3.3
 
 /** Turns the detection model's map of chances into rectangles, all running roughly one way. */
 export function findRegions(chances: Float32Array, width: number): Region[] {
   const blobs = findBlobs(chances, width)
-  const own = blobs.map(blob => enclose(blob, longAxis(blob)))
-  const usual = usualAngle(own)
-  return own
-    .map((region, index) => {
-      const offUsual = Math.atan(Math.tan(region.angle - usual))
-      const hasDirection = region.width > region.height * ELONGATED * 1.5
-      return enclose(blobs[index]!, hasDirection ? usual + offUsual : usual)
-    })
-    .filter(region => Math.min(region.width, region.height) >= MIN_THICKNESS)
-    .map(grown)
+  const usual = usualAngle(blobs.map(blob => enclose(blob, longAxis(blob))))
+  const regionOf = (blob: Point[]): Region => {
+    const own = enclose(blob, longAxis(blob))
+    const hasDirection = own.width > own.height * OWN_DIRECTION
+    return enclose(blob, usual + (hasDirection ? Math.atan(Math.tan(own.angle - usual)) : 0))
+  }
+  // Words whose regions overlap are read as one, or the letter that they share is read twice.
+  let lines: { blob: Point[]; region: Region }[] = []
+  for (const blob of blobs) {
+    const core = regionOf(blob)
+    if (Math.min(core.width, core.height) < MIN_THICKNESS) continue
+    const touching = lines.filter(line => overlapOnOneLine(line.region, grown(core)))
+    const whole = blob.concat(...touching.map(line => line.blob))
+    lines = lines.filter(line => !touching.includes(line))
+    lines.push({ blob: whole, region: grown(regionOf(whole)) })
+  }
+  return lines.map(line => line.region)
+}
+
+function overlapOnOneLine(a: Region, b: Region): boolean {
+  const [cos, sin, x, y] = [Math.cos(a.angle), Math.sin(a.angle), b.x - a.x, b.y - a.y]
+  return (
+    Math.abs(x * cos + y * sin) < (a.width + b.width) / 2 &&
+    Math.abs(y * cos - x * sin) < Math.min(a.height, b.height) / 3
+  )
 }
 
 function findBlobs(chances: Float32Array, width: number): Point[][] {

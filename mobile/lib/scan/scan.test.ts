@@ -1,0 +1,193 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { Platform } from 'react-native'
+import { requestCamera } from './cameraAccess'
+import { photos } from './photos'
+import { textRecognizer } from './textRecognizer'
+
+const mockRecognize = jest.fn()
+const mockPick = jest.fn()
+const mockRequest = jest.fn()
+const mockSaved: { width: number; height: number }[] = []
+const mockUnreleased = new Set<object>()
+
+jest.mock('expo-mlkit-ocr/build/ExpoMlkitOcrModule', () => ({
+  recognizeText: (uri: string) => mockRecognize(uri),
+}))
+jest.mock('expo-image-picker/src/ExponentImagePicker', () => ({
+  launchImageLibraryAsync: (options: object) => mockPick(options),
+}))
+jest.mock(
+  '../../../node_modules/react-native-permissions/dist/commonjs/specs/NativeRNPermissions',
+  () => ({ request: (name: string) => mockRequest(name) })
+)
+// A picture here is a file that holds its size as JSON.
+jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => {
+  const { File, Paths } = require('expo-file-system')
+  const shared = (fields: object) => {
+    const object = { ...fields, release: () => mockUnreleased.delete(object) }
+    mockUnreleased.add(object)
+    return object
+  }
+  const image = (size: { width: number; height: number }) =>
+    shared({
+      ...size,
+      async saveAsync() {
+        const file = new File(Paths.cache, `copy-${mockSaved.push(size)}.jpg`)
+        file.write(JSON.stringify(size))
+        return { uri: file.uri, ...size, base64: null }
+      },
+    })
+  return {
+    manipulate(source: string | object) {
+      let resized: never
+      const context: object = shared({
+        resize: (size: never) => ((resized = size), context),
+        renderAsync: async () => image(resized ?? JSON.parse(new File(source).textSync())),
+      })
+      return context
+    },
+  }
+})
+
+function shot(content = '{"width":6000,"height":8000}', folder = Paths.cache): string {
+  const file = new File(folder, 'shot.jpg')
+  file.write(content)
+  return file.uri
+}
+const cached = () => Paths.cache.list().map(entry => entry.name)
+const box = (y: number, x = 40) => ({ x, y, width: 160, height: 50 })
+const line = (text: string, boundingBox: object) => ({
+  text,
+  boundingBox,
+  elements: [{ text, boundingBox }],
+})
+
+/** Vision sends one block sorted by height; ML Kit sends its blocks in any order. */
+function reply(...lines: ReturnType<typeof line>[]) {
+  const groups = Platform.OS === 'ios' ? [lines] : lines.map(each => [each]).reverse()
+  return {
+    text: '',
+    blocks: groups.map(group => ({ text: '', boundingBox: box(0), lines: group })),
+  }
+}
+
+beforeEach(() => {
+  mockRecognize.mockReset()
+  Paths.cache.create({ idempotent: true, intermediates: true })
+  Paths.cache.list().forEach(entry => entry.delete())
+})
+afterEach(() => expect(mockUnreleased.size).toBe(0))
+
+describe('recognize', () => {
+  test('reads a scaled-down copy of a 48-megapixel photo by column, then deletes the copy', async () => {
+    mockRecognize.mockResolvedValue(
+      reply(
+        line('milk', box(100)),
+        line('soap', box(104, 600)),
+        line('eggs', box(200)),
+        line('foil', box(204, 600))
+      )
+    )
+    const onStage = jest.fn()
+    expect(await textRecognizer.recognize(shot(), { onStage })).toEqual([
+      'milk',
+      'eggs',
+      'soap',
+      'foil',
+    ])
+    expect(mockSaved.at(-1)).toEqual({ width: 1536, height: 2048 })
+    expect(mockRecognize).toHaveBeenCalledWith(expect.stringMatching(/^file:.*copy-/))
+    expect(onStage.mock.calls).toEqual([['reading']])
+    expect(cached()).toEqual(['shot.jpg'])
+  })
+
+  test('keeps a line whose box is empty, and finds nothing on a blank page', async () => {
+    mockRecognize
+      .mockResolvedValueOnce(reply(line('rice', {}), line('milk', box(100))))
+      .mockResolvedValueOnce(reply())
+    expect(await textRecognizer.recognize(shot())).toEqual(['milk', 'rice'])
+    expect(await textRecognizer.recognize(shot())).toEqual([])
+  })
+
+  test('tells a file that is no picture from a failure, and names no file', async () => {
+    await expect(textRecognizer.recognize(shot('%PDF'))).rejects.toMatchObject({
+      reason: 'notPicture',
+    })
+    mockRecognize.mockRejectedValue(new Error('Failed to load image from: /private/list.jpg'))
+    await expect(textRecognizer.recognize(shot())).rejects.toMatchObject({
+      reason: 'failed',
+      message: 'failed',
+    })
+    expect(cached()).toEqual(['shot.jpg'])
+  })
+
+  test('a cancel does not wait for the recognizer, and its copy is still deleted', async () => {
+    const cancel = new AbortController()
+    let finish = (_: object) => {}
+    mockRecognize.mockImplementation(() => {
+      cancel.abort()
+      return new Promise(resolve => (finish = resolve))
+    })
+    const scan = () => textRecognizer.recognize(shot(), { signal: cancel.signal })
+    await expect(scan()).rejects.toMatchObject({ reason: 'cancelled' })
+    await expect(scan()).rejects.toMatchObject({ reason: 'cancelled' })
+    finish(reply())
+    await new Promise(resolve => setTimeout(resolve))
+    expect(mockRecognize).toHaveBeenCalledTimes(1)
+    expect(cached()).toEqual(['shot.jpg'])
+  })
+})
+
+describe('photos', () => {
+  test('a kept copy leaves the cache, is found after the app has moved, and can be discarded', async () => {
+    const source = shot('{"width":640,"height":480}')
+    const kept = await photos.keep(source)
+    photos.discard(source)
+    expect(cached()).toEqual([])
+    expect(JSON.parse(new File(kept).textSync())).toEqual({ width: 640, height: 480 })
+
+    const beforeUpdate = kept.replace(Paths.document.uri, 'file:///old-container/Documents/')
+    expect(await photos.resolve(beforeUpdate)).toBe(kept)
+    photos.discard(beforeUpdate)
+    expect(await photos.resolve(kept)).toBeNull()
+  })
+
+  test("the user's own files are never deleted", () => {
+    const album = new Directory('file:///storage/DCIM/')
+    album.create({ intermediates: true })
+    const original = shot('{}', album)
+    for (const uri of [
+      original,
+      `${Paths.cache.uri}../../storage/DCIM/shot.jpg`,
+      'content://media/1',
+    ])
+      photos.discard(uri)
+    expect(new File(original).exists).toBe(true)
+  })
+
+  test('choosing gives the copy that the picker made, or null', async () => {
+    mockPick.mockResolvedValueOnce({
+      canceled: false,
+      assets: [{ uri: 'file:///cache/ImagePicker/1.heic' }],
+    })
+    mockPick.mockResolvedValueOnce({ canceled: true, assets: null })
+    expect([await photos.choose(), await photos.choose()]).toEqual([
+      'file:///cache/ImagePicker/1.heic',
+      null,
+    ])
+    expect(mockPick).toHaveBeenCalledWith(
+      expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' })
+    )
+  })
+})
+
+test.each([
+  ['granted', 'granted'],
+  ['denied', 'denied'],
+  ['blocked', 'denied'],
+  ['unavailable', 'missing'],
+])('a camera that is %s is reported as %s', async (status, access) => {
+  mockRequest.mockResolvedValue(status)
+  expect(await requestCamera()).toBe(access)
+  expect(mockRequest).toHaveBeenLastCalledWith(`${Platform.OS}.permission.CAMERA`)
+})
