@@ -7,6 +7,8 @@ import { deviceStore } from '../storage/deviceStore'
 import { connectivity } from './connectivity'
 import { iCloudStore } from './iCloudStore'
 
+export type { SyncControls } from '@thoughts/core/sync/status'
+
 function after(delay: number, task: () => void): () => void {
   const timer = setTimeout(task, delay)
   return () => clearTimeout(timer)
