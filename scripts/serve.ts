@@ -12,6 +12,8 @@ const files = sirv(path.resolve(__dirname, '../mobile/dist'), {
   dev: true,
   etag: true,
   single: true,
+  // Any other address is the app's to answer, also one with a dot in it.
+  ignores: false,
   setHeaders(response, pathname) {
     // These files have their content's hash in their names.
     if (pathname.startsWith('/_expo/'))

@@ -1,5 +1,6 @@
 import { AppShell } from '@/components/shell/AppShell'
 import { Services } from '@/components/shell/Services'
+import { SheetSnackbar } from '@/components/shell/Snackbar'
 import { SheetHost } from '@/components/ui/SheetHost'
 import { startCrashReports } from '@/lib/crash/crashLogger'
 import { Stack } from 'expo-router'
@@ -24,6 +25,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen name="share" options={PASSING} />
         </Stack>
       </SheetHost>
+      <SheetSnackbar />
       <Services />
     </AppShell>
   )

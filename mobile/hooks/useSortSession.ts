@@ -53,7 +53,7 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
         return withStep(session, id, [])
       }
       const [reversals, text] = carryOut(command, [id])
-      notify(text, { label: t('common.undo'), run: back })
+      notify(text, { action: { label: t('common.undo'), run: back } })
       return withStep(session, id, reversals)
     })
   }

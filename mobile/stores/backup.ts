@@ -8,6 +8,7 @@ import { readBackup } from '@thoughts/core/backup/readBackup'
 import { planRestore, restoreBackup } from '@thoughts/core/backup/restore'
 import dayjs from 'dayjs'
 import { notify, notifyProblem, tryWrite } from './notice'
+import { useServices } from './services'
 
 export async function exportData(): Promise<void> {
   const name = `thoughts-${dayjs(context.now()).format('YYYY-MM-DD')}.json`
@@ -40,6 +41,10 @@ function offerRestore(text: string): RestoreOffer | undefined {
       tryWrite(() => {
         restoreBackup(context, backup)
         notify(t('backup.restored'))
+        const { reminders, reminderAccess } = useServices.getState()
+        const hasReminders = backup.reminders.some(({ state }) => state === 'scheduled')
+        if (hasReminders && reminderAccess?.permission === 'undetermined')
+          void reminders?.askPermission()
       }),
   }
 }

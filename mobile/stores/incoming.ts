@@ -51,15 +51,13 @@ export function receiveShare(
   { maybeReplay } = { maybeReplay: false }
 ): void {
   const received = tryWrite(() => draftFromShare(content, context.newId))
-  if (received === null && !maybeReplay) notify(t('capture.nothingToSave'))
+  if (received === null && !maybeReplay) notify(t('capture.nothingToSave'), { urgent: true })
   if (!received) return
   if (received.refusal) notifyProblem(explain(received.refusal))
   if (!maybeReplay || waitingTwin(received.draft)) return enqueue(received.draft)
   // A replay at launch looks just like sharing the same thing again, so the user has the last word.
-  notify(t('capture.sharedBefore'), {
-    label: t('capture.reviewAgain'),
-    run: () => enqueue(received.draft),
-  })
+  const action = { label: t('capture.reviewAgain'), run: () => enqueue(received.draft) }
+  notify(t('capture.sharedBefore'), { action, urgent: true })
 }
 
 /** Text from the capture address goes beside a draft in progress, never over it. */

@@ -7,6 +7,8 @@ import { create } from 'zustand'
 export interface Notice {
   text: string
   action?: { label: string; run(): void }
+  /** Shown even over a sheet, because it may be about that sheet. */
+  urgent?: boolean
   expiresAt: number
 }
 
@@ -22,14 +24,17 @@ export function dismissNotice(): void {
   useNotice.setState({ notice: null })
 }
 
-export function notify(text: string, action?: Notice['action'], life = UNDO_WINDOW): void {
+export function notify(
+  text: string,
+  { life = UNDO_WINDOW, ...extras }: Pick<Notice, 'action' | 'urgent'> & { life?: number } = {}
+): void {
   clearTimeout(expiry)
   expiry = setTimeout(dismissNotice, life)
-  useNotice.setState({ notice: { text, action, expiresAt: context.now() + life } })
+  useNotice.setState({ notice: { text, ...extras, expiresAt: context.now() + life } })
 }
 
 export function notifyProblem(text: string): void {
-  notify(text, undefined, PROBLEM_WINDOW)
+  notify(text, { urgent: true, life: PROBLEM_WINDOW })
 }
 
 export function runNoticeAction(): void {
@@ -45,5 +50,6 @@ export function tryWrite<T>(write: () => T): T | undefined {
 }
 
 export function offerUndo(text: string, reversals: readonly Reversal[]): void {
-  notify(text, { label: t('common.undo'), run: () => tryWrite(() => reverse(context, reversals)) })
+  const run = (): void => tryWrite(() => reverse(context, reversals))
+  notify(text, { action: { label: t('common.undo'), run } })
 }

@@ -29,7 +29,12 @@ export function startServices(openThought: (id: string) => void): Stop {
       set({ reminders })
       return reminders.stop
     },
-    async () => set({ offerTime: (await import('@thoughts/core/capture/offeredTime')).offerTime }),
+    async () => {
+      const { offerTime } = await import('@thoughts/core/capture/offeredTime')
+      // The first reading compiles its patterns, which would stall the first keystroke.
+      offerTime('tomorrow at 5', context.now(), deviceLocale)
+      set({ offerTime })
+    },
     startSuggesting,
     () => context.repository.purgeTombstones(),
     async () => {

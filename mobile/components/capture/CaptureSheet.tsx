@@ -55,7 +55,10 @@ export function CaptureSheet({ draftKey, startListening = false }: Props): React
       tryWrite(() => putDraft(draftKey, draft))
       offer([draftKey])
     }
-    notify(t('capture.discarded'), { label: t('common.undo'), run: bringBack })
+    notify(t('capture.discarded'), {
+      action: { label: t('common.undo'), run: bringBack },
+      urgent: true,
+    })
   }
   const endListening = (problem: Dictation['problem']): void => {
     setListening(false)

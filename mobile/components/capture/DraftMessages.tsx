@@ -14,6 +14,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Message } from '../ui/Message'
+import { useCloseSheet } from '../ui/sheetStack'
 import { useAnnouncement } from '../ui/useAnnouncement'
 
 interface Props {
@@ -64,14 +65,16 @@ function AlreadySaved({ link, draftId }: { link: string; draftId: string }): Rea
 export function WaitingDrafts({ onScan }: { onScan(): void }): ReactNode {
   const count = useDrafts(drafts => waitingKeys(drafts).length)
   const hasScan = useDrafts(drafts => drafts[SCAN_DRAFT] !== undefined)
+  const close = useCloseSheet()
   const label = t('capture.resume')
+  const openShares = (): void => {
+    close()
+    offer(waitingKeys(useDrafts.getState()))
+  }
   return (
     <>
       {count > 0 && (
-        <Message
-          text={t('capture.waiting', { count })}
-          action={{ label, run: () => offer(waitingKeys(useDrafts.getState())) }}
-        />
+        <Message text={t('capture.waiting', { count })} action={{ label, run: openShares }} />
       )}
       {hasScan && <Message text={t('capture.scanWaiting')} action={{ label, run: onScan }} />}
     </>

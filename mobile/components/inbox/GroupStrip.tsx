@@ -4,10 +4,12 @@ import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { useSelection } from '@/stores/selection'
 import type { Thought } from '@thoughts/core/model/records'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
+import { Icon } from '../ui/Icon'
 import { openSheet } from '../ui/sheetStack'
 import { Text } from '../ui/Text'
 import { GroupSheet } from './GroupSheet'
@@ -44,6 +46,7 @@ export function GroupStrip({ unsorted }: { unsorted: readonly Thought[] }): Reac
               text={text}
               label={text}
               leading={<Dot tone={board.color} />}
+              trailing={<Icon glyph={ChevronRight} size="small" />}
               onPress={() => openSheet(<GroupSheet board={board} thoughts={thoughts} />)}
             />
           )

@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { BackButton } from '../shell/BackButton'
-import { Snackbar } from '../shell/Snackbar'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Field } from '../ui/Field'
 import { KeyboardSpace } from '../ui/KeyboardSpace'
 import { Screen } from '../ui/Screen'
@@ -37,19 +37,21 @@ export function SearchScreen(): ReactNode {
           value={query}
           onChangeText={setQuery}
           onReturn={() => Keyboard.dismiss()}
-          style={styles.field}
+          style={styles.fill}
         />
       </View>
       <Text aria-live="polite" variant="label" tone="soft" style={styles.inset}>
         {results.length > 0 && t('inbox.results', { count: results.length })}
       </Text>
-      <ThoughtList
-        withPlace
-        entries={results}
-        topFor={query}
-        empty={query.trim() ? NO_RESULTS : PROMPT}
-      />
-      <Snackbar style={styles.inset} />
+      <View style={styles.fill}>
+        <ThoughtList
+          withPlace
+          entries={results}
+          topFor={query}
+          empty={query.trim() ? NO_RESULTS : PROMPT}
+        />
+        <FloatingSnackbar />
+      </View>
       <KeyboardSpace />
     </Screen>
   )
@@ -64,6 +66,6 @@ const styles = StyleSheet.create({
     paddingRight: gutter,
     paddingVertical: space.md,
   },
-  field: { flex: 1 },
+  fill: { flex: 1 },
   inset: { paddingHorizontal: gutter, paddingBottom: space.xs },
 })

@@ -1,4 +1,3 @@
-import { gutter } from '@/constants/scales'
 import { t } from '@/lib/i18n'
 import { stopSelecting, toggleSelected, useSelection } from '@/stores/selection'
 import { act } from '@/stores/thoughtCommands'
@@ -8,11 +7,9 @@ import FolderInput from 'lucide-react-native/icons/folder-input'
 import Moon from 'lucide-react-native/icons/moon'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { MoveSheet } from '../board/MoveSheet'
 import { ActionBar } from '../shell/ActionBar'
 import { CloseButton } from '../shell/BackButton'
-import { Snackbar } from '../shell/Snackbar'
 import { Button } from '../ui/Button'
 import { useDismissKey } from '../ui/modality'
 import { Header } from '../ui/Screen'
@@ -58,19 +55,14 @@ export function SelectionActions({
   }
   const move = (): void => openSheet(<MoveSheet ids={ids} from={boardId} onMoved={stopSelecting} />)
   return (
-    <>
-      <Snackbar style={styles.snackbar} />
-      <ActionBar
-        disabled={ids.length === 0}
-        actions={[
-          { label: t('thought.move'), glyph: FolderInput, run: move },
-          { label: t('thought.done'), glyph: Check, run: () => finish('done') },
-          { label: t('thought.notNow'), glyph: Moon, run: () => finish('notNow') },
-          { label: t('common.delete'), glyph: Trash, run: () => finish('delete') },
-        ]}
-      />
-    </>
+    <ActionBar
+      disabled={ids.length === 0}
+      actions={[
+        { label: t('thought.move'), glyph: FolderInput, run: move },
+        { label: t('thought.done'), glyph: Check, run: () => finish('done') },
+        { label: t('thought.notNow'), glyph: Moon, run: () => finish('notNow') },
+        { label: t('common.delete'), glyph: Trash, run: () => finish('delete') },
+      ]}
+    />
   )
 }
-
-const styles = StyleSheet.create({ snackbar: { paddingHorizontal: gutter } })

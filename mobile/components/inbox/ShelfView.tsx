@@ -3,7 +3,9 @@ import { startSelecting, stopSelecting, useSelection } from '@/stores/selection'
 import { listEntries, type Fold, type Shelf } from '@thoughts/core/organize/listing'
 import { useFocusEffect } from 'expo-router'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Dock } from '../shell/Dock'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Button } from '../ui/Button'
 import { SelectionActions, SelectionHeader } from './Selection'
 import { ThoughtList, type EmptyLook } from './ThoughtList'
@@ -30,12 +32,11 @@ export function ShelfView({ shelf, boardId, empty, strip, children }: Props): Re
     <>
       {selecting ? <SelectionHeader shelf={shelf} /> : children}
       {strip}
-      <ThoughtList entries={listEntries(shelf, open)} empty={empty} onToggleFold={toggleFold} />
-      {selecting ? (
-        <SelectionActions shelf={shelf} boardId={boardId} />
-      ) : (
-        <Dock boardId={boardId} />
-      )}
+      <View style={styles.fill}>
+        <ThoughtList entries={listEntries(shelf, open)} empty={empty} onToggleFold={toggleFold} />
+        {selecting ? <FloatingSnackbar /> : <Dock boardId={boardId} />}
+      </View>
+      {selecting && <SelectionActions shelf={shelf} boardId={boardId} />}
     </>
   )
 }
@@ -43,3 +44,5 @@ export function ShelfView({ shelf, boardId, empty, strip, children }: Props): Re
 export function SelectButton(): ReactNode {
   return <Button label={t('inbox.select')} onPress={startSelecting} />
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -18,7 +18,7 @@ import { ScrollView, View } from 'react-native'
 import { BoardChips, boardIdFor, useBoardChoices, type BoardChoice } from '../board/BoardChips'
 import { ActionBar } from '../shell/ActionBar'
 import { CloseButton } from '../shell/BackButton'
-import { Snackbar } from '../shell/Snackbar'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Facts } from '../thought/Facts'
 import { TextFields } from '../thought/TextFields'
 import { Button } from '../ui/Button'
@@ -56,7 +56,7 @@ export function SortScreen(): ReactNode {
             <Button kind="washed" label={t('sort.leave')} onPress={toInbox} />
           </EmptyState>
         )}
-        <Snackbar style={styles.snackbar} />
+        <FloatingSnackbar />
       </View>
       {thought && <SortControls thought={thought} choices={choices} step={step} />}
       <KeyboardSpace />
@@ -144,7 +144,6 @@ const useStyles = themed(palette => ({
     borderRadius: radius.lg,
     backgroundColor: palette.card,
   },
-  snackbar: { position: 'absolute', left: gutter, right: gutter, bottom: space.sm },
   controls: { maxHeight: '50%' },
   chips: {
     gap: space.xs,

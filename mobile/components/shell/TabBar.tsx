@@ -63,7 +63,7 @@ const useStyles = themed(palette => ({
     minHeight: size.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: space.xs,
+    paddingVertical: space.xs,
     borderRadius: radius.md,
   },
   label: { maxWidth: '100%', textAlign: 'center' },

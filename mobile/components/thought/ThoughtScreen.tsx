@@ -1,4 +1,4 @@
-import { gutter, space } from '@/constants/scales'
+import { dockClearance, gutter, space } from '@/constants/scales'
 import { goBack } from '@/hooks/navigation'
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { useRingTime } from '@/hooks/useRingTime'
@@ -24,7 +24,7 @@ import { ReminderChip } from '../reminder/ReminderChip'
 import { ReminderNotice } from '../reminder/ReminderNotice'
 import { BackButton } from '../shell/BackButton'
 import { MissingScreen } from '../shell/MissingScreen'
-import { Snackbar } from '../shell/Snackbar'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Button, IconButton } from '../ui/Button'
 import { ChoiceSheet } from '../ui/ChoiceSheet'
 import { KeyboardSpace } from '../ui/KeyboardSpace'
@@ -80,27 +80,29 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
       <Header quiet title={useHistoryLine(thought)} leading={<BackButton />}>
         <IconButton glyph={Trash} tone="soft" label={t('common.delete')} onPress={askToDelete} />
       </Header>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <TextFields editor={editor} />
-        <Section title={t('thought.link')}>
-          <LinkField editor={editor} />
-        </Section>
-        {isActive && (
-          <Section title={t('reminder.title')}>
-            <ReminderChip time={ringTime} onChange={time => setReminder(context, id, time)} />
-            {ringTime && <ReminderNotice />}
+      <View style={styles.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <TextFields editor={editor} />
+          <Section title={t('thought.link')}>
+            <LinkField editor={editor} />
           </Section>
-        )}
-        <Section title={t('thought.board')}>
-          <BoardChips
-            choices={choices}
-            value={boardId}
-            suggested={suggested}
-            onPick={to => act({ type: 'move', boardId: to }, [id])}
-          />
-        </Section>
-      </ScrollView>
-      <Snackbar style={styles.snackbar} />
+          {isActive && (
+            <Section title={t('reminder.title')}>
+              <ReminderChip time={ringTime} onChange={time => setReminder(context, id, time)} />
+              {ringTime && <ReminderNotice />}
+            </Section>
+          )}
+          <Section title={t('thought.board')}>
+            <BoardChips
+              choices={choices}
+              value={boardId}
+              suggested={suggested}
+              onPick={to => act({ type: 'move', boardId: to }, [id])}
+            />
+          </Section>
+        </ScrollView>
+        <FloatingSnackbar />
+      </View>
       <View style={styles.footer}>
         {isActive && (
           <Button
@@ -127,8 +129,8 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: gutter, paddingBottom: space.xxl },
-  snackbar: { paddingHorizontal: gutter },
+  content: { paddingHorizontal: gutter, paddingBottom: dockClearance },
+  fill: { flex: 1 },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,5 @@
 import { duration, PRESSED_SCALE } from '@/constants/motion'
-import { createContext, use, useState, type ReactNode } from 'react'
+import { createContext, use, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { PressSurface } from './PressSurface'
 import { useTapRest } from './useTapRest'
@@ -34,6 +34,12 @@ export function Tap({
   const held = use(TapsHeld)
   const [pressed, setPressed] = useState(false)
   const [resting, rest] = useTapRest()
+  const heldLong = useRef(false)
+  const longPress: TapProps['onLongPress'] = event => {
+    if (held) return
+    heldLong.current = true
+    onLongPress?.(event)
+  }
   const press = (): void => {
     if (held) return
     if (single) rest()
@@ -47,7 +53,12 @@ export function Tap({
       accessibilityState={{ selected: on }}
       {...props}
       onPress={press}
-      onLongPress={onLongPress && (event => held || onLongPress(event))}
+      onLongPress={onLongPress && longPress}
+      onTouchEnd={event => {
+        // A browser would click whatever the long press has just put under the finger.
+        if (heldLong.current && event.cancelable) event.preventDefault()
+        heldLong.current = false
+      }}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       style={[

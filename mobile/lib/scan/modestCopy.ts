@@ -1,25 +1,23 @@
-import {
-  ImageManipulator,
-  SaveFormat,
-  type ImageManipulatorContext,
-  type ImageRef,
-} from 'expo-image-manipulator'
-import { modestSize } from './photoSize'
+import { Image } from 'expo-image'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { LONGEST_SIDE } from './photoSize'
 import { failAs } from './scanProblems'
 
 /** Writes an upright, scaled-down JPEG to the cache. Loading applies the EXIF orientation. */
 export async function modestCopy(uri: string): Promise<string> {
+  // expo-image decodes straight to this size, where the manipulator would decode every pixel.
+  const modest = await Image.loadAsync(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE })
+    .catch(failAs('notPicture'))
+    // It also files a copy of what it loaded, and the app uses it for nothing else.
+    .finally(() => Image.clearDiskCache())
   // The garbage collector can't see how large these bitmaps are, so each is released by hand.
-  const original = await render(ImageManipulator.manipulate(uri)).catch(failAs('notPicture'))
-  const modest = await render(
-    ImageManipulator.manipulate(original).resize(modestSize(original))
-  ).finally(() => original.release())
-  const saved = await modest
+  const context = ImageManipulator.manipulate(modest)
+  const rendered = await context.renderAsync().finally(() => {
+    context.release()
+    modest.release()
+  })
+  const saved = await rendered
     .saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
-    .finally(() => modest.release())
+    .finally(() => rendered.release())
   return saved.uri
-}
-
-function render(context: ImageManipulatorContext): Promise<ImageRef> {
-  return context.renderAsync().finally(() => context.release())
 }

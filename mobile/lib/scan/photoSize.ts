@@ -1,5 +1,5 @@
 /** Enough for a full page of handwriting, and 12 MB in memory where 48 megapixels take 190. */
-const LONGEST_SIDE = 2048
+export const LONGEST_SIDE = 2048
 
 interface Size {
   width: number

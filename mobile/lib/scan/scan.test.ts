@@ -9,6 +9,7 @@ const mockPick = jest.fn()
 const mockRequest = jest.fn()
 const mockSaved: { width: number; height: number }[] = []
 const mockUnreleased = new Set<object>()
+const mockDiskCache = new Set<string>()
 
 jest.mock('expo-mlkit-ocr/build/ExpoMlkitOcrModule', () => ({
   recognizeText: (uri: string) => mockRecognize(uri),
@@ -20,34 +21,34 @@ jest.mock(
   '../../../node_modules/react-native-permissions/dist/commonjs/specs/NativeRNPermissions',
   () => ({ request: (name: string) => mockRequest(name) })
 )
+const mockShared = (fields: object) => {
+  const object = { ...fields, release: () => mockUnreleased.delete(object) }
+  mockUnreleased.add(object)
+  return object
+}
 // A picture here is a file that holds its size as JSON.
-jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => {
-  const { File, Paths } = require('expo-file-system')
-  const shared = (fields: object) => {
-    const object = { ...fields, release: () => mockUnreleased.delete(object) }
-    mockUnreleased.add(object)
-    return object
-  }
-  const image = (size: { width: number; height: number }) =>
-    shared({
-      ...size,
-      async saveAsync() {
-        const file = new File(Paths.cache, `copy-${mockSaved.push(size)}.jpg`)
-        file.write(JSON.stringify(size))
-        return { uri: file.uri, ...size, base64: null }
-      },
-    })
-  return {
-    manipulate(source: string | object) {
-      let resized: never
-      const context: object = shared({
-        resize: (size: never) => ((resized = size), context),
-        renderAsync: async () => image(resized ?? JSON.parse(new File(source).textSync())),
-      })
-      return context
-    },
-  }
-})
+jest.mock('expo-image/src/ExpoImage', () => ({}))
+jest.mock('expo-image/src/ImageModule', () => ({
+  async loadAsync({ uri }, { maxWidth, maxHeight }) {
+    const { File } = require('expo-file-system')
+    const { width, height } = JSON.parse(new File(uri).textSync())
+    const scale = Math.min(1, maxWidth / width, maxHeight / height)
+    mockDiskCache.add(uri)
+    return mockShared({ width: width * scale, height: height * scale })
+  },
+  clearDiskCache: async () => mockDiskCache.clear(),
+}))
+jest.mock('expo-image-manipulator/src/NativeImageManipulatorModule', () => ({
+  manipulate({ width, height }) {
+    const { File, Paths } = require('expo-file-system')
+    async function saveAsync() {
+      const file = new File(Paths.cache, `copy-${mockSaved.push({ width, height })}.jpg`)
+      file.write(JSON.stringify({ width, height }))
+      return { uri: file.uri, width, height, base64: null }
+    }
+    return mockShared({ renderAsync: async () => mockShared({ saveAsync }) })
+  },
+}))
 
 function shot(content = '{"width":6000,"height":8000}', folder = Paths.cache): string {
   const file = new File(folder, 'shot.jpg')
@@ -76,7 +77,7 @@ beforeEach(() => {
   Paths.cache.create({ idempotent: true, intermediates: true })
   Paths.cache.list().forEach(entry => entry.delete())
 })
-afterEach(() => expect(mockUnreleased.size).toBe(0))
+afterEach(() => expect([...mockUnreleased, ...mockDiskCache]).toEqual([]))
 
 describe('recognize', () => {
   test('reads a scaled-down copy of a 48-megapixel photo by column, then deletes the copy', async () => {

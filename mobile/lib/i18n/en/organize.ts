@@ -1,7 +1,7 @@
 export const forYou = {
   title: 'For you',
   empty: 'Nothing to look at right now',
-  emptyHint: 'A few of your thoughts will come back here, gently.',
+  emptyHint: 'Your thoughts come back here, a few at a time.',
   capture: 'Capture',
 }
 

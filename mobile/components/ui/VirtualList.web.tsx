@@ -1,0 +1,64 @@
+// FlashList's reused views would put a browser's tab and reading order out of step with the screen.
+'use no memo'
+
+import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual'
+import { useCallback, useLayoutEffect, useRef } from 'react'
+import type * as phone from './VirtualList'
+
+const TYPICAL_ROW = 60
+const SCROLLER = {
+  flex: 1,
+  minHeight: 0,
+  overflowY: 'auto',
+  overflowAnchor: 'none',
+  contain: 'strict',
+} as const
+
+export const VirtualList: typeof phone.VirtualList = function VirtualList({
+  items,
+  renderItem,
+  topFor,
+  paddingBottom,
+}) {
+  const scroller = useRef<HTMLDivElement>(null)
+  // eslint-disable-next-line react-hooks/incompatible-library -- the file opts out of the compiler
+  const virtualizer = useVirtualizer({
+    count: items.length,
+    getItemKey: useCallback((index: number) => items[index]?.id ?? index, [items]),
+    getScrollElement: () => scroller.current,
+    estimateSize: () => TYPICAL_ROW,
+    overscan: 2,
+    paddingEnd: paddingBottom,
+    initialRect: { width: innerWidth, height: innerHeight * 0.7 },
+    // Rows report their height once laid out, so no render forces a layout. A hidden screen
+    // measures as nothing, which is ignored so that the list keeps its place.
+    measureElement: (row, entry, { itemSizeCache, options, indexFromElement }) =>
+      entry?.contentRect.height ||
+      itemSizeCache.get(options.getItemKey(indexFromElement(row))) ||
+      TYPICAL_ROW,
+    observeElementRect: (instance, onRect) =>
+      observeElementRect(instance, rect => rect.height > 0 && onRect(rect)),
+  })
+  useLayoutEffect(() => {
+    if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 })
+  }, [topFor, virtualizer])
+
+  const rows = virtualizer.getVirtualItems()
+  return (
+    <div ref={scroller} style={SCROLLER}>
+      <div
+        style={{
+          boxSizing: 'border-box',
+          height: virtualizer.getTotalSize(),
+          paddingTop: rows[0]?.start,
+        }}
+      >
+        {rows.map(({ key, index }) => (
+          <div key={key} ref={virtualizer.measureElement} data-index={index}>
+            {renderItem(items[index]!)}
+          </div>
+        ))}
+      </div>
+    </div>
+  )
+}

@@ -1,0 +1,69 @@
+import { expect, test } from './support/app'
+
+const DATA = {
+  boards: ['Home'],
+  thoughts: [
+    { title: 'Bleed radiators', board: 'Home' },
+    { title: 'Fix tap', board: 'Home', status: 'done', completedAt: '2027-01-05T09:00:00.000Z' },
+  ],
+}
+
+test('a Board shows its active thoughts, folds its done ones, and can be renamed and recoloured', async ({
+  app,
+  page,
+}) => {
+  await app.open('/boards', DATA)
+  await app.tap('Home, 1 thought')
+  await page.reload()
+  await expect(app.rows).toHaveText(['Bleed radiators'])
+  await app.tap('Done · 1')
+  await expect.poll(app.titles).toEqual(['Bleed radiators', 'Fix tap'])
+
+  await app.tap('Board menu')
+  await app.tap('Rename')
+  await app.field('Name').fill('x'.repeat(43))
+  await app.tap('Save')
+  await expect(app.sheet).toContainText('A name can have 40 characters. This is 3 over.')
+  await app.field('Name').fill('  House ')
+  await app.tap('Save')
+  await app.tap('Board menu')
+  await app.tap('Recolour')
+  await app.tap(page.getByRole('radio', { name: 'Lagoon' }))
+  await app.tap('Save')
+  expect(await app.stored('board')).toMatchObject([{ name: 'House', color: 'lagoon' }])
+  await app.tap('Back')
+  await expect(page.getByRole('tab', { name: 'Boards' })).toBeVisible()
+})
+
+for (const [choice, left] of [
+  ['Move thoughts to Inbox', ['Bleed radiators']],
+  ['Delete thoughts too', []],
+] as const) {
+  test(`deleting a Board with "${choice}" can be undone`, async ({ app }) => {
+    await app.open('/boards', DATA)
+    await app.tap('Home, 1 thought')
+    await app.tap('Board menu')
+    await app.tap('Delete')
+    await app.tap(choice)
+    await expect(app.text('No Boards yet')).toBeVisible()
+    await app.tab('Inbox')
+    await expect(app.rows).toHaveText([...left])
+    await app.tap('Undo')
+    await app.tab('Boards')
+    await expect(app.button('Home, 1 thought')).toBeVisible()
+    expect(await app.stored()).toHaveLength(2)
+  })
+}
+
+for (const [address, message] of [
+  ['/thought/gone', 'This thought isn’t here'],
+  ['/board/gone', 'This Board isn’t here'],
+  ['/no/such.page', 'There is nothing at this address'],
+]) {
+  test(`${address} says that nothing is there`, async ({ app }) => {
+    await app.open(address)
+    await expect(app.text(message)).toBeVisible()
+    await app.tap('Go to For you')
+    await expect(app.text('Nothing to look at right now')).toBeVisible()
+  })
+}

@@ -1,0 +1,107 @@
+import { copyFileSync, mkdtempSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { expect, test, type App } from './support/app'
+import { executablePath } from './support/browser'
+import { choosePhoto, picture } from './support/tour'
+
+const film = path.join(mkdtempSync(path.join(tmpdir(), 'camera-')), 'list.mjpeg')
+copyFileSync(picture('three-lines.jpg'), film)
+test.use({
+  launchOptions: {
+    executablePath,
+    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`],
+  },
+  permissions: ['camera'],
+})
+
+const ENGINE = { timeout: 60_000 }
+const keptPhotos = (app: App) =>
+  app.page.evaluate(async () => (await (await caches.open('scan-photos')).keys()).length)
+
+for (const [way, shoot] of [
+  ['the camera', (app: App) => app.tap('Take photo')],
+  ['Choose photo', (app: App) => choosePhoto(app, picture('three-lines.jpg'))],
+] as const) {
+  test(`a handwritten list is read through ${way}, reviewed and saved`, async ({ app, page }) => {
+    const requests = []
+    page.on('request', request => requests.push(request.url()))
+    await app.open('/', { boards: ['Home'] })
+    await page.waitForLoadState('networkidle')
+    expect(requests.filter(url => /ocr|scan/i.test(url))).toEqual([])
+
+    await app.tap('Quick Capture')
+    await app.tap('Scan list')
+    await shoot(app)
+    await expect(app.reviewRows).toHaveCount(3, ENGINE)
+    await app.tap(app.reviewRows.last().getByRole('checkbox'))
+    await app.tap('File in Home')
+    await app.tap('Save 2 items')
+
+    await expect(app.snackbar).toContainText('Saved 2 thoughts to Home')
+    const [{ id: boardId }] = await app.stored('board')
+    expect(await app.stored()).toMatchObject(
+      ['Milk', 'Bread'].map(title => ({ title, boardId, source: 'scan' }))
+    )
+    await expect.poll(() => keptPhotos(app)).toBe(0)
+  })
+}
+
+test('pages add up, Retake replaces the last, and the review survives a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open('/scan')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.reviewRows).toHaveCount(3, ENGINE)
+  await app.field('Item 3').fill('6 eggs')
+  await app.tap('Add page')
+  await choosePhoto(app, picture('two-columns.jpg'))
+  await expect(app.button('Enlarge page 2')).toBeVisible(ENGINE)
+  await app.tap('Retake')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.reviewRows).toHaveCount(6, ENGINE)
+
+  await app.open('/')
+  await app.tap('Quick Capture')
+  await expect(app.sheet).toContainText('A scanned list is waiting')
+  await app.tap('Open')
+  await expect
+    .poll(async () => (await app.reviewTexts()).slice(0, 5))
+    .toEqual(['Milk', 'Bread', '6 eggs', 'Milk', 'Bread'])
+  await app.tap('Enlarge page 2')
+  await expect(page.getByRole('img', { name: 'Photo of page 2' }).first()).toBeVisible()
+  await app.tap('Close')
+  expect(await keptPhotos(app)).toBe(2)
+  await app.tap('Discard')
+  await app.tap(app.sheet.getByRole('button', { name: 'Discard' }))
+  await expect.poll(() => keptPhotos(app)).toBe(0)
+})
+
+test('no text, no picture and Cancel each leave the camera ready', async ({ app, page }) => {
+  await app.open('/scan')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await app.tap('Cancel')
+  await choosePhoto(app, { name: 'list.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('milk') })
+  await expect(page.getByRole('alert')).toContainText('isn’t a picture')
+  await choosePhoto(app, picture('blank.jpg'))
+  await expect(page.getByRole('alert')).toHaveText(
+    'No text found — try again with more light.',
+    ENGINE
+  )
+  await expect(app.button('Take photo')).toBeEnabled()
+  await expect.poll(() => keptPhotos(app)).toBe(0)
+})
+
+test('a denied camera is explained, and Choose photo still works', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('', 'NotAllowedError'))
+  })
+  await app.open('/scan')
+  await expect(app.text('Camera access is off')).toBeVisible()
+  await app.tap('Open Settings')
+  await expect(app.text(/beside the address bar/)).toBeVisible()
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.reviewRows).toHaveCount(3, ENGINE)
+})

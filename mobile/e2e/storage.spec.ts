@@ -1,0 +1,103 @@
+import { App, expect, test } from './support/app'
+
+test('two tabs see each other and overwrite nothing', async ({ app, context }) => {
+  await app.open('/inbox', { thoughts: ['Soup'] })
+  const other = new App(await context.newPage())
+  await other.open('/inbox')
+  await app.capture('From the first')
+  await other.capture('From the second')
+  await expect.poll(app.titles).toEqual(['From the second', 'From the first', 'Soup'])
+
+  await app.tap(app.row('Soup'))
+  await other.tap(other.row('Soup'))
+  await app.field('Title').fill('Lentil soup')
+  await expect(other.field('Title')).toHaveValue('Lentil soup')
+  await other.field('Note').fill('with cumin')
+  await expect(app.field('Note')).toHaveValue('with cumin')
+  expect((await app.stored())[2]).toMatchObject({ title: 'Lentil soup', note: 'with cumin' })
+})
+
+test('full storage says so and keeps the text until there is room', async ({ app, page }) => {
+  await app.open('/inbox')
+  await app.fillStorage()
+  await app.tap('Quick Capture')
+  await app.paste('Permission slip')
+  await app.tap('Save')
+  await expect(page.getByRole('alert')).toContainText('storage is full')
+  await page.keyboard.press('Escape')
+  await app.tap('Quick Capture')
+  await expect(app.field('Title')).toHaveValue('Permission slip')
+
+  await page.evaluate(() =>
+    Object.keys(localStorage).forEach(key => /^filler/.test(key) && localStorage.removeItem(key))
+  )
+  await app.tap('Save')
+  await expect(app.rows).toHaveText(['Permission slip'])
+})
+
+test('blocked storage says so instead of pretending to save', async ({ app, page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'localStorage', {
+      get() {
+        throw new DOMException('denied', 'SecurityError')
+      },
+    })
+  )
+  await app.open('/inbox')
+  await app.tap('Quick Capture')
+  await app.paste('Permission slip')
+  await app.tap('Save')
+  await expect(page.getByRole('alert')).toContainText('this browser blocks storage')
+  await expect(app.field('Title')).toHaveValue('Permission slip')
+})
+
+test('a damaged record is set aside, the rest load, and Settings says so', async ({
+  app,
+  page,
+}) => {
+  await app.open('/inbox', { thoughts: ['Soup'] })
+  await page.evaluate(() =>
+    localStorage.setItem('thoughts\\thought/broken', '{"v":1,"title":"Half')
+  )
+  await page.reload()
+  await expect(app.rows).toHaveText(['Soup'])
+  await app.tab('Settings')
+  await expect(app.text(/^1 stored record is damaged/)).toBeVisible()
+  expect(await page.evaluate(() => localStorage['thoughts\\thought/broken'])).toBe(
+    '{"v":1,"title":"Half'
+  )
+})
+
+test('Dark is true black from the first paint, and System follows the device', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings')
+  const screen = page.getByRole('main').locator('..')
+  await page.emulateMedia({ colorScheme: 'dark' })
+  await expect(screen).toHaveCSS('background-color', 'rgb(0, 0, 0)')
+  await page.emulateMedia({ colorScheme: 'light' })
+  await expect(screen).toHaveCSS('background-color', 'rgb(255, 255, 255)')
+  await app.tap(page.getByRole('radio', { name: 'Dark' }))
+  await expect(screen).toHaveCSS('background-color', 'rgb(0, 0, 0)')
+
+  await page.route('**/_expo/**', route => route.abort())
+  await page.reload()
+  await expect(page.locator('html')).toHaveCSS('background-color', 'rgb(0, 0, 0)')
+})
+
+test('a screen that fails offers a retry', async ({ app, page }) => {
+  await app.open('/', { thoughts: [{ title: 'Soup', remindAt: '2027-02-01T09:00:00.000Z' }] })
+  await page.addInitScript(() => {
+    const { DateTimeFormat } = Intl
+    Intl.DateTimeFormat = function (locale, options) {
+      if (options?.month && !window.mended) throw new RangeError('no calendar')
+      return new DateTimeFormat(locale, options)
+    }
+  })
+  await page.reload()
+  await expect(app.text('Something went wrong')).toBeVisible()
+  await page.evaluate(() => (window.mended = true))
+  await app.tap('Try again')
+  await expect(app.cards).toContainText(['Soup'])
+})

@@ -1,0 +1,141 @@
+import { expect, test as base, type Locator, type Page } from '@playwright/test'
+import { NOW, seed, storedRecords } from './records'
+
+export { expect }
+
+/** The app as a user meets it: by its labels, with a finger. */
+export class App {
+  taps = 0
+  constructor(readonly page: Page) {}
+
+  async open(address = '/', data?) {
+    if (data) await seed(this.page, storedRecords(data))
+    await this.page.goto(address)
+    await this.page.locator('[role=main]').first().waitFor({ state: 'attached' })
+  }
+
+  button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true })
+  field = (name: string) => this.page.getByRole('textbox', { name, exact: true })
+  text = (text: string | RegExp) =>
+    this.page.getByText(text, { exact: true }).filter({ visible: true })
+  get sheet() {
+    return this.page.getByRole('dialog')
+  }
+  get cards() {
+    return this.page.getByTestId('for-you-card').filter({ visible: true })
+  }
+  get rows() {
+    return this.page.getByTestId('thought-row').filter({ visible: true })
+  }
+  get reviewRows() {
+    return this.page.getByTestId('review-row')
+  }
+  get snackbar() {
+    return this.page.getByRole('status').filter({ visible: true })
+  }
+  row = (title: string) => this.rows.filter({ has: this.page.getByText(title, { exact: true }) })
+
+  async tap(target: string | RegExp | Locator) {
+    this.taps++
+    await (
+      typeof target === 'string' || target instanceof RegExp ? this.button(target) : target
+    ).tap()
+  }
+
+  async pressReturn() {
+    this.taps++
+    await this.page.keyboard.press('Enter')
+  }
+
+  tab = (name: string) => this.tap(this.page.getByRole('tab', { name }))
+  paste = (text: string) => this.page.keyboard.insertText(text)
+
+  async capture(title: string) {
+    await this.tap('Quick Capture')
+    await this.paste(title)
+    await this.tap('Save')
+    await this.sheetIsGone()
+  }
+
+  sheetIsGone = () => expect(this.page.locator('[role=dialog]')).toHaveCount(0)
+
+  /** Where a target is once nothing moves or covers it. */
+  async centre(target: Locator) {
+    await target.tap({ trial: true })
+    const { x, y, width, height } = await target.boundingBox()
+    return { x: x + width / 2, y: y + height / 2 }
+  }
+
+  /** A real touch: down, along `by` in small steps, an optional pause, and up. */
+  async touch(target: Locator, { by = [0, 0], hold = 0 }) {
+    const { x, y } = await this.centre(target)
+    const cdp = await this.page.context().newCDPSession(this.page)
+    const send = (type, touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints })
+    await send('touchStart', [{ x, y }])
+    for (let step = 1; step <= 8 && (by[0] || by[1]); step++) {
+      await send('touchMove', [{ x: x + (by[0] * step) / 8, y: y + (by[1] * step) / 8 }])
+    }
+    await this.page.waitForTimeout(hold)
+    await send('touchEnd', [])
+    await cdp.detach()
+  }
+
+  swipe = (target: Locator, side: 'left' | 'right') =>
+    this.touch(target, { by: [side === 'left' ? -160 : 160, 0] })
+  longPress = (target: Locator) => this.touch(target, { hold: 800 })
+
+  async doubleTap(target: Locator) {
+    const { x, y } = await this.centre(target)
+    await this.page.mouse.dblclick(x, y, { delay: 30 })
+  }
+
+  /** The first line of each row, from the top of the list down. */
+  titles = () =>
+    this.rows.evaluateAll(rows =>
+      rows
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map(row => row.querySelector('[dir=auto]').textContent)
+    )
+
+  reviewTexts = () =>
+    this.reviewRows.getByRole('textbox').evaluateAll(fields => fields.map(({ value }) => value))
+
+  /** Records that are stored and not deleted, newest first. */
+  stored = (kind = 'thought') =>
+    this.page.evaluate(
+      prefix =>
+        Object.keys(localStorage)
+          .filter(key => key.startsWith(prefix))
+          .map(key => JSON.parse(localStorage[key]))
+          .filter(record => record.deletedAt === null)
+          .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+      `thoughts\\${kind}/`
+    )
+
+  /** Leaves no room for another byte. */
+  fillStorage = () =>
+    this.page.evaluate(() => {
+      for (let size = 1 << 22, part = 0; size >= 1;) {
+        try {
+          localStorage.setItem(`filler${part++}`, 'x'.repeat(size))
+        } catch {
+          size >>= 1
+        }
+      }
+    })
+}
+
+/** Every test also checks that the app throws nothing and asks no other host for anything. */
+export const test = base.extend<{ app: App }>({
+  async app({ page, context, baseURL }, run) {
+    const faults = []
+    page.on('pageerror', error => faults.push(error.stack))
+    page.on('request', request => {
+      if (/^http/.test(request.url()) && !request.url().startsWith(baseURL))
+        faults.push(request.url())
+    })
+    await context.clock.install({ time: NOW })
+    await run(new App(page))
+    expect(faults).toEqual([])
+  },
+})

@@ -1,0 +1,64 @@
+import { newThought } from '@thoughts/core/model/records'
+import { iso, MINUTE } from '@thoughts/core/model/time'
+import { reminderIdFor } from '@thoughts/core/reminders/reminder'
+import { encodeRecord, keyOf } from '@thoughts/core/storage/codec'
+import { randomUUID } from 'node:crypto'
+
+/** Wednesday 6 January 2027, 10:00 in London. */
+export const NOW = Date.parse('2027-01-06T10:00:00Z')
+
+const COLORS = ['mint', 'sprout', 'lagoon', 'sage', 'pine', 'spruce']
+
+/**
+ * What storage holds for these Boards and thoughts. A thought is a title, or its fields with
+ * `board` (a name) and `remindAt`. They are given newest first, a minute apart.
+ */
+export function storedRecords({ boards = [], thoughts = [] }, now = NOW) {
+  const stamps = { updatedAt: iso(now - MINUTE), deletedAt: null }
+  const ids = new Map(boards.map(name => [name, randomUUID()]))
+  const records = boards.map((name, sortOrder) => [
+    'board',
+    {
+      id: ids.get(name),
+      name,
+      color: COLORS[sortOrder % 6],
+      sortOrder,
+      createdAt: stamps.updatedAt,
+      ...stamps,
+    },
+  ])
+  thoughts.forEach((given, place) => {
+    const { board, remindAt, ...fields } = typeof given === 'string' ? { title: given } : given
+    const createdAt = iso(now - (place + 1) * MINUTE)
+    const edits = { '5eed5eed': 1 }
+    const thought = newThought({
+      id: randomUUID(),
+      createdAt,
+      boardId: ids.get(board) ?? null,
+      edits,
+      ...fields,
+    })
+    records.push(['thought', thought])
+    if (!remindAt) return
+    const reminder = {
+      thoughtId: thought.id,
+      fireAt: remindAt,
+      notificationId: null,
+      state: 'scheduled',
+    }
+    records.push(['reminder', { id: reminderIdFor(thought.id), ...reminder, ...stamps }])
+  })
+  return records.map(([kind, record]) => [
+    `thoughts\\${keyOf(kind, record.id)}`,
+    encodeRecord(record),
+  ])
+}
+
+/** Fills storage from a page of the app's origin that doesn't start the app. */
+export async function seed(page, entries) {
+  await page.goto('/manifest.json')
+  await page.evaluate(
+    pairs => pairs.forEach(([key, value]) => localStorage.setItem(key, value)),
+    entries
+  )
+}
