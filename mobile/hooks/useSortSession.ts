@@ -5,9 +5,8 @@ import { useRecords } from '@/stores/records'
 import { carryOut, type Command } from '@/stores/thoughtCommands'
 import { shelve } from '@thoughts/core/organize/listing'
 import {
-  admit,
+  lookAhead,
   NEW_SESSION,
-  sortProgress,
   stepBack,
   withStep,
   type SortProgress,
@@ -16,9 +15,10 @@ import {
 import { useEffect, useState } from 'react'
 import { createStore, useStore } from 'zustand'
 
-interface SortControls {
-  /** Ignored unless `id` is the thought in front, so that a late tap never hits the next one. */
-  step(id: string, command: Command | 'skip'): void
+export interface SortControls {
+  /** Called as a finger comes down. If that thought goes before it lifts, the tap is dropped. */
+  aim(): void
+  step(command: Command | 'skip'): void
   back(): void
 }
 
@@ -26,9 +26,9 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
   let session: SortSession = NEW_SESSION
   const look = (): SortProgress => {
     const records = useRecords.getState()
-    const unsorted = shelve(records, null, records.now).current
-    session = admit(session, unsorted)
-    return sortProgress(session, unsorted)
+    const [next, progress] = lookAhead(session, shelve(records, null, records.now).current)
+    session = next
+    return progress
   }
   const store = createStore(look)
   // The session's own writes refresh once, when their step has been recorded.
@@ -36,6 +36,7 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
   const refresh = (): void => void (writing || store.setState(look()))
   const advance = (next: () => SortSession): void => {
     writing = true
+    aimedAt = undefined
     session = tryWrite(next) ?? session
     writing = false
     refresh()
@@ -45,8 +46,13 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
     dismissNotice()
     advance(() => stepBack(context, session))
   }
-  const step: SortControls['step'] = (id, command) => {
-    if (store.getState().thought?.id !== id) return
+  let aimedAt: string | undefined
+  const aim = (): void => void (aimedAt = store.getState().thought?.id)
+  const step: SortControls['step'] = command => {
+    const id = store.getState().thought?.id
+    const missed = aimedAt !== undefined && aimedAt !== id
+    aimedAt = undefined
+    if (id === undefined || missed) return
     advance(() => {
       if (command === 'skip') {
         dismissNotice()
@@ -57,7 +63,7 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
       return withStep(session, id, reversals)
     })
   }
-  return { store, refresh, step, back }
+  return { store, refresh, aim, step, back }
 }
 
 export function useSortSession(): [SortProgress, SortControls] {

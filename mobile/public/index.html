@@ -26,6 +26,9 @@
       #root {
         display: flex;
       }
+      svg {
+        flex-shrink: 0;
+      }
       html body textarea {
         field-sizing: content;
       }

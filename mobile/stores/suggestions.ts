@@ -1,3 +1,4 @@
+import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import type { ThoughtText } from '@thoughts/core/model/records'
 import { createSuggester, type Suggester } from '@thoughts/core/organize/suggestions'
@@ -15,7 +16,8 @@ export function startSuggesting(): () => void {
   useSuggester.setState({ suggester })
   return context.repository.subscribe(changes => {
     suggester.apply(changes)
-    useSuggester.setState(({ revision }) => ({ revision: revision + 1 }))
+    // Every visible row then asks again, which can follow the frame that answers the tap.
+    afterPaint(() => useSuggester.setState(({ revision }) => ({ revision: revision + 1 })))
   })
 }
 

@@ -1,4 +1,5 @@
 import { TabBar } from '@/components/shell/TabBar'
+import { TabScene } from '@/components/shell/TabScene'
 import { discardHand } from '@/stores/forYou'
 import { refreshClock } from '@/stores/records'
 import { Tabs } from 'expo-router/js-tabs'
@@ -14,6 +15,7 @@ export default function TabsLayout(): ReactNode {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({ focus: () => onTabFocus(route.name) })}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={props => <TabBar {...props} />}
     >
       <Tabs.Screen name="index" />

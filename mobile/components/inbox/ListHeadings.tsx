@@ -22,7 +22,10 @@ export function DayHeading({
   start: string
   thoughts: readonly Thought[]
 }): ReactNode {
-  const day = useRecords(({ now }) => formatPastDay(start, now))
+  const day = formatPastDay(
+    start,
+    useRecords(state => state.now)
+  )
   const selected = useSelection(({ ids }) =>
     ids ? thoughts.every(({ id }) => ids.has(id)) : undefined
   )

@@ -46,7 +46,7 @@ export function SearchScreen(): ReactNode {
       <View style={styles.fill}>
         <ThoughtList
           withPlace
-          entries={results}
+          entriesUpTo={limit => results.slice(0, limit)}
           topFor={query}
           empty={query.trim() ? NO_RESULTS : PROMPT}
         />

@@ -33,7 +33,11 @@ export function ShelfView({ shelf, boardId, empty, strip, children }: Props): Re
       {selecting ? <SelectionHeader shelf={shelf} /> : children}
       {strip}
       <View style={styles.fill}>
-        <ThoughtList entries={listEntries(shelf, open)} empty={empty} onToggleFold={toggleFold} />
+        <ThoughtList
+          entriesUpTo={limit => listEntries(shelf, open, limit)}
+          empty={empty}
+          onToggleFold={toggleFold}
+        />
         {selecting ? <FloatingSnackbar /> : <Dock boardId={boardId} />}
       </View>
       {selecting && <SelectionActions shelf={shelf} boardId={boardId} />}

@@ -1,10 +1,9 @@
 import { gutter, radius, size, space } from '@/constants/scales'
 import { useNumberKeys } from '@/hooks/useNumberKeys'
-import { useSortSession } from '@/hooks/useSortSession'
+import { useSortSession, type SortControls } from '@/hooks/useSortSession'
 import { useThoughtEditor } from '@/hooks/useThoughtEditor'
 import { t } from '@/lib/i18n'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import type { Command } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
 import { router, useIsFocused } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
@@ -13,7 +12,7 @@ import Moon from 'lucide-react-native/icons/moon'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import Trash from 'lucide-react-native/icons/trash'
 import Undo2 from 'lucide-react-native/icons/undo-2'
-import { useRef, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { BoardChips, boardIdFor, useBoardChoices, type BoardChoice } from '../board/BoardChips'
 import { ActionBar } from '../shell/ActionBar'
@@ -33,8 +32,9 @@ const toInbox = (): void => router.dismissTo('/inbox')
 
 export function SortScreen(): ReactNode {
   const styles = useStyles()
-  const [{ thought, position, total, skipped }, { step, back }] = useSortSession()
+  const [{ thought, position, total, skipped }, controls] = useSortSession()
   const choices = useBoardChoices()
+  const suggested = useSuggestedBoardId(thought ?? null)
   return (
     <Screen>
       <Header
@@ -42,7 +42,12 @@ export function SortScreen(): ReactNode {
         title={thought ? t('sort.progress', { position, total }) : t('sort.title')}
         leading={<CloseButton onPress={toInbox} />}
       >
-        <Button glyph={Undo2} label={t('common.back')} disabled={position === 1} onPress={back} />
+        <Button
+          glyph={Undo2}
+          label={t('common.back')}
+          disabled={position === 1}
+          onPress={controls.back}
+        />
       </Header>
       <View style={styles.stage}>
         {thought ? (
@@ -58,7 +63,7 @@ export function SortScreen(): ReactNode {
         )}
         <FloatingSnackbar />
       </View>
-      {thought && <SortControls thought={thought} choices={choices} step={step} />}
+      {thought && <SortButtons choices={choices} suggested={suggested} controls={controls} />}
       <KeyboardSpace />
     </Screen>
   )
@@ -76,40 +81,35 @@ function SortCard({ thought }: { thought: Thought }): ReactNode {
   )
 }
 
-interface ControlsProps {
-  thought: Thought
+interface ButtonsProps {
   choices: readonly BoardChoice[]
-  step(id: string, command: Command | 'skip'): void
+  suggested: string | null
+  controls: SortControls
 }
 
-function SortControls({ thought, choices, step }: ControlsProps): ReactNode {
+function SortButtons({ choices, suggested, controls: { aim, step } }: ButtonsProps): ReactNode {
   const styles = useStyles()
-  // The thought in front when the finger came down, which may have gone before it lifts.
-  const aimedAt = useRef<string | null>(null)
-  const run = (command: Command | 'skip'): void => {
-    step(aimedAt.current ?? thought.id, command)
-    aimedAt.current = null
-  }
   const fileByNumber = (number: number): void => {
     const choice = choices[number - 1]
     const boardId = choice && boardIdFor(choice)
-    if (boardId) step(thought.id, { type: 'move', boardId })
+    aim()
+    if (boardId) step({ type: 'move', boardId })
   }
   const focused = useIsFocused()
   const keys = useNumberKeys(useSheetIsOpen() || !focused ? null : fileByNumber)
 
-  const aim = (): boolean => {
-    aimedAt.current = thought.id
+  const onFingerDown = (): boolean => {
+    aim()
     return false
   }
   return (
-    <View style={styles.controls} onStartShouldSetResponderCapture={aim}>
+    <View style={styles.controls} onStartShouldSetResponderCapture={onFingerDown}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
         <BoardChips
           withoutInbox
           choices={choices}
-          suggested={useSuggestedBoardId(thought)}
-          onPick={boardId => run({ type: 'move', boardId })}
+          suggested={suggested}
+          onPick={boardId => step({ type: 'move', boardId })}
         />
         {keys.likely && (
           <Text variant="meta" tone="soft">
@@ -119,10 +119,10 @@ function SortControls({ thought, choices, step }: ControlsProps): ReactNode {
       </ScrollView>
       <ActionBar
         actions={[
-          { label: t('thought.done'), glyph: Check, run: () => run({ type: 'done' }) },
-          { label: t('thought.notNow'), glyph: Moon, run: () => run({ type: 'notNow' }) },
-          { label: t('sort.skip'), glyph: SkipForward, run: () => run('skip') },
-          { label: t('common.delete'), glyph: Trash, run: () => run({ type: 'delete' }) },
+          { label: t('thought.done'), glyph: Check, run: () => step({ type: 'done' }) },
+          { label: t('thought.notNow'), glyph: Moon, run: () => step({ type: 'notNow' }) },
+          { label: t('sort.skip'), glyph: SkipForward, run: () => step('skip') },
+          { label: t('common.delete'), glyph: Trash, run: () => step({ type: 'delete' }) },
         ]}
       />
     </View>

@@ -1,6 +1,6 @@
 import { dockClearance } from '@/constants/scales'
 import type { Fold, ListEntry } from '@thoughts/core/organize/listing'
-import type { ComponentProps, ReactElement, ReactNode } from 'react'
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { EmptyState } from '../ui/EmptyState'
 import { useTapRest } from '../ui/useTapRest'
@@ -11,7 +11,8 @@ import { ThoughtRow } from './ThoughtRow'
 export type EmptyLook = ComponentProps<typeof EmptyState>
 
 interface Props {
-  entries: readonly ListEntry[]
+  /** The first rows. More are asked for as the user nears their end. */
+  entriesUpTo(limit: number): readonly ListEntry[]
   empty: EmptyLook
   withPlace?: boolean
   /** The list goes back to its top when this changes. */
@@ -19,10 +20,20 @@ interface Props {
   onToggleFold?(fold: Fold): void
 }
 
+const FIRST_ROWS = 200
+
 const typeOf = (entry: ListEntry): string => ('type' in entry ? entry.type : 'thought')
 
-export function ThoughtList({ entries, empty, withPlace, topFor, onToggleFold }: Props): ReactNode {
+export function ThoughtList({
+  entriesUpTo,
+  empty,
+  withPlace,
+  topFor,
+  onToggleFold,
+}: Props): ReactNode {
   const [resting, rest] = useTapRest()
+  const [limit, setLimit] = useState(FIRST_ROWS)
+  const entries = entriesUpTo(limit)
   const renderEntry = (item: ListEntry): ReactElement => {
     if (!('type' in item)) return <ThoughtRow thought={item} withPlace={withPlace} onLeave={rest} />
     if (item.type === 'day') return <DayHeading start={item.id} thoughts={item.thoughts} />
@@ -44,6 +55,7 @@ export function ThoughtList({ entries, empty, withPlace, topFor, onToggleFold }:
         renderItem={renderEntry}
         kindOf={typeOf}
         topFor={topFor}
+        onNearEnd={() => entries.length >= limit && setLimit(2 * limit)}
         paddingBottom={dockClearance}
       />
       {resting && <View style={StyleSheet.absoluteFill} />}

@@ -64,11 +64,10 @@ export function PlaceFact({ thought }: { thought: Thought }): ReactNode {
 }
 
 export function useReturnLine(thought: Thought): string | null {
-  return useRecords(({ now }) =>
-    thought.snoozeUntil && thought.status === 'active' && snoozedAt(now)(thought)
-      ? t('thought.returns', { day: formatReturnDay(thought.snoozeUntil, now) })
-      : null
-  )
+  const now = useRecords(state => state.now)
+  const { snoozeUntil, status } = thought
+  const isAway = snoozeUntil && status === 'active' && snoozedAt(now)(thought)
+  return isAway ? t('thought.returns', { day: formatReturnDay(snoozeUntil, now) }) : null
 }
 
 /** The small print under a thought. Nothing is drawn if there is none. */
@@ -79,8 +78,9 @@ export function Facts({
   thought: Thought
   withPlace?: boolean
 }): ReactNode {
+  const now = useRecords(state => state.now)
   const ringTime = useRingTime(thought)
-  const rings = useRecords(({ now }) => ringTime && formatMoment(ringTime, now))
+  const rings = ringTime && formatMoment(ringTime, now)
   const muted = useServices(state => state.reminderAccess?.permission === 'denied')
   const returns = useReturnLine(thought)
   const mark = SOURCE_MARKS[thought.source]

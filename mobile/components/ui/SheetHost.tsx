@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { coveredProps } from './modality'
 import { SheetContext, useSheetStack, type SheetEntry } from './sheetStack'
@@ -7,9 +7,11 @@ import { SheetContext, useSheetStack, type SheetEntry } from './sheetStack'
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const sheets = useSheetStack(state => state.sheets)
   const top = sheets.filter(sheet => !sheet.closing).at(-1)
+  // Restyling the whole app can follow the frame that shows or hides the sheet.
+  const covered = useDeferredValue(top !== undefined)
   return (
     <>
-      <View style={styles.app} {...coveredProps(top !== undefined)}>
+      <View style={styles.app} {...coveredProps(covered)}>
         {children}
       </View>
       {sheets.map(sheet => (

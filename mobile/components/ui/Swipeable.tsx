@@ -2,7 +2,7 @@ import { duration } from '@/constants/motion'
 import { gutter, space } from '@/constants/scales'
 import { lightHaptic } from '@/lib/haptics'
 import type { LucideIcon } from 'lucide-react-native'
-import { useLayoutEffect, useState, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -11,6 +11,7 @@ import { Icon } from './Icon'
 import { TapsHeld } from './Tap'
 import { Text } from './Text'
 import { themed } from './theme'
+import { useNoFling } from './useNoFling'
 
 export interface SwipeAction {
   label: string
@@ -48,6 +49,9 @@ export function Swipeable({
   const zone = useSharedValue(0)
   const grabbed = useSharedValue<string | null>(null)
   const [phase, setPhase] = useState<Phase>(null)
+
+  const frame = useRef<View>(null)
+  useNoFling(frame)
 
   // Lists reuse this view for another row.
   useLayoutEffect(() => {
@@ -100,7 +104,7 @@ export function Swipeable({
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={[styles.frame, style]}>
+      <View ref={frame} collapsable={false} style={[styles.frame, style]}>
         {phase && <Underlay action={phase.direction > 0 ? toRight : toLeft} {...phase} />}
         <Animated.View style={slide}>
           <TapsHeld value={phase !== null}>{children}</TapsHeld>

@@ -8,6 +8,7 @@ interface Props<T> {
   kindOf(item: T): string
   /** The list goes back to its top when this changes. */
   topFor?: string
+  onNearEnd(): void
   paddingBottom: number
 }
 
@@ -20,6 +21,7 @@ export function VirtualList<T extends { id: string }>({
   renderItem,
   kindOf,
   topFor,
+  onNearEnd,
   paddingBottom,
 }: Props<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null)
@@ -32,6 +34,8 @@ export function VirtualList<T extends { id: string }>({
       keyExtractor={idOf}
       getItemType={kindOf}
       maintainVisibleContentPosition={FREE_POSITION}
+      onEndReached={onNearEnd}
+      onEndReachedThreshold={3}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
     />

@@ -2,10 +2,11 @@
 'use no memo'
 
 import { observeElementRect, useVirtualizer } from '@tanstack/react-virtual'
-import { useCallback, useLayoutEffect, useRef } from 'react'
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react'
 import type * as phone from './VirtualList'
 
-const TYPICAL_ROW = 60
+const TYPICAL_ROW = 64
+const ROWS_AHEAD = 40
 const SCROLLER = {
   flex: 1,
   minHeight: 0,
@@ -18,6 +19,7 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
   items,
   renderItem,
   topFor,
+  onNearEnd,
   paddingBottom,
 }) {
   const scroller = useRef<HTMLDivElement>(null)
@@ -27,7 +29,7 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
     getItemKey: useCallback((index: number) => items[index]?.id ?? index, [items]),
     getScrollElement: () => scroller.current,
     estimateSize: () => TYPICAL_ROW,
-    overscan: 2,
+    overscan: 1,
     paddingEnd: paddingBottom,
     initialRect: { width: innerWidth, height: innerHeight * 0.7 },
     // Rows report their height once laid out, so no render forces a layout. A hidden screen
@@ -44,6 +46,11 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
   }, [topFor, virtualizer])
 
   const rows = virtualizer.getVirtualItems()
+  const isNearEnd = (rows.at(-1)?.index ?? 0) >= items.length - ROWS_AHEAD
+  useEffect(() => {
+    if (isNearEnd) onNearEnd()
+  }, [isNearEnd, onNearEnd])
+
   return (
     <div ref={scroller} style={SCROLLER}>
       <div

@@ -41,19 +41,23 @@ function keepCursor(event: MouseEvent): void {
   if (!(event.target as Element).matches('input, textarea')) event.preventDefault()
 }
 
-export const useSheetFocus: typeof phone.useSheetFocus = (panelRef, onTop, covered) => {
+export const useSheetFocus: typeof phone.useSheetFocus = (panelRef, onTop) => {
   const [opener] = useState(() => document.activeElement as HTMLElement | null)
+  useEffect(
+    () => () => {
+      // Unless a field or another sheet has taken it meanwhile.
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true })
+    },
+    [opener]
+  )
   useEffect(() => {
     const panel = panelRef.current as unknown as HTMLElement
-    if (!onTop) {
-      if (!covered && opener?.isConnected) opener.focus({ preventScroll: true })
-      return
-    }
+    if (!onTop) return
     if (!panel.contains(document.activeElement)) panel.focus({ preventScroll: true })
     const listening = new AbortController()
     const options = { signal: listening.signal, capture: true }
     document.addEventListener('keydown', event => keepTabInside(panel, event), options)
     document.addEventListener('mousedown', keepCursor, options)
     return () => listening.abort()
-  }, [panelRef, onTop, covered, opener])
+  }, [panelRef, onTop])
 }

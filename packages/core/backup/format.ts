@@ -2,12 +2,13 @@ import * as v from 'valibot'
 import { fitTitle, joinLines } from '../capture/text'
 import { LIMITS } from '../model/limits'
 import { isWebLink } from '../model/link'
-import { recordSchemas, type ThoughtText } from '../model/records'
+import type { Board, Reminder, Thought, ThoughtText } from '../model/records'
 import { iso } from '../model/time'
+import { FIELD_CHECKS } from '../model/validation'
 
 export const BACKUP_VERSION = 1
 
-const { board, thought, reminder } = recordSchemas
+const { board, thought, reminder } = FIELD_CHECKS
 
 const id = v.pipe(v.string(), v.uuid(), v.toLowerCase())
 const wholeNumber = v.pipe(v.number(), v.safeInteger())
@@ -32,8 +33,9 @@ function fitText<T extends ThoughtText>(record: T): T {
 }
 
 const savedBoard = v.object({
-  ...board.entries,
   id,
+  name: v.custom<string>(board.name),
+  color: v.custom<Board['color']>(board.color),
   sortOrder: wholeNumber,
   createdAt: time,
   updatedAt: time,
@@ -47,11 +49,11 @@ const savedThought = v.pipe(
     note: v.nullish(v.string(), ''),
     link: v.nullish(v.string(), null),
     boardId: v.nullish(id, null),
-    status: thought.entries.status,
+    status: v.custom<Thought['status']>(thought.status),
     snoozeUntil: optionalTime,
     notNowCount: v.pipe(wholeNumber, v.minValue(0)),
     lastSurfacedAt: optionalTime,
-    source: thought.entries.source,
+    source: v.custom<Thought['source']>(thought.source),
     completedAt: optionalTime,
     createdAt: time,
     updatedAt: time,
@@ -59,17 +61,17 @@ const savedThought = v.pipe(
   }),
   v.transform(fitText),
   v.forward(
-    v.check(({ title }) => v.is(thought.entries.title, title)),
+    v.check(({ title }) => thought.title(title)),
     ['title']
   ),
   v.forward(
-    v.check(({ note }) => v.is(thought.entries.note, note)),
+    v.check(({ note }) => thought.note(note)),
     ['note']
   )
 )
 
 // `id` and `notificationId` are not read: one is derived, and the other belongs to a device.
-const savedReminder = v.object({ thoughtId: id, fireAt: time, state: reminder.entries.state })
+const savedReminder = v.object({ thoughtId: id, fireAt: time, state: v.custom<Reminder['state']>(reminder.state) })
 
 export const backupSchema = v.object({
   exportedAt: time,

@@ -1,72 +1,47 @@
-import * as v from 'valibot'
-import { LIMITS } from './limits'
-import { isWebLink } from './link'
-
 export const BOARD_COLORS = ['mint', 'sprout', 'lagoon', 'sage', 'pine', 'spruce'] as const
 export const SOURCES = ['typed', 'shared', 'scan', 'voice'] as const
 
-const id = v.string()
-const time = v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/))
-const optionalTime = v.nullable(time)
-const text = (min: number, max: number) => v.pipe(v.string(), v.minLength(min), v.maxLength(max))
+export type BoardColor = (typeof BOARD_COLORS)[number]
+export type Source = (typeof SOURCES)[number]
+
+// Every time is an ISO string in UTC, with milliseconds.
+type Stamps = { id: string; updatedAt: string; deletedAt: string | null }
 
 /** Per device, how often it changed a thought's title, note or link. Sync reads it. */
-const editCounts = v.record(v.string(), v.number())
+type EditCounts = Record<string, number>
 
-const board = v.object({
-  id,
-  name: text(1, LIMITS.boardName),
-  color: v.picklist(BOARD_COLORS),
-  sortOrder: v.number(),
-  createdAt: time,
-  updatedAt: time,
-  deletedAt: optionalTime,
-})
+export type Board = Stamps & {
+  name: string
+  color: BoardColor
+  sortOrder: number
+  createdAt: string
+}
 
-const thought = v.object({
-  id,
-  title: text(1, LIMITS.title),
-  note: text(0, LIMITS.note),
-  link: v.nullable(v.pipe(v.string(), v.check(isWebLink))),
-  boardId: v.nullable(id),
-  status: v.picklist(['active', 'done']),
-  snoozeUntil: optionalTime,
-  notNowCount: v.number(),
-  lastSurfacedAt: optionalTime,
-  source: v.picklist(SOURCES),
-  completedAt: optionalTime,
-  createdAt: time,
-  updatedAt: time,
-  deletedAt: optionalTime,
-  edits: editCounts,
-})
+export type Thought = Stamps & {
+  title: string
+  note: string
+  link: string | null
+  boardId: string | null
+  status: 'active' | 'done'
+  snoozeUntil: string | null
+  notNowCount: number
+  lastSurfacedAt: string | null
+  source: Source
+  completedAt: string | null
+  createdAt: string
+  edits: EditCounts
+}
 
-const reminder = v.object({
-  id,
-  thoughtId: id,
-  fireAt: time,
-  notificationId: v.nullable(v.string()),
-  state: v.picklist(['scheduled', 'fired', 'cancelled']),
-  updatedAt: time,
-  deletedAt: optionalTime,
-})
+export type Reminder = Stamps & {
+  thoughtId: string
+  fireAt: string
+  notificationId: string | null
+  state: 'scheduled' | 'fired' | 'cancelled'
+}
 
 /** What is left of a purged tombstone: enough to stop a long-offline device from reviving it. */
-export const purgeMarker = v.object({
-  id,
-  purged: v.literal(true),
-  updatedAt: time,
-  edits: editCounts,
-})
+export type PurgeMarker = { id: string; purged: true; updatedAt: string; edits: EditCounts }
 
-export const recordSchemas = { board, thought, reminder }
-
-export type Board = v.InferOutput<typeof board>
-export type Thought = v.InferOutput<typeof thought>
-export type Reminder = v.InferOutput<typeof reminder>
-export type PurgeMarker = v.InferOutput<typeof purgeMarker>
-export type BoardColor = Board['color']
-export type Source = Thought['source']
 export type ThoughtText = Pick<Thought, 'title' | 'note' | 'link'>
 
 export interface Records {

@@ -35,17 +35,21 @@ const FOLD_ORDER: Record<Fold, (a: Thought, b: Thought) => number> = {
   done: (a, b) => compareText(b.completedAt ?? '', a.completedAt ?? ''),
 }
 
-/** The rows of a list: thoughts under their day, then Later and Done. */
-export function listEntries(shelf: Shelf, open: Record<Fold, boolean>): ListEntry[] {
+/**
+ * The first rows of a list: thoughts under their day, then Later and Done. Stopping at `limit`
+ * keeps a change to a long list as quick as one to a short list.
+ */
+export function listEntries(shelf: Shelf, open: Record<Fold, boolean>, limit: number): ListEntry[] {
   let entries: ListEntry[] = []
   let day: { type: 'day'; id: string; thoughts: Thought[] } | undefined
   for (const thought of shelf.current) {
     if (!day || thought.createdAt < day.id) {
+      if (entries.length >= limit) return entries
       day = { type: 'day', id: iso(new Date(thought.createdAt).setHours(0, 0, 0, 0)), thoughts: [] }
       entries.push(day)
     }
     day.thoughts.push(thought)
-    entries.push(thought)
+    if (entries.length < limit) entries.push(thought)
   }
   if (shelf.current.length + shelf.later.length === 0) entries.push({ type: 'clear', id: 'clear' })
   for (const id of ['later', 'done'] as const) {
@@ -54,5 +58,5 @@ export function listEntries(shelf: Shelf, open: Record<Fold, boolean>): ListEntr
       entries.push({ type: 'fold', id, count: thoughts.length, open: open[id] })
     if (open[id]) entries = entries.concat([...thoughts].sort(FOLD_ORDER[id]))
   }
-  return entries
+  return entries.slice(0, limit)
 }

@@ -19,33 +19,36 @@ export interface SortProgress {
 
 export const NEW_SESSION: SortSession = { turns: new Map(), steps: [] }
 
-/** Gives new thoughts a turn. The session keeps its identity if there are none. */
-export function admit(session: SortSession, unsorted: readonly Thought[]): SortSession {
-  const arrivals = unsorted.filter(({ id }) => !session.turns.has(id))
-  if (arrivals.length === 0) return session
-  const turns = new Map(session.turns)
-  arrivals.forEach(({ id }) => turns.set(id, turns.size))
-  return { ...session, turns }
-}
-
-export function sortProgress(
-  { turns, steps }: SortSession,
+/** Gives thoughts that are new to the session a turn, and finds whose turn it is. */
+export function lookAhead(
+  session: SortSession,
   unsorted: readonly Thought[]
-): SortProgress {
-  const handled = new Set(steps.map(step => step.id))
-  const waiting = unsorted.filter(({ id }) => !handled.has(id))
-  let thought: Thought | undefined
+): [SortSession, SortProgress] {
+  const handled = new Set(session.steps.map(step => session.turns.get(step.id)))
+  let extended: Map<string, number> | undefined
+  let next: Thought | undefined
   let earliest = Infinity
-  for (const candidate of waiting) {
-    const turn = turns.get(candidate.id) ?? turns.size
-    if (turn < earliest) [thought, earliest] = [candidate, turn]
+  let waiting = 0
+  for (const thought of unsorted) {
+    let turn = session.turns.get(thought.id)
+    if (turn === undefined) {
+      extended ??= new Map(session.turns)
+      extended.set(thought.id, (turn = extended.size))
+    }
+    if (handled.has(turn)) continue
+    waiting++
+    if (turn < earliest) [next, earliest] = [thought, turn]
   }
-  return {
-    thought,
-    position: steps.length + 1,
-    total: steps.length + waiting.length,
-    skipped: unsorted.length - waiting.length,
-  }
+  const done = session.steps.length
+  return [
+    extended ? { ...session, turns: extended } : session,
+    {
+      thought: next,
+      position: done + 1,
+      total: done + waiting,
+      skipped: unsorted.length - waiting,
+    },
+  ]
 }
 
 export function withStep(

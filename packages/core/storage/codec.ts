@@ -1,5 +1,5 @@
-import * as v from 'valibot'
-import { KINDS, purgeMarker, recordSchemas, type Kind, type Stored } from '../model/records'
+import { KINDS, type Kind, type Stored } from '../model/records'
+import { toStored } from '../model/validation'
 
 const FORMAT_VERSION = 1
 
@@ -21,8 +21,7 @@ export function encodeRecord(stored: Stored<Kind>): string {
 export function decodeRecord<K extends Kind>(kind: K, text: string): Stored<K> | undefined {
   try {
     const value = JSON.parse(text)
-    if (value.v !== FORMAT_VERSION) return undefined
-    return v.parse(value.purged ? purgeMarker : recordSchemas[kind], value) as Stored<K>
+    return value.v === FORMAT_VERSION ? toStored(kind, value) : undefined
   } catch {
     return undefined
   }

@@ -3,12 +3,11 @@ import * as v from 'valibot'
 import {
   isPurged,
   KINDS,
-  purgeMarker,
-  recordSchemas,
   type Kind,
   type Stored,
 } from '../model/records'
 import { compareText } from '../model/time'
+import { toStored } from '../model/validation'
 import { keyOf } from '../storage/codec'
 import { digest } from './digest'
 import { withDeviceFields } from './versions'
@@ -75,8 +74,8 @@ export function unpackChunk(text: string): Chunk {
     for (const [name, columns] of tables) {
       const kind = v.parse(v.picklist(KINDS), name)
       for (const row of toRows(columns)) {
-        const { success, output } = v.safeParse(row.purged ? purgeMarker : recordSchemas[kind], row)
-        if (success) entries.set(keyOf(kind, output.id), { kind, stored: output })
+        const stored = toStored(kind, row)
+        if (stored) entries.set(keyOf(kind, stored.id), { kind, stored })
         else damaged = true
       }
     }
