@@ -11,7 +11,9 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    platform === 'web' ? name.replace(/^lucide-react-native\/icons\/(.+)/, 'lucide-react/icons/$1') : name,
+    platform === 'web'
+      ? name.replace(/^lucide-react-native\/icons\/(.+)/, 'lucide-react/icons/$1')
+      : name,
     platform
   )
 

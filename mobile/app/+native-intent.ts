@@ -1,6 +1,5 @@
 import { isShareAddress } from '@/lib/share/shareAddress'
 
-/** The share extension's address is no screen: `watchShares` collects what it announces. */
 export function redirectSystemPath({
   path,
   initial,
@@ -8,7 +7,8 @@ export function redirectSystemPath({
   path: string
   initial: boolean
 }): string | null {
-  if (!isShareAddress(path)) return path
-  // Null leaves the open screen as it is.
+  // Given a whole address, the router decodes its query twice, and text ends at its first & or #.
+  if (!isShareAddress(path)) return path.replace(/^thoughts:\/*/i, '/')
+  // The share extension's address is no screen. Null leaves the open one as it is.
   return initial ? '/' : null
 }

@@ -11,6 +11,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen'
 // Whatever address opens the app, the tabs are underneath to go back to.
 export const unstable_settings = { anchor: '(tabs)' }
 
+// Going back starts at the edge only, since a swipe to the right across a row means Done.
+const SCREENS = { headerShown: false, fullScreenGestureEnabled: false }
 const PASSING = { animation: 'none' } as const
 
 startCrashReports()
@@ -19,7 +21,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppShell>
       <SheetHost>
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={SCREENS}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="capture" options={PASSING} />
           <Stack.Screen name="share" options={PASSING} />

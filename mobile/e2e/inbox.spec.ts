@@ -152,3 +152,35 @@ test('search finds titles, notes and links anywhere, whatever the case, accent o
   }
   await expect(app.text('Nothing matches')).toBeVisible()
 })
+
+/** Runs in the page. Uses React's hook for developer tools to list the rows that render. */
+function watchRows() {
+  window.rendered = []
+  const visit = fiber => {
+    for (; fiber; fiber = fiber.sibling) {
+      const { thought, onLeave } = fiber.memoizedProps ?? {}
+      const didWork = fiber.flags & 1
+      if (thought && onLeave && didWork) window.rendered.push(thought.title)
+      if (fiber.child !== fiber.alternate?.child) visit(fiber.child)
+    }
+  }
+  const onCommitFiberRoot = (_, root) => visit(root.current)
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot,
+  }
+}
+
+test('one change renders one row', async ({ app, page }) => {
+  await page.addInitScript(watchRows)
+  await app.open('/inbox', { thoughts: numbered(6) })
+  await app.tap('Quick Capture')
+  await app.paste('Newest')
+  await page.evaluate(() => (window.rendered = []))
+  await app.tap('Save')
+  await app.sheetIsGone()
+  await app.swipe(app.row('Thought 3'), 'left')
+  await expect(app.button('Later · 1')).toBeVisible()
+  expect(await page.evaluate(() => [...new Set(window.rendered)])).toEqual(['Newest', 'Thought 3'])
+})

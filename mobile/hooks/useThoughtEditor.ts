@@ -1,3 +1,4 @@
+import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import { attempt, explain } from '@/lib/explain'
 import { deviceStore } from '@/lib/storage/deviceStore'
@@ -5,7 +6,6 @@ import { noteExcess } from '@thoughts/core/capture/draft'
 import { cutAt } from '@thoughts/core/capture/text'
 import { LIMITS } from '@thoughts/core/model/limits'
 import { sameText, type Thought, type ThoughtText } from '@thoughts/core/model/records'
-import { Refusal } from '@thoughts/core/model/refusal'
 import {
   editFieldsSchema,
   editText,
@@ -14,7 +14,7 @@ import {
   type EditFields,
 } from '@thoughts/core/organize/editing'
 import { readValue } from '@thoughts/core/storage/storedValue'
-import { useState } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 
 export interface ThoughtEditor {
   fields: EditFields
@@ -36,9 +36,7 @@ const heldKey = (id: string): string => `edit/${id}`
 
 function open(thought: Thought): EditorState {
   const held = readValue(deviceStore, heldKey(thought.id), editFieldsSchema)
-  const excess = held ? noteExcess(textFromFields(held, thought.title)) : 0
-  const problem = excess > 0 ? explain(new Refusal('noteTooLong', excess)) : null
-  return { fields: held ?? fieldsOf(thought), basis: thought, problem }
+  return { fields: held ?? fieldsOf(thought), basis: thought, problem: null }
 }
 
 function store(thought: Thought, fields: EditFields, text: ThoughtText): EditorState {
@@ -72,6 +70,10 @@ export function useThoughtEditor(thought: Thought): ThoughtEditor {
     )
     if (text) setState(store(thought, fields, text))
   }
+  // An edit that was held while storage was full is saved at the next chance.
+  const saveHeld = useEffectEvent(() => deviceStore.get(heldKey(thought.id)) && change({}))
+  useEffect(() => afterPaint(() => saveHeld()), [])
+
   const text = state.problem ? textFromFields(state.fields, earlierTitle) : thought
   const trim = (): void => change({ ...fieldsOf(text), note: cutAt(text.note, LIMITS.note)[0] })
 

@@ -3,12 +3,13 @@ import { loadDeviceId } from '@thoughts/core/storage/deviceId'
 import { openRepository } from '@thoughts/core/storage/localRepository'
 import { randomUUID } from 'expo-crypto'
 import { deviceStore } from './storage/deviceStore'
+import { ownEditorId } from './storage/editorId'
 
 const now = (): number => Date.now()
 
 /** The core, wired to this device. */
 export const context: Context = {
-  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID)),
+  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID), ownEditorId),
   now,
   newId: randomUUID,
 }

@@ -5,7 +5,7 @@ import { blankDraft, isBlank, withTitleText, type Draft } from '@thoughts/core/c
 import { draftFromShare, type SharedContent } from '@thoughts/core/capture/share'
 import { iso } from '@thoughts/core/model/time'
 import { create } from 'zustand'
-import { INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
+import { dropDraft, INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
 import { notify, notifyProblem, tryWrite } from './notice'
 
 /** The drafts from outside that are still to be shown, in turn. Dismissed ones only wait. */
@@ -25,6 +25,17 @@ export function offer(keys: readonly string[]): void {
 
 export function finishOffer(key: string): void {
   useOffers.setState(({ keys }) => ({ keys: keys.filter(other => other !== key) }))
+}
+
+export function discardIncoming(key: string): void {
+  const draft = useDrafts.getState()[key]
+  if (!draft) return
+  dropDraft(key)
+  const run = (): void => {
+    tryWrite(() => putDraft(key, draft))
+    offer([key])
+  }
+  notify(t('capture.discarded'), { action: { label: t('common.undo'), run }, urgent: true })
 }
 
 let arrivals = 0

@@ -14,11 +14,13 @@ export const useSuggester = create<{ suggester: Suggester | null; revision: numb
 export function startSuggesting(): () => void {
   const suggester = createSuggester(useRecords.getState())
   useSuggester.setState({ suggester })
-  return context.repository.subscribe(changes => {
-    suggester.apply(changes)
-    // Every visible row then asks again, which can follow the frame that answers the tap.
-    afterPaint(() => useSuggester.setState(({ revision }) => ({ revision: revision + 1 })))
-  })
+  return context.repository.subscribe(changes =>
+    // Learning, and every visible row asking again, can follow the frame that answers the tap.
+    afterPaint(() => {
+      suggester.apply(changes)
+      useSuggester.setState(({ revision }) => ({ revision: revision + 1 }))
+    })
+  )
 }
 
 export function useSuggestedBoardId(text: ThoughtText | null): string | null {

@@ -25,8 +25,12 @@ export type BoardChoice = Board | string
 
 /** Starters are offered while there are no Boards, and each keeps its place once it is created. */
 export function useBoardChoices(): BoardChoice[] {
-  const boards = [...useRecords(state => state.boards).values()]
-  const [starters] = useState(boards.length === 0 ? STARTERS : [])
+  const boards = useRecords(state => state.boards)
+  const [starters] = useState(boards.size === 0 ? STARTERS : [])
+  return arrange([...boards.values()], starters)
+}
+
+function arrange(boards: Board[], starters: readonly string[]): BoardChoice[] {
   const first = starters.map(name => boards.find(board => board.name === name) ?? name)
   return [...first, ...boards.filter(board => !first.includes(board))]
 }

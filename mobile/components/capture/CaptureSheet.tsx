@@ -2,14 +2,12 @@ import { useDraftEditor } from '@/hooks/useDraftEditor'
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
-import { dropDraft, putDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
-import { finishOffer, offer, useOffers } from '@/stores/incoming'
-import { notify, tryWrite } from '@/stores/notice'
+import { putDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
+import { discardIncoming, finishOffer, useOffers } from '@/stores/incoming'
 import type { Dictation } from '@thoughts/core/capture/dictation'
 import { blankDraft, keepAsOne } from '@thoughts/core/capture/draft'
-import X from 'lucide-react-native/icons/x'
 import { use, useEffect, useState, type ReactNode } from 'react'
-import { Button, IconButton } from '../ui/Button'
+import { Button } from '../ui/Button'
 import { Sheet, SheetHeading } from '../ui/Sheet'
 import { SheetContext, useCloseSheet } from '../ui/sheetStack'
 import { DraftForm } from './DraftForm'
@@ -22,16 +20,13 @@ interface Props {
 }
 
 /** Quick Capture, and the receiver of a share: the same sheet on different drafts. */
-export function CaptureSheet({ draftKey, startListening = false }: Props): ReactNode {
+export function CaptureSheet({ draftKey, startListening }: Props): ReactNode {
   const { closing } = use(SheetContext)
   const close = useCloseSheet()
-  const editor = useDraftEditor(draftKey)
-  const stored = useDrafts(drafts => drafts[draftKey])
-  const draft = useLastDefined(closing ? undefined : stored)
-  const [listening, setListening] = useState(startListening)
-  const [voiceProblem, setVoiceProblem] = useState<Dictation['problem']>(null)
+  const [isShare] = useState(() => useDrafts.getState()[draftKey]?.source === 'shared')
   const isOwn = draftKey === TYPED_DRAFT
   const isOffered = useOffers(({ keys }) => keys.includes(draftKey))
+  const isGone = useDrafts(drafts => drafts[draftKey] === undefined)
 
   useEffect(() => {
     // Quick Capture's own offer is met once it shows; the next share waits until this one closes.
@@ -39,10 +34,27 @@ export function CaptureSheet({ draftKey, startListening = false }: Props): React
   }, [closing, draftKey, isOffered, isOwn])
   useEffect(() => {
     // Another browser tab has saved or cleared it.
-    if (stored || closing) return
+    if (!isGone || closing) return
     if (isOwn) putDraft(draftKey, blankDraft(context.newId(), 'typed'))
     else close()
-  }, [stored, closing, isOwn, draftKey, close])
+  }, [isGone, closing, isOwn, draftKey, close])
+
+  return (
+    <Sheet label={t(isShare ? 'capture.shared' : 'capture.open')}>
+      <CaptureContent draftKey={draftKey} startListening={startListening} />
+    </Sheet>
+  )
+}
+
+/** Apart from the sheet, so that a keystroke doesn't render the sheet again. */
+function CaptureContent({ draftKey, startListening = false }: Props): ReactNode {
+  const { closing } = use(SheetContext)
+  const close = useCloseSheet()
+  const editor = useDraftEditor(draftKey)
+  const draft = useLastDefined(useDrafts(drafts => (closing ? undefined : drafts[draftKey])))
+  const [listening, setListening] = useState(startListening)
+  const [voiceProblem, setVoiceProblem] = useState<Dictation['problem']>(null)
+  const isOwn = draftKey === TYPED_DRAFT
   if (!draft) return null
 
   const save = (): void => {
@@ -50,62 +62,58 @@ export function CaptureSheet({ draftKey, startListening = false }: Props): React
   }
   const discard = (): void => {
     close()
-    dropDraft(draftKey)
-    const bringBack = (): void => {
-      tryWrite(() => putDraft(draftKey, draft))
-      offer([draftKey])
-    }
-    notify(t('capture.discarded'), {
-      action: { label: t('common.undo'), run: bringBack },
-      urgent: true,
-    })
+    discardIncoming(draftKey)
   }
   const endListening = (problem: Dictation['problem']): void => {
     setListening(false)
     setVoiceProblem(problem)
   }
-  const label = t(draft.source === 'shared' ? 'capture.shared' : 'capture.open')
-  const heading = (title: string): ReactNode => (
-    <SheetHeading title={title}>
-      <Button kind="quiet" label={t('capture.discard')} onPress={isOwn ? editor.clear : discard} />
-      <IconButton glyph={X} tone="soft" label={t('common.close')} onPress={close} />
-    </SheetHeading>
-  )
 
+  if (listening) {
+    return (
+      !closing && (
+        <VoicePanel
+          draft={draft}
+          onDraft={next => editor.update(() => next)}
+          onEnd={endListening}
+        />
+      )
+    )
+  }
+  const title = draft.rows
+    ? 'capture.reviewTitle'
+    : draft.source === 'shared'
+      ? 'capture.shared'
+      : 'capture.open'
   return (
-    <Sheet label={label}>
-      {listening ? (
-        !closing && (
-          <VoicePanel
-            draft={draft}
-            onDraft={next => editor.update(() => next)}
-            onEnd={endListening}
+    <>
+      {(draft.rows || !isOwn) && (
+        <SheetHeading title={t(title)}>
+          <Button
+            kind="quiet"
+            label={t('capture.discard')}
+            onPress={isOwn ? editor.clear : discard}
           />
-        )
-      ) : draft.rows ? (
-        <>
-          {heading(t('capture.reviewTitle'))}
-          <ReviewList draft={draft} editor={editor} voiceProblem={voiceProblem} onSave={save}>
-            <Button
-              kind="tonal"
-              label={t('capture.keepAsOne')}
-              onPress={() => editor.update(keepAsOne)}
-            />
-          </ReviewList>
-        </>
-      ) : (
-        <>
-          {!isOwn && heading(t(draft.source === 'shared' ? 'capture.sharedTitle' : 'capture.open'))}
-          <DraftForm
-            draft={draft}
-            editor={editor}
-            isOwn={isOwn}
-            voiceProblem={voiceProblem}
-            onSave={save}
-            onListen={() => setListening(true)}
-          />
-        </>
+        </SheetHeading>
       )}
-    </Sheet>
+      {draft.rows ? (
+        <ReviewList draft={draft} editor={editor} voiceProblem={voiceProblem} onSave={save}>
+          <Button
+            kind="tonal"
+            label={t('capture.keepAsOne')}
+            onPress={() => editor.update(keepAsOne)}
+          />
+        </ReviewList>
+      ) : (
+        <DraftForm
+          draft={draft}
+          editor={editor}
+          isOwn={isOwn}
+          voiceProblem={voiceProblem}
+          onSave={save}
+          onListen={() => setListening(true)}
+        />
+      )}
+    </>
   )
 }

@@ -12,7 +12,7 @@ import { useState, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
-import { DraftBoards } from './DraftForm'
+import { DraftBoards } from './DraftBoards'
 import { ReviewRowView, type ChangeRows } from './ReviewRowView'
 import { VoiceProblem } from './VoicePanel'
 
@@ -82,7 +82,7 @@ export function ReviewList({
           />
         )}
       </View>
-      <DraftBoards draft={draft} editor={editor} />
+      <DraftBoards boardId={draft.boardId} editor={editor} />
       <View style={styles.footer}>
         {children}
         <Button

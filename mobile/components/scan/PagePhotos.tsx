@@ -2,7 +2,6 @@ import { gutter, radius, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
 import { photos as photoFiles } from '@/lib/scan/photos'
 import Maximize from 'lucide-react-native/icons/maximize-2'
-import X from 'lucide-react-native/icons/x'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import ZoomOut from 'lucide-react-native/icons/zoom-out'
 import { useEffect, useState, type ReactNode } from 'react'
@@ -11,7 +10,7 @@ import { IconButton } from '../ui/Button'
 import { Icon } from '../ui/Icon'
 import { useKeyboardHeight } from '../ui/keyboard'
 import { Sheet, SheetHeading } from '../ui/Sheet'
-import { openSheet, useCloseSheet } from '../ui/sheetStack'
+import { openSheet } from '../ui/sheetStack'
 import { Tap } from '../ui/Tap'
 import { themed } from '../ui/theme'
 
@@ -48,7 +47,6 @@ function Thumbnail({ photo, page }: { photo: string; page: number }): ReactNode 
 }
 
 function PhotoSheet({ uri, page }: { uri: string; page: number }): ReactNode {
-  const close = useCloseSheet()
   const [zoomed, setZoomed] = useState(false)
   const [width, setWidth] = useState(0)
   const height = useWindowDimensions().height * 0.75
@@ -62,7 +60,6 @@ function PhotoSheet({ uri, page }: { uri: string; page: number }): ReactNode {
           label={t(zoomed ? 'scan.zoomOut' : 'scan.zoomIn')}
           onPress={() => setZoomed(!zoomed)}
         />
-        <IconButton glyph={X} tone="soft" label={t('common.close')} onPress={close} />
       </SheetHeading>
       <ScrollView
         tabIndex={0}

@@ -50,7 +50,7 @@ function Fact({
   )
 }
 
-export function PlaceFact({ thought }: { thought: Thought }): ReactNode {
+function PlaceFact({ thought }: { thought: Thought }): ReactNode {
   const board = useRecords(({ boards }) => boardOf(boards, thought))
   if (!board) return <Fact glyph={Inbox} text={t('common.inbox')} />
   return (

@@ -13,7 +13,7 @@ import { Field } from '../ui/Field'
 import { Icon } from '../ui/Icon'
 import { Message } from '../ui/Message'
 
-export function OpenLinkChip({ link }: { link: string }): ReactNode {
+function OpenLinkChip({ link }: { link: string }): ReactNode {
   const domain = domainOf(link)
   return (
     <Chip

@@ -101,9 +101,7 @@ export function TitledSheet({ title, footer, children }: TitledSheetProps): Reac
   const styles = useStyles()
   return (
     <Sheet label={title}>
-      <SheetHeading title={title}>
-        <IconButton glyph={X} tone="soft" label={t('common.close')} onPress={useCloseSheet()} />
-      </SheetHeading>
+      <SheetHeading title={title} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         {children}
       </ScrollView>
@@ -126,8 +124,13 @@ export function SheetHeading({
         {title}
       </Text>
       {children}
+      <CloseSheetButton />
     </View>
   )
+}
+
+export function CloseSheetButton(): ReactNode {
+  return <IconButton glyph={X} tone="soft" label={t('common.close')} onPress={useCloseSheet()} />
 }
 
 function Handle(): ReactNode {
@@ -170,12 +173,14 @@ const useStyles = themed(palette => ({
     backgroundColor: palette.hairline,
   },
   heading: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: gutter,
     paddingRight: space.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   body: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.sm },
 }))

@@ -60,8 +60,13 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
           paddingTop: rows[0]?.start,
         }}
       >
+        {/* Where all rows change at once, as in a search, refilling beats rebuilding them. */}
         {rows.map(({ key, index }) => (
-          <div key={key} ref={virtualizer.measureElement} data-index={index}>
+          <div
+            key={topFor === undefined ? key : index}
+            ref={virtualizer.measureElement}
+            data-index={index}
+          >
             {renderItem(items[index]!)}
           </div>
         ))}

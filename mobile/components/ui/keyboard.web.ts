@@ -1,17 +1,13 @@
-import { useSyncExternalStore } from 'react'
+import { create } from 'zustand'
 import type * as phone from './keyboard'
 
 export const KeyboardProvider: typeof phone.KeyboardProvider = ({ children }) =>
   children as ReturnType<typeof phone.KeyboardProvider>
 
-function subscribe(onChange: () => void): () => void {
-  visualViewport?.addEventListener('resize', onChange)
-  return () => visualViewport?.removeEventListener('resize', onChange)
-}
+// Safari lays its keyboard over the page; other browsers shrink the page, which leaves this 0.
+const useCovered = create(() => 0)
+visualViewport?.addEventListener('resize', function () {
+  useCovered.setState(this.scale === 1 ? Math.max(0, Math.round(innerHeight - this.height)) : 0)
+})
 
-// Safari lays its keyboard over the page; other browsers shrink the page, which makes this 0.
-const covered = (): number =>
-  visualViewport?.scale === 1 ? Math.max(0, Math.round(innerHeight - visualViewport.height)) : 0
-
-export const useKeyboardHeight: typeof phone.useKeyboardHeight = () =>
-  useSyncExternalStore(subscribe, covered)
+export const useKeyboardHeight: typeof phone.useKeyboardHeight = () => useCovered()

@@ -26,7 +26,7 @@ export function openSheet(element: ReactElement): void {
   })
 }
 
-export function closeSheet(id: number): void {
+function closeSheet(id: number): void {
   useSheetStack.setState(({ sheets }) => ({
     sheets: sheets.map(sheet => (sheet.id === id ? { ...sheet, closing: true } : sheet)),
   }))

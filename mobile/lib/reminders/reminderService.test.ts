@@ -10,7 +10,7 @@ function install({ androidVersion = 34 } = {}) {
   jest.useFakeTimers({ now: TEST_NOW })
   const { AppState, Platform } = require('react-native')
   if (OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(androidVersion)
-  const system = require('@/testing/notificationSystem').installNotificationSystem()
+  const system = require('../../testing/notificationSystem').installNotificationSystem()
 
   const { context } = require('../context')
   const { blankDraft } = require('@thoughts/core/capture/draft')

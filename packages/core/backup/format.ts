@@ -71,7 +71,11 @@ const savedThought = v.pipe(
 )
 
 // `id` and `notificationId` are not read: one is derived, and the other belongs to a device.
-const savedReminder = v.object({ thoughtId: id, fireAt: time, state: v.custom<Reminder['state']>(reminder.state) })
+const savedReminder = v.object({
+  thoughtId: id,
+  fireAt: time,
+  state: v.custom<Reminder['state']>(reminder.state),
+})
 
 export const backupSchema = v.object({
   exportedAt: time,

@@ -72,7 +72,7 @@ export function planRestore({ repository }: Context, backup: Backup): RestorePla
       const { lastSurfacedAt } = local ?? thought
       // The file has no edit counters. Counting its text as typed here means that sync can set it
       // beside another device's text, but never drop it unseen.
-      const edits = { [repository.deviceId]: 1 }
+      const edits = { [repository.editorId()]: 1 }
       writes.push({ kind: 'thought', record: { ...thought, lastSurfacedAt, edits } })
     }
     counts[!local ? 'thoughts' : wins || reminder ? 'updated' : 'unchanged']++

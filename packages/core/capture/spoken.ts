@@ -9,11 +9,10 @@ export function withSpokenPhrases(draft: Draft, phrases: readonly string[], newI
   const spoken = phrases.map(oneLine).filter(Boolean)
   if (spoken.length === 0) return draft
   const asOne = fitTitle([draft.title.trim(), ...spoken].join(' '), draft.note)
-  const items = [
-    ...readListItems(draft.title),
-    ...spoken.map(text => ({ text, checked: true })),
-    ...readListItems(draft.note),
-  ]
-  const isList = spoken.length > 1 && items.length <= LIMITS.listRows
-  return { ...draft, ...asOne, source: 'voice', rows: isList ? toRows(items, newId) : null }
+  const heard = spoken.map(text => ({ text, checked: true }))
+  const rows = draft.rows
+    ? [...draft.rows, ...toRows(heard, newId)]
+    : toRows([...readListItems(draft.title), ...heard, ...readListItems(draft.note)], newId)
+  const isList = draft.rows !== null || (spoken.length > 1 && rows.length <= LIMITS.listRows)
+  return { ...draft, ...asOne, source: 'voice', rows: isList ? rows : null }
 }

@@ -4,8 +4,7 @@ import { BOARD_COLORS, type Board, type BoardColor } from '../model/records'
 import { Refusal } from '../model/refusal'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
-import { deleteThoughts } from './thoughtActions'
-import { remove, revise, type Reversal } from './undo'
+import { asOneAction, remove, revise, type Reversal } from './undo'
 
 export interface BoardFields {
   name: string
@@ -46,13 +45,9 @@ export function editBoard(context: Context, id: string, fields: BoardFields): vo
 
 /** Kept thoughts need no write: one whose Board is gone is in the Inbox. */
 export function deleteBoard(context: Context, id: string, thoughts: 'keep' | 'delete'): Reversal[] {
-  const { repository } = context
-  const doomed = repository
+  const removals = context.repository
     .list('thought')
     .filter(thought => thoughts === 'delete' && thought.boardId === id)
-    .map(thought => thought.id)
-  return repository.batch(() => [
-    ...deleteThoughts(context, doomed),
-    ...remove(context, 'board', id),
-  ])
+    .map(thought => () => remove(context, 'thought', thought.id))
+  return asOneAction(context, [...removals, () => remove(context, 'board', id)])
 }

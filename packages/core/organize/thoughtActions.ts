@@ -2,7 +2,7 @@ import type { Thought } from '../model/records'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
 import { returnTime } from '../resurface/snooze'
-import { remove, revise, type Reversal } from './undo'
+import { asOneAction, remove, revise, type Reversal } from './undo'
 
 type Ids = readonly string[]
 
@@ -11,7 +11,10 @@ function reviseAll(
   ids: Ids,
   patchFor: (thought: Thought) => Partial<Thought>
 ): Reversal[] {
-  return context.repository.batch(() => ids.flatMap(id => revise(context, 'thought', id, patchFor)))
+  return asOneAction(
+    context,
+    ids.map(id => () => revise(context, 'thought', id, patchFor))
+  )
 }
 
 export function markDone(context: Context, ids: Ids): Reversal[] {
@@ -44,5 +47,8 @@ export function moveTo(context: Context, ids: Ids, boardId: string | null): Reve
 }
 
 export function deleteThoughts(context: Context, ids: Ids): Reversal[] {
-  return context.repository.batch(() => ids.flatMap(id => remove(context, 'thought', id)))
+  return asOneAction(
+    context,
+    ids.map(id => () => remove(context, 'thought', id))
+  )
 }

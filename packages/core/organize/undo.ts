@@ -44,3 +44,17 @@ export function reverse({ repository }: Context, reversals: readonly Reversal[])
     }
   })
 }
+
+/** Runs the steps as one change. If a write fails, those before it are taken back. */
+export function asOneAction(context: Context, steps: readonly (() => Reversal[])[]): Reversal[] {
+  const reversals: Reversal[] = []
+  return context.repository.batch(() => {
+    try {
+      for (const step of steps) reversals.push(...step())
+      return reversals
+    } catch (error) {
+      reverse(context, reversals)
+      throw error
+    }
+  })
+}

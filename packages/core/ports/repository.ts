@@ -18,6 +18,8 @@ export type Change = {
 /** The device's own copy, with what undo, restore and sync need beyond the plain interface. */
 export interface LocalRepository extends Repository {
   readonly deviceId: string
+  /** The name under which text edits are counted. Unlike `deviceId`, no two phones share one. */
+  editorId(): string
   /** Tombstones and purge markers included. */
   listStored<K extends Kind>(kind: K): Stored<K>[]
   getStored<K extends Kind>(kind: K, id: string): Stored<K> | undefined

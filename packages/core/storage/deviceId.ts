@@ -4,7 +4,7 @@ import type { KeyValueStore } from '../ports/keyValueStore'
 const KEY = 'device/id'
 
 /** Short, because every thought carries it in its edit counters. */
-export function loadDeviceId(store: KeyValueStore, newId: NewId): string {
+export function loadDeviceId(store: Pick<KeyValueStore, 'get' | 'set'>, newId: NewId): string {
   const known = store.get(KEY)
   if (known) return known
   const id = newId().slice(0, 8)

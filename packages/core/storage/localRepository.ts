@@ -23,7 +23,8 @@ const STAMP_STEP = 10
 export function openRepository(
   store: KeyValueStore,
   now: Clock,
-  deviceId: string
+  deviceId: string,
+  editorId = (): string => deviceId
 ): LocalRepository {
   const tables: { [K in Kind]: Map<string, Stored<K>> } = {
     board: new Map(),
@@ -73,7 +74,8 @@ export function openRepository(
   function countEdit(thought: Thought): Thought['edits'] {
     const previous = tables.thought.get(thought.id)
     if (previous && !isPurged(previous) && sameText(previous, thought)) return previous.edits
-    return { ...previous?.edits, [deviceId]: (previous?.edits[deviceId] ?? 0) + 1 }
+    const editor = editorId()
+    return { ...previous?.edits, [editor]: (previous?.edits[editor] ?? 0) + 1 }
   }
 
   function put<K extends Kind>(kind: K, record: Records[K]): Records[K] {
@@ -112,6 +114,7 @@ export function openRepository(
 
   return {
     deviceId,
+    editorId,
     list<K extends Kind>(kind: K) {
       const records: Records[K][] = []
       tables[kind].forEach(stored => {

@@ -1,11 +1,6 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate'
 import * as v from 'valibot'
-import {
-  isPurged,
-  KINDS,
-  type Kind,
-  type Stored,
-} from '../model/records'
+import { isPurged, KINDS, type Kind, type Stored } from '../model/records'
 import { compareText } from '../model/time'
 import { toStored } from '../model/validation'
 import { keyOf } from '../storage/codec'

@@ -157,3 +157,20 @@ test('a phone restored from an old backup gets the rest from its own key', async
   await settle(phone)
   expect(textsOn(phone)).toEqual(['After the backup', 'Before the backup', 'On the new phone'])
 })
+
+test('two devices restored from one backup both keep what they typed', async () => {
+  const { a, b, id } = await twoDevicesWith('Trip form')
+  await b.relaunch(() => {
+    b.store.values.clear()
+    a.store.values.forEach((value, key) => b.store.values.set(key, value))
+    b.editorId = 'restored'
+  })
+  const type = (device, note) =>
+    device.sync.put('thought', { ...device.sync.get('thought', id), note })
+  type(a, 'blue')
+  type(a, 'blue bag')
+  type(b, 'needs £5')
+  await settle(a, b)
+  expect(textsOn(a)).toEqual(['Trip form: blue bag', 'Trip form: needs £5'])
+  expect(textsOn(b)).toEqual(textsOn(a))
+})

@@ -13,6 +13,8 @@ export const TEST_NOW = Date.parse('2027-01-06T10:00:00Z')
 
 export interface TestDevice extends Context {
   store: MemoryStore
+  /** Set for a phone that was restored from another's backup. */
+  editorId?: string
   /** The device's clock; assign to move it. */
   time: number
   capture(title: string, fields?: Partial<Draft>): Thought
@@ -25,7 +27,10 @@ export function testDevice(seed = 1): TestDevice {
   const store = memoryStore()
   const newId = seededIds(seed)
   const now = (): number => device.time
-  const open = () => openRepository(store, now, loadDeviceId(store, newId))
+  const open = () => {
+    const deviceId = loadDeviceId(store, newId)
+    return openRepository(store, now, deviceId, () => device.editorId ?? deviceId)
+  }
   const device: TestDevice = {
     store,
     time: TEST_NOW,

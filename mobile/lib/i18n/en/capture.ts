@@ -1,8 +1,7 @@
 export const capture = {
   open: 'Quick Capture',
   holdHint: 'Hold to speak',
-  shared: 'Shared with Thoughts',
-  sharedTitle: 'Shared',
+  shared: 'Shared',
   title: 'Title',
   titlePlaceholder: 'What’s on your mind?',
   note: 'Note',

@@ -1,0 +1,97 @@
+import { readFileSync } from 'node:fs'
+import { expect, test, type App } from './support/app'
+
+const DATA = {
+  boards: ['School', 'Home'],
+  thoughts: [
+    { title: 'Trip form', board: 'School', remindAt: '2027-01-08T08:00:00.000Z' },
+    { title: 'Crème brûlée 👨‍👩‍👧', board: 'Home', link: 'https://example.com/r/17' },
+    'Stamps',
+    'Haircut',
+    { title: 'Deleted', deletedAt: '2027-01-05T10:00:00.000Z' },
+  ],
+}
+
+async function exported(app: App) {
+  const download = app.page.waitForEvent('download')
+  await app.tap('Export data')
+  return readFileSync(await (await download).path(), 'utf8')
+}
+
+async function pick(app: App, text: string) {
+  const chooser = app.page.waitForEvent('filechooser')
+  await app.tap('Restore from backup')
+  await (
+    await chooser
+  ).setFiles({ name: 'thoughts.json', mimeType: 'application/json', buffer: Buffer.from(text) })
+}
+
+test('the export holds 2 Boards and 4 thoughts in the stated shape', async ({ app }) => {
+  await app.open('/settings', DATA)
+  const file = JSON.parse(await exported(app))
+  const shape = record => Object.keys(record).sort().join(' ')
+  expect(shape(file)).toBe('boards exportedAt reminders thoughts version')
+  expect(file.version).toBe(1)
+  expect(file.boards.map(shape)).toEqual(
+    Array(2).fill('color createdAt deletedAt id name sortOrder updatedAt')
+  )
+  expect(file.thoughts.map(shape)).toEqual(
+    Array(4).fill(
+      'boardId completedAt createdAt deletedAt id lastSurfacedAt link notNowCount note snoozeUntil source status title updatedAt'
+    )
+  )
+  expect(file.reminders.map(shape)).toEqual(['fireAt id notificationId state thoughtId'])
+})
+
+test('a backup that went through an editor restores into an empty app, once', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings', DATA)
+  const text = await exported(app)
+  await page.evaluate(() => localStorage.clear())
+  await page.reload()
+
+  await pick(app, `\ufeff${JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n')}`)
+  await expect(app.sheet).toContainText('It adds 2 Boards and 4 thoughts.')
+  expect(await app.stored()).toEqual([])
+  await app.tap('Restore')
+  expect({ ...JSON.parse(await exported(app)), exportedAt: 0 }).toEqual({
+    ...JSON.parse(text),
+    exportedAt: 0,
+  })
+
+  await pick(app, text)
+  await expect(app.snackbar).toHaveText('Everything in this backup is already here.')
+})
+
+test('a wrong, cut-off or newer file names its fault and changes nothing', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings', DATA)
+  const text = await exported(app)
+  await page.evaluate(() => localStorage.clear())
+  await page.reload()
+  for (const [file, message] of [
+    ['milk, eggs', 'isn’t a backup'],
+    [text.slice(0, -40), 'cut off'],
+    [JSON.stringify({ ...JSON.parse(text), version: 2 }), 'newer version'],
+    [text.replace('"active"', '"someday"'), 'wrong value at thoughts[0].status'],
+  ]) {
+    await pick(app, file)
+    await expect(app.snackbar).toContainText(message)
+  }
+  expect([await app.stored(), await app.stored('board')]).toEqual([[], []])
+})
+
+test('a failed export says so', async ({ app, page }) => {
+  await app.open('/settings', DATA)
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new DOMException('', 'QuotaExceededError')
+    }
+  })
+  await app.tap('Export data')
+  await expect(app.snackbar).toHaveText('Export failed — check free space.')
+})

@@ -1,0 +1,81 @@
+import { MINUTE } from '@thoughts/core/model/time'
+import { expect, test, type App } from './support/app'
+
+/** Lists the real notifications that the page makes: a test can't reach the system's tray. */
+function watchNotifications() {
+  window.rung = []
+  window.Notification = class extends Notification {
+    constructor(title, options) {
+      super(title, options)
+      window.rung.push(this)
+    }
+  }
+}
+const rung = (app: App) => app.page.evaluate(() => window.rung.map(({ title }) => title))
+
+async function remindInTwoMinutes(app: App) {
+  await app.page.addInitScript(watchNotifications)
+  await app.open('/inbox', { thoughts: ['Call the vet'] })
+  await app.tap(app.row('Call the vet'))
+  await app.tap('Add reminder')
+  await app.page.getByLabel('Date and time').fill('2027-01-06T10:02')
+  await app.tap('Set reminder')
+  await app.sheetIsGone()
+}
+
+test.describe('with notifications allowed', () => {
+  test.use({ permissions: ['notifications'] })
+
+  test('a reminder rings once, and a tap on it opens its thought with a way back', async ({
+    app,
+    page,
+  }) => {
+    await remindInTwoMinutes(app)
+    await expect(app.text('In a browser, reminders ring only while the app is open.')).toBeVisible()
+    await app.tap('Back')
+    await app.tap('Quick Capture')
+    expect(await rung(app)).toEqual([])
+    await page.clock.fastForward(2 * MINUTE)
+    await expect.poll(() => rung(app)).toEqual(['Call the vet'])
+
+    await page.evaluate(() => window.rung[0].dispatchEvent(new Event('click')))
+    await app.sheetIsGone()
+    await expect(app.field('Title')).toHaveValue('Call the vet')
+    await app.tap('Back')
+    await expect(app.rows).toHaveText(['Call the vet'])
+  })
+
+  for (const [undo, expected] of [
+    [false, []],
+    [true, ['Call the vet']],
+  ] as const) {
+    test(
+      undo ? 'Undo after Done brings the reminder back' : 'Done cancels the reminder',
+      async ({ app, page }) => {
+        await remindInTwoMinutes(app)
+        await app.tap('Done')
+        if (undo) await app.tap('Undo')
+        await page.waitForTimeout(300)
+        await page.clock.fastForward(3 * MINUTE)
+        await page.waitForTimeout(500)
+        expect(await rung(app)).toEqual(expected)
+      }
+    )
+  }
+})
+
+test('with notifications denied the reminder is kept, says so, and rings once allowed', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions([])
+  await remindInTwoMinutes(app)
+  await expect(app.text('Notifications off')).toBeVisible()
+  expect(await app.stored('reminder')).toMatchObject([{ fireAt: '2027-01-06T10:02:00.000Z' }])
+
+  await context.grantPermissions(['notifications'])
+  await expect(app.text('Notifications off')).toBeHidden()
+  await page.clock.fastForward(2 * MINUTE)
+  await expect.poll(() => rung(app)).toEqual(['Call the vet'])
+})
