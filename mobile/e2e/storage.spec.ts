@@ -101,3 +101,22 @@ test('a screen that fails offers a retry', async ({ app, page }) => {
   await app.tap('Try again')
   await expect(app.cards).toContainText(['Soup'])
 })
+
+test('a launch with many thoughts corrects its first look, and counts only the true hand as shown', async ({
+  app,
+  page,
+}) => {
+  const thoughts = Array.from({ length: 400 }, (_, index) => `Thought ${400 - index}`)
+  await app.open('/inbox', { thoughts })
+  await expect.poll(() => page.evaluate(() => localStorage['thoughts\\firstLook'])).toBeTruthy()
+
+  await app.open('/', {
+    thoughts: [{ title: 'Oldest of all', createdAt: '2020-01-01T00:00:00.000Z' }],
+  })
+  await expect(app.cards).toHaveText([/^Oldest of all/, /^Thought 1Inbox/, /^Thought 2Inbox/])
+  const shown = async () =>
+    (await app.stored()).filter(thought => thought.lastSurfacedAt).map(({ title }) => title)
+  await expect.poll(shown).toEqual(['Thought 2', 'Thought 1', 'Oldest of all'])
+  await app.open('/sort')
+  await expect(app.text('1 of 401')).toBeVisible()
+})

@@ -7,9 +7,18 @@ import { ownEditorId } from './storage/editorId'
 
 const now = (): number => Date.now()
 
-/** The core, wired to this device. */
+let repository: Context['repository'] | undefined
+
+/** The core, wired to this device. The records are read when they are first asked for. */
 export const context: Context = {
-  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID), ownEditorId),
+  get repository() {
+    return (repository ??= openRepository(
+      deviceStore,
+      now,
+      loadDeviceId(deviceStore, randomUUID),
+      ownEditorId
+    ))
+  },
   now,
   newId: randomUUID,
 }

@@ -14,8 +14,10 @@ let hand = EMPTY_HAND
 const shown = new Set<string>()
 
 function refill(): void {
-  const next = refillHand(context, hand, useRecords.getState(), context.now())
-  hand = next.hand
+  const records = useRecords.getState()
+  const next = refillHand(hand, records, context.now())
+  // A hand dealt from the first look is a guess, and is dealt again from all the records.
+  if (records.complete) hand = next.hand
   const { cards } = useCards.getState()
   if (next.cards.some((card, slot) => !cards || card !== cards[slot])) {
     useCards.setState({ cards: next.cards })
@@ -36,6 +38,7 @@ export function watchHand(): () => void {
 }
 
 export function noteCardsSeen(cards: readonly (Thought | undefined)[]): void {
+  if (!useRecords.getState().complete) return
   const fresh = cards.flatMap(card => (card && !shown.has(card.id) ? card.id : []))
   fresh.forEach(id => shown.add(id))
   try {

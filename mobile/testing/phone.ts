@@ -1,4 +1,4 @@
-import { AppState, BackHandler, NativeModules, TurboModuleRegistry } from 'react-native'
+import { AppState, BackHandler, NativeModules, Platform, TurboModuleRegistry } from 'react-native'
 import { installNotificationSystem } from './notificationSystem'
 
 /** The native modules that the whole app meets at launch: a phone signed out of iCloud. */
@@ -43,6 +43,7 @@ export function installPhone() {
     backHandlers.push(handler)
     return { remove: () => void backHandlers.splice(backHandlers.indexOf(handler), 1) }
   })
+  if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34)
   AppState.currentState = 'active'
 
   return {

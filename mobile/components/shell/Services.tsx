@@ -1,10 +1,10 @@
 import { openThought } from '@/hooks/navigation'
-import { afterPaint } from '@/lib/afterPaint'
+import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame'
 import { watchShares } from '@/lib/share/incomingShares'
 import { receiveShare } from '@/stores/incoming'
-import { startClock } from '@/stores/records'
+import { completeRecords, startClock } from '@/stores/records'
 import { startServices } from '@/stores/startServices'
-import { useEffect, useState, type ReactNode } from 'react'
+import { useEffect, type ReactNode } from 'react'
 import { IncomingDrafts } from '../capture/IncomingDrafts'
 import { closeAllSheets } from '../ui/sheetStack'
 
@@ -15,12 +15,11 @@ function openFromNotification(id: string): void {
 
 /** The work that goes on behind the screens. None of it holds up the first. */
 export function Services(): ReactNode {
-  const [painted, setPainted] = useState(false)
-  useEffect(() => afterPaint(() => setPainted(true)), [])
-  return painted && <Running />
+  return useAfterFirstFrame() && <Running />
 }
 
 function Running(): ReactNode {
+  useEffect(completeRecords, [])
   useEffect(startClock, [])
   useEffect(() => watchShares(receiveShare), [])
   useEffect(() => startServices(openFromNotification), [])

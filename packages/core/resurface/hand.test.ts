@@ -9,7 +9,7 @@ function dealt(thoughts: Record<string, object>) {
   for (const [title, { remindAt = null, ...fields }] of Object.entries(thoughts)) {
     device.repository.putVerbatim('thought', { ...device.capture(title, { remindAt }), ...fields })
   }
-  return refillHand(device, EMPTY_HAND, device.catalog(), TEST_NOW).cards.map(card => card?.title)
+  return refillHand(EMPTY_HAND, device.catalog(), TEST_NOW).cards.map(card => card?.title)
 }
 const inHours = (hours: number) => iso(TEST_NOW + hours * HOUR)
 

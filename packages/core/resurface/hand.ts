@@ -44,20 +44,16 @@ function nextUp(catalog: Catalog, now: number, count: number, taken: Set<string>
 
 /** Keeps the cards that are still eligible where they are, and fills the gaps. */
 export function refillHand(
-  { repository }: Pick<Context, 'repository'>,
   hand: Hand,
   catalog: Catalog,
   now: number
 ): { hand: Hand; cards: (Thought | undefined)[] } {
   const isEligible = eligibleAt(now)
+  const dealt = new Set(hand.flat())
+  const held = catalog.thoughts.filter(thought => dealt.has(thought.id) && isEligible(thought))
   const piles = hand.map(pile => {
-    const top = pile.findIndex(id => {
-      const thought = repository.get('thought', id)
-      return thought !== undefined && isEligible(thought)
-    })
-    return top < 0
-      ? { ids: pile }
-      : { ids: pile.slice(0, top + 1), card: repository.get('thought', pile[top]!) }
+    const card = pile.flatMap(id => held.find(thought => thought.id === id) ?? [])[0]
+    return { ids: card ? pile.slice(0, pile.indexOf(card.id) + 1) : pile, card }
   })
   const gaps = piles.filter(pile => !pile.card)
   if (gaps.length > 0) {
