@@ -1,8 +1,8 @@
 // Renders every icon from mobile/assets/mark.svg. Run it after changing the mark, and commit the PNGs.
 import { chromium } from '@playwright/test'
-import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
+import { executablePath } from '../mobile/e2e/support/browser'
 
 const MOBILE = join(__dirname, '../mobile')
 
@@ -31,7 +31,6 @@ const ICONS: Icon[] = [
 
 async function main(): Promise<void> {
   const mark = readFileSync(join(MOBILE, 'assets/mark.svg'), 'utf8')
-  const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
   const browser = await chromium.launch({ executablePath })
   try {
     const page = await browser.newPage()

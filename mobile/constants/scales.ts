@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native'
+import { PixelRatio, Platform, type TextStyle } from 'react-native'
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 } as const
 export const radius = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 } as const
@@ -21,12 +21,27 @@ export const gutter = space.xl
 export const dockClearance = size.plus + 2 * space.xxl
 
 // Phones scale text by the system's setting; a browser does so only for rem.
-const scaled = (points: number): number =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points
+const scaled = (points: number, most = 10): number =>
+  Platform.OS === 'web'
+    ? (`min(${points / 16}rem, ${points * most}px)` as unknown as number)
+    : points
 
-const face = (points: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
-  fontSize: scaled(points),
-  lineHeight: scaled(line),
+/** A length that grows with the user's text size, for room that words need. */
+export function roomForText(points: number): number {
+  return Platform.OS === 'web' ? scaled(points) : points * PixelRatio.getFontScale()
+}
+
+/** Labels that share a bar in fours can grow only this much before they break. */
+export const CAPTION_GROWTH = 1.4
+
+const face = (
+  points: number,
+  line: number,
+  fontWeight: TextStyle['fontWeight'],
+  most?: number
+): TextStyle => ({
+  fontSize: scaled(points, most),
+  lineHeight: scaled(line, most),
   fontWeight,
 })
 
@@ -41,7 +56,7 @@ export const typeScale = {
   chip: face(15, 20, '500'),
   label: face(13, 18, '600'),
   meta: face(13, 18, '400'),
-  caption: face(12, 17, '500'),
+  caption: face(12, 17, '500', CAPTION_GROWTH),
 } satisfies Record<string, TextStyle>
 
 export type TypeVariant = keyof typeof typeScale

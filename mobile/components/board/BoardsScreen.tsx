@@ -1,4 +1,4 @@
-import { dockClearance, gutter, radius, size, space } from '@/constants/scales'
+import { dockClearance, gutter, radius, roomForText, size, space } from '@/constants/scales'
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
 import type { Board } from '@thoughts/core/model/records'
@@ -90,7 +90,7 @@ const useStyles = themed(palette => ({
     paddingTop: space.xs,
     paddingBottom: dockClearance,
   },
-  cell: { width: '50%', padding: GAP / 2 },
+  cell: { width: '50%', minWidth: roomForText(140), padding: GAP / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 2 * size.plus,

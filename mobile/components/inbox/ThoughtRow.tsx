@@ -1,4 +1,4 @@
-import { gutter, size, space } from '@/constants/scales'
+import { gutter, roomForText, size, space } from '@/constants/scales'
 import { openThought } from '@/hooks/navigation'
 import { lightHaptic } from '@/lib/haptics'
 import { t } from '@/lib/i18n'
@@ -123,10 +123,18 @@ function SuggestionChip({ thought, onLeave }: Props): ReactNode {
 }
 
 const useStyles = themed(palette => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: palette.page },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.page,
+  },
   selected: { backgroundColor: palette.wash },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: roomForText(180),
     minHeight: size.target + space.sm,
     flexDirection: 'row',
     alignItems: 'center',
@@ -136,7 +144,7 @@ const useStyles = themed(palette => ({
   },
   pressed: { backgroundColor: palette.card },
   words: { flex: 1 },
-  suggestion: { maxWidth: '36%', marginLeft: -space.sm, marginRight: gutter },
+  suggestion: { maxWidth: roomForText(128), marginLeft: -space.sm, marginRight: gutter },
   reopen: { marginRight: space.sm },
   rule: {
     position: 'absolute',

@@ -24,7 +24,8 @@ export const DateTimeField: typeof phone.DateTimeField = ({ label, initial, onCh
         background: palette.well,
         color: palette.text,
         fontFamily: 'system-ui, sans-serif',
-        fontSize: typeScale.detail.fontSize,
+        // Its width is fixed by its parts, so on a narrow screen it can grow only so far.
+        fontSize: `min(${typeScale.detail.fontSize}, 6vw)`,
       }}
     />
   )

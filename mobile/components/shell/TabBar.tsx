@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               style={styles.tab}
             >
               <Icon glyph={glyph} size="large" tone={tone} stroke={selected ? 2.25 : 1.75} />
-              <Text variant="caption" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+              <Text variant="caption" tone={tone} style={styles.label}>
                 {label}
               </Text>
               <View style={[styles.dot, selected && styles.dotOn]} />

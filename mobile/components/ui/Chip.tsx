@@ -40,7 +40,6 @@ export function Chip({
         <Text
           variant={small ? 'label' : 'chip'}
           tone={props.on || outlined ? 'accent' : 'text'}
-          numberOfLines={1}
           style={styles.text}
         >
           {text}
@@ -57,7 +56,8 @@ const useStyles = themed(palette => ({
     minWidth: size.target,
     maxWidth: MAX_WIDTH,
     justifyContent: 'center',
-    borderRadius: radius.pill,
+    paddingVertical: space.xs / 2,
+    borderRadius: radius.sheet,
   },
   chip: {
     minHeight: size.chip,
@@ -66,7 +66,8 @@ const useStyles = themed(palette => ({
     justifyContent: 'center',
     gap: space.xs + space.xs / 2,
     paddingHorizontal: space.md,
-    borderRadius: radius.pill,
+    paddingVertical: space.xs,
+    borderRadius: radius.sheet,
     borderWidth: size.border,
     borderColor: 'transparent',
     backgroundColor: palette.well,

@@ -44,7 +44,7 @@ export function Header({ title, leading, mark, quiet, children }: HeaderProps): 
   const styles = useStyles()
   return (
     <View style={[styles.header, !!leading && styles.withLeading]}>
-      <View style={[styles.lead, !!leading && styles.leadYields]}>
+      <View style={styles.lead}>
         {leading}
         {mark}
         <Text
@@ -78,7 +78,12 @@ const useStyles = themed(palette => ({
   },
   withLeading: { paddingLeft: space.sm, paddingRight: space.sm },
   lead: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  leadYields: { flexBasis: '50%' },
   title: { flexShrink: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center' },
+  actions: {
+    marginLeft: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignItems: 'center',
+  },
 }))

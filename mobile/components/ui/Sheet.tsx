@@ -120,10 +120,12 @@ export function SheetHeading({
   const styles = useStyles()
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-        {title}
-      </Text>
-      {children}
+      <View style={styles.headingWords}>
+        <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        {children}
+      </View>
       <CloseSheetButton />
     </View>
   )
@@ -173,14 +175,13 @@ const useStyles = themed(palette => ({
     backgroundColor: palette.hairline,
   },
   heading: {
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     minHeight: size.target,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: gutter,
     paddingRight: space.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  headingWords: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1 },
   body: { gap: space.sm, paddingHorizontal: gutter, paddingVertical: space.sm },
 }))

@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/palette'
-import { typeScale, type TypeVariant } from '@/constants/scales'
+import { CAPTION_GROWTH, typeScale, type TypeVariant } from '@/constants/scales'
 import type { ReactNode } from 'react'
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native'
 import { themed } from './theme'
@@ -20,5 +20,11 @@ const useTones = themed(
 )
 
 export function Text({ variant = 'body', tone = 'text', style, ...props }: Props): ReactNode {
-  return <NativeText {...props} style={[typeStyles[variant], useTones()[tone], style]} />
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variant === 'caption' ? CAPTION_GROWTH : undefined}
+      {...props}
+      style={[typeStyles[variant], useTones()[tone], style]}
+    />
+  )
 }

@@ -43,12 +43,14 @@ function keepCursor(event: MouseEvent): void {
 
 export const useSheetFocus: typeof phone.useSheetFocus = (panelRef, onTop) => {
   const [opener] = useState(() => document.activeElement as HTMLElement | null)
+  const [focusVisible] = useState(() => opener?.matches(':focus-visible'))
   useEffect(
     () => () => {
       // Unless a field or another sheet has taken it meanwhile.
-      if (document.activeElement === document.body) opener?.focus({ preventScroll: true })
+      if (document.activeElement === document.body)
+        opener?.focus({ preventScroll: true, focusVisible })
     },
-    [opener]
+    [opener, focusVisible]
   )
   useEffect(() => {
     const panel = panelRef.current as unknown as HTMLElement

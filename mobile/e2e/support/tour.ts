@@ -1,6 +1,7 @@
 import path from 'node:path'
 import { expect, type App } from './app'
 import { HOUSEHOLD } from './household'
+import { installRecognizer } from './recognizer'
 
 export const picture = (name: string) => path.join(__dirname, '../pictures', name)
 
@@ -22,6 +23,7 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
     await page.waitForTimeout(350)
   }
 
+  await page.addInitScript(installRecognizer)
   await app.open('/')
   await stop('empty-for-you')
   await app.tab('Inbox')
@@ -38,6 +40,10 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await app.tap('Quick Capture')
   await app.paste('Pay for the school trip Friday 8am')
   await stop('capture')
+  await app.tap('Voice')
+  await page.evaluate(() => window.recognizer.say('and pack a raincoat'))
+  await stop('voice')
+  await app.tap('Stop')
   await app.tap('Add reminder')
   await stop('reminder')
   await dismiss()

@@ -120,5 +120,7 @@ test('the router leaves the open screen alone for a share, and follows every oth
   expect(redirectSystemPath({ path, initial: false })).toBeNull()
   expect(redirectSystemPath({ path, initial: true })).toBe('/')
   const capture = 'thoughts://capture?text=thoughts://dataUrl='
-  expect(redirectSystemPath({ path: capture, initial: false })).toBe('/capture?text=thoughts://dataUrl=')
+  expect(redirectSystemPath({ path: capture, initial: false })).toBe(
+    '/capture?text=thoughts://dataUrl='
+  )
 })
