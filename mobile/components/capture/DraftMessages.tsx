@@ -26,15 +26,16 @@ interface Props {
 export function DraftMessages({ draft, text, editor }: Props): ReactNode {
   const { problem, confirmation, update } = editor
   const excess = noteExcess(text)
+  const tooLong = excess > 0 && explain(new Refusal('noteTooLong', excess))
   const overflows = draft.title.length > LIMITS.title && text.note !== draft.note.trim()
   useAnnouncement(confirmation?.text)
   return (
     <>
-      {problem && <Message kind="problem" text={problem} />}
-      {excess > 0 && (
+      {problem && problem !== tooLong && <Message kind="problem" text={problem} />}
+      {tooLong && (
         <Message
           kind="problem"
-          text={explain(new Refusal('noteTooLong', excess))}
+          text={tooLong}
           action={{ label: t('capture.trim'), run: () => update(trimToFit) }}
         />
       )}

@@ -24,8 +24,9 @@ const GRAMMAR: Worth = { weight: 0.1, usualRate: 0.15 }
 const SHORT_WORD: Worth = { weight: 0.75, usualRate: 0.15 }
 const WORD: Worth = { weight: 1, usualRate: 0.002 }
 const PART_OF_WORD: Worth = { weight: 0.4, usualRate: 0.01 }
-/** Of a person, a place or a website. */
-const NAME: Worth = { weight: 2.5, usualRate: 0.002 }
+/** Of a person or a place. Weekdays and months have capitals too, so it is little more. */
+const NAME: Worth = { weight: 1.3, usualRate: 0.002 }
+const WEBSITE: Worth = { weight: 2.5, usualRate: 0.002 }
 // In every language the commonest words are the shortest, which stands in for a list of them.
 const WORTH_BY_LENGTH: Record<number, Worth> = {
   2: GRAMMAR,
@@ -81,7 +82,7 @@ function distinctClues({ title, note, link }: ThoughtText): Clue[] {
   for (const clue of noted)
     clues.set(clue.key, { ...clue, weight: clue.weight * share, inNote: true })
   for (const clue of wordsOf(title === link ? pathOf(link) : title)) clues.set(clue.key, clue)
-  const domain = link && { key: `//${domainOf(link)}`, ...NAME }
+  const domain = link && { key: `//${domainOf(link)}`, ...WEBSITE }
   return domain ? [...clues.values(), domain] : [...clues.values()]
 }
 
