@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/components/inbox/SearchScreen'
+export { FindScreen as default } from '@/components/inbox/FindScreen'

@@ -18,6 +18,14 @@ async function exported(app: App) {
   return readFileSync(await (await download).path(), 'utf8')
 }
 
+async function exportThenEmpty(app: App) {
+  await app.open('/settings', DATA)
+  const text = await exported(app)
+  await app.page.evaluate(() => localStorage.clear())
+  await app.page.reload()
+  return text
+}
+
 async function pick(app: App, text: string) {
   const chooser = app.page.waitForEvent('filechooser')
   await app.tap('Restore from backup')
@@ -43,14 +51,8 @@ test('the export holds 2 Boards and 4 thoughts in the stated shape', async ({ ap
   expect(file.reminders.map(shape)).toEqual(['fireAt id notificationId state thoughtId'])
 })
 
-test('a backup that went through an editor restores into an empty app, once', async ({
-  app,
-  page,
-}) => {
-  await app.open('/settings', DATA)
-  const text = await exported(app)
-  await page.evaluate(() => localStorage.clear())
-  await page.reload()
+test('a backup that went through an editor restores into an empty app, once', async ({ app }) => {
+  const text = await exportThenEmpty(app)
 
   await pick(app, `\ufeff${JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n')}`)
   await expect(app.sheet).toContainText('It adds 2 Boards and 4 thoughts.')
@@ -65,14 +67,8 @@ test('a backup that went through an editor restores into an empty app, once', as
   await expect(app.snackbar).toHaveText('Everything in this backup is already here.')
 })
 
-test('a wrong, cut-off or newer file names its fault and changes nothing', async ({
-  app,
-  page,
-}) => {
-  await app.open('/settings', DATA)
-  const text = await exported(app)
-  await page.evaluate(() => localStorage.clear())
-  await page.reload()
+test('a wrong, cut-off or newer file names its fault and changes nothing', async ({ app }) => {
+  const text = await exportThenEmpty(app)
   for (const [file, message] of [
     ['milk, eggs', 'isn’t a backup'],
     [text.slice(0, -40), 'cut off'],

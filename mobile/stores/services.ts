@@ -2,7 +2,7 @@ import type { startReminders } from '@/lib/reminders/reminderService'
 import type { SyncControls } from '@/lib/sync/syncService'
 import type { offerTime } from '@thoughts/core/capture/offeredTime'
 import type { ReminderAccess } from '@thoughts/core/ports/notifier'
-import type { SyncStatus } from '@thoughts/core/sync/status'
+import type { SyncReport } from '@thoughts/core/sync/status'
 import { create } from 'zustand'
 
 /** What starts after the first screen. Each part is absent until it has. */
@@ -12,7 +12,7 @@ interface Services {
   reminders?: ReturnType<typeof startReminders>
   reminderAccess?: ReminderAccess
   sync?: SyncControls
-  syncStatus?: SyncStatus
+  syncStatus?: SyncReport
 }
 
 export const useServices = create<Services>(() => ({}))

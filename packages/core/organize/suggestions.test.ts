@@ -60,7 +60,11 @@ test.each([
 test('a note helps, and a long one does not drown the title', () => {
   const { boardFor } = filed(FAMILY)
   expect(boardFor('Remember', 'uniform, trip')).toBe('School')
-  expect(boardFor('Boiler', HOUSEHOLDS[0]!.unrelated.slice(0, 30).join(' '))).toBe('Home')
+  const ramble = `renew driving licence Dad's 70th ideas book a massage return library DVD car
+    needs screenwash ring Aunty Pat look at Tenerife prices winter coat for me ISA
+    before April rabbit's claws reply to wedding invite new mascara series Kate was
+    on about optician`
+  expect(boardFor('Boiler', ramble)).toBe('Home')
 })
 
 test('with nothing filed, only a Board’s name speaks', () => {

@@ -8,7 +8,7 @@ export type SyncReason =
   | 'newerFormat'
   | 'failed'
 
-export interface SyncStatus {
+export interface SyncReport {
   state: 'on' | 'off' | 'unavailable' | 'error'
   /** The user's switch. */
   enabled: boolean
@@ -26,7 +26,7 @@ export interface SyncControls {
 }
 
 /** Reports a status at once, and again whenever it changes. */
-export type StartSync = (onStatus: (status: SyncStatus) => void) => SyncControls
+export type StartSync = (onStatus: (status: SyncReport) => void) => SyncControls
 
 const UNAVAILABLE: readonly SyncReason[] = ['unsupported', 'signedOut', 'offline', 'accountChanged']
 
@@ -34,7 +34,7 @@ export function statusOf(
   enabled: boolean,
   reason: SyncReason | null,
   lastSyncAt: string | null
-): SyncStatus {
+): SyncReport {
   if (!enabled) return { state: 'off', enabled, reason: null, lastSyncAt }
   const state = reason === null ? 'on' : UNAVAILABLE.includes(reason) ? 'unavailable' : 'error'
   return { state, enabled, reason, lastSyncAt }

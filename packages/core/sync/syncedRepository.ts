@@ -9,7 +9,7 @@ import type { Repository } from '../ports/repository'
 import { openAccountLink } from './accountLink'
 import { shareKey } from './cloudView'
 import { openReplica } from './replica'
-import { statusOf, type SyncControls, type SyncReason, type SyncStatus } from './status'
+import { statusOf, type SyncControls, type SyncReason, type SyncReport } from './status'
 
 const ENABLED = 'sync/enabled'
 const LAST_SYNC = 'sync/lastSyncAt'
@@ -35,7 +35,7 @@ export interface SyncedRepository extends Repository, SyncControls {
 export function openSyncedRepository(
   context: Context,
   { cloud, connectivity, settings, crashLogger, after }: SyncPorts,
-  onStatus: (status: SyncStatus) => void
+  onStatus: (status: SyncReport) => void
 ): SyncedRepository {
   const { repository } = context
   // A round that is stopped never comes back from its pause.

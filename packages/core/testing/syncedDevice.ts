@@ -1,6 +1,6 @@
 import type { Change } from '../ports/repository'
 import { affectsAlarms, syncAlarms } from '../reminders/alarms'
-import type { SyncStatus } from '../sync/status'
+import type { SyncReport } from '../sync/status'
 import { openSyncedRepository, type SyncedRepository } from '../sync/syncedRepository'
 import { testDevice, type TestDevice } from './device'
 import type { FakeCloud, FakeCloudStore } from './fakeCloud'
@@ -11,7 +11,7 @@ export interface SyncedDevice extends TestDevice {
   cloud: FakeCloudStore
   notifier: RecordingNotifier
   sync: SyncedRepository
-  status: SyncStatus
+  status: SyncReport
   online: boolean
   /** What reached the crash logger. */
   errors: unknown[]

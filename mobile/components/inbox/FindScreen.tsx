@@ -17,7 +17,7 @@ import { ThoughtList } from './ThoughtList'
 const PROMPT = { glyph: Search, title: t('inbox.searchPrompt'), hint: t('inbox.searchHint') }
 const NO_RESULTS = { glyph: Search, title: t('inbox.noResults'), hint: t('inbox.noResultsHint') }
 
-export function SearchScreen(): ReactNode {
+export function FindScreen(): ReactNode {
   const { thoughts } = useVisibleRecords()
   const [query, setQuery] = useState('')
   const results = searchThoughts(thoughts, query)
