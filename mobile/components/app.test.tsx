@@ -134,3 +134,15 @@ test('a share opens over a half-typed thought and leaves it alone', async () => 
   ])
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Ask about swim ki')
 })
+
+test('Settings says why sync is unavailable, and on iOS it can be switched off', async () => {
+  await launch('/settings')
+  expect(screen.getByText('Unavailable')).toBeOnTheScreen()
+  if (Platform.OS === 'android')
+    return expect(screen.getByText(/^iCloud sync is for iPhone/)).toBeOnTheScreen()
+
+  expect(screen.getByText(/^Sign in to iCloud/)).toBeOnTheScreen()
+  fireEvent(screen.getByRole('switch'), 'valueChange', false)
+  await settle()
+  expect(screen.getByText('Off')).toBeOnTheScreen()
+})
