@@ -40,6 +40,7 @@ export function Chip({
         <Text
           variant={small ? 'label' : 'chip'}
           tone={props.on || outlined ? 'accent' : 'text'}
+          numberOfLines={small ? 2 : undefined}
           style={styles.text}
         >
           {text}

@@ -1,4 +1,4 @@
-import { gutter, size, space } from '@/constants/scales'
+import { gutter, roomForText, size, space } from '@/constants/scales'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -44,7 +44,7 @@ export function Header({ title, leading, mark, quiet, children }: HeaderProps): 
   const styles = useStyles()
   return (
     <View style={[styles.header, !!leading && styles.withLeading]}>
-      <View style={styles.lead}>
+      <View style={[styles.lead, !!leading && styles.yielding]}>
         {leading}
         {mark}
         <Text
@@ -78,6 +78,8 @@ const useStyles = themed(palette => ({
   },
   withLeading: { paddingLeft: space.sm, paddingRight: space.sm },
   lead: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // A long name wraps beside the actions, rather than pushing them onto the next line.
+  yielding: { flexBasis: roomForText(160) },
   title: { flexShrink: 1 },
   actions: {
     marginLeft: 'auto',

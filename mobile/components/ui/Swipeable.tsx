@@ -1,5 +1,5 @@
 import { duration } from '@/constants/motion'
-import { gutter, space } from '@/constants/scales'
+import { space } from '@/constants/scales'
 import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame'
 import { lightHaptic } from '@/lib/haptics'
 import type { LucideIcon } from 'lucide-react-native'
@@ -144,7 +144,7 @@ function Underlay({
 const styles = StyleSheet.create({ frame: { overflow: 'hidden' } })
 
 const useUnderlayStyles = themed(palette => ({
-  underlay: { alignItems: 'center', gap: space.sm, paddingHorizontal: gutter },
+  underlay: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
   right: { flexDirection: 'row', backgroundColor: palette.wash },
   rightArmed: { backgroundColor: palette.fill },
   left: { flexDirection: 'row-reverse', backgroundColor: palette.well },
