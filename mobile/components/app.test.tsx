@@ -22,6 +22,7 @@ const { renderRouter } = require('expo-router/testing-library')
 const { context } = require('@/lib/context')
 const { deviceStore } = require('@/lib/storage/deviceStore')
 const { dropDraft, TYPED_DRAFT } = require('@/stores/drafts')
+const { useSheetStack } = require('./ui/sheetStack')
 const { redirectSystemPath } = require('@/app/+native-intent')
 const faults = jest.spyOn(require('@/lib/crash/crashLogger').crashLogger, 'record')
 
@@ -42,6 +43,7 @@ const stored = () =>
 
 afterEach(() => {
   expect(faults.mock.calls).toEqual([])
+  useSheetStack.setState({ sheets: [] })
   dropDraft(TYPED_DRAFT)
   context.repository
     .list('thought')
