@@ -3,10 +3,12 @@ type Views = ReadonlyMap<string, { key: string; kind: string }>
 
 let made = 0
 
-/** Items that stay keep their view. New ones take a view of their kind that has just come free. */
+/** Items that stay keep their view. When most have gone, new ones take the views that came free. */
 export function reuseViews(before: Views, items: readonly { id: string; kind: string }[]): Views {
   const staying = new Set(items.map(({ id }) => id))
-  const spare = [...before].filter(([id]) => !staying.has(id)).map(([, view]) => view)
+  const freed = [...before].filter(([id]) => !staying.has(id)).map(([, view]) => view)
+  // Reusing the last view for a new first item would make React move every view between them.
+  const spare = freed.length > before.size / 2 ? freed : []
   const nextView = (kind: string): { key: string; kind: string } => {
     const place = spare.findIndex(view => view.kind === kind)
     return place < 0 ? { key: String(made++), kind } : spare.splice(place, 1)[0]!
