@@ -24,6 +24,7 @@ export interface SortControls {
 
 function createSession(): SortControls & { store: typeof store; refresh(): void } {
   let session: SortSession = NEW_SESSION
+  let aimedAt: string | undefined
   const look = (): SortProgress => {
     const records = useRecords.getState()
     const [next, progress] = lookAhead(session, shelve(records, null, records.now).current)
@@ -46,7 +47,6 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
     dismissNotice()
     advance(() => stepBack(context, session))
   }
-  let aimedAt: string | undefined
   const aim = (): void => void (aimedAt = store.getState().thought?.id)
   const step: SortControls['step'] = command => {
     const id = store.getState().thought?.id

@@ -1,9 +1,7 @@
 export const thought = {
-  screen: 'Thought',
   done: 'Done',
   notNow: 'Not now',
   reopen: 'Reopen',
-  reopenNamed: 'Reopen {{title}}',
   move: 'Move',
   moveToBoard: 'Move to Board',
   board: 'Board',
