@@ -1,5 +1,6 @@
 import { domainOf } from '../model/link'
 import type { ThoughtText } from '../model/records'
+import { calendarNames } from './calendarNames'
 import { fold } from './fold'
 
 /** A word, a few characters or a link's domain that may tell where a thought belongs. */
@@ -16,6 +17,7 @@ export interface Clue {
 const RUN =
   /([\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)|([\u3041-\u3096]+)|([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]+)|(?:(?![\u0e00-\u0eff\u3041-\ud7a3])[\p{L}\p{M}\p{N}])+/gu
 const CAPITALISED = /(?<=[^.!?:] )\p{Lu}[\p{L}\p{M}]+|^\p{Lu}{2,}/gu
+const AMOUNT = /^\d+[a-z]{0,2}$/
 const LINK_IN_TEXT = /https?:\/\/\S*/g
 
 type Worth = Omit<Clue, 'key'>
@@ -24,8 +26,10 @@ const GRAMMAR: Worth = { weight: 0.1, usualRate: 0.15 }
 const SHORT_WORD: Worth = { weight: 0.75, usualRate: 0.15 }
 const WORD: Worth = { weight: 1, usualRate: 0.002 }
 const PART_OF_WORD: Worth = { weight: 0.4, usualRate: 0.01 }
-/** Of a person or a place. Weekdays and months have capitals too, so it is little more. */
+/** Of a person or a place. */
 const NAME: Worth = { weight: 1.3, usualRate: 0.002 }
+/** A day, a month, an hour or an amount says when or how much, and not what about. */
+const INCIDENTAL: Worth = { weight: 0, usualRate: 0 }
 const WEBSITE: Worth = { weight: 2.5, usualRate: 0.002 }
 // In every language the commonest words are the shortest, which stands in for a list of them.
 const WORTH_BY_LENGTH: Record<number, Worth> = {
@@ -42,7 +46,8 @@ const WHOLE_NOTE_WEIGHT = 1.5
 function stemOf(word: string): string {
   let end = word.length
   if (end > 3 && word[end - 1] === 's') end--
-  if (end > 3 && word[end - 1] === 'e') end--
+  // A short word keeps its e, or "note" would be "not".
+  if (end > 4 && word[end - 1] === 'e') end--
   return word.slice(0, Math.min(end, STEM_LENGTH))
 }
 
@@ -97,6 +102,13 @@ function namesIn(title: string): string[] {
   return headline ? [] : names.map(name => stemOf(fold(name)))
 }
 
+let calendarKeys: Set<string> | undefined
+
+function isIncidental(key: string): boolean {
+  calendarKeys ??= new Set(wordsOf(calendarNames().join(' ')).map(clue => clue.key))
+  return AMOUNT.test(key) || calendarKeys.has(key)
+}
+
 // Only texts that ask for a suggestion are kept, so thousands of filed thoughts cost nothing here.
 const knownClues = new WeakMap<ThoughtText, Clue[]>()
 
@@ -104,9 +116,10 @@ export function cluesOf(text: ThoughtText): Clue[] {
   let clues = knownClues.get(text)
   if (!clues) {
     const names = namesIn(text.title)
-    clues = distinctClues(text).map(clue =>
-      names.includes(clue.key) ? { ...clue, ...NAME } : clue
-    )
+    clues = distinctClues(text).map(clue => {
+      if (isIncidental(clue.key)) return { ...clue, ...INCIDENTAL }
+      return names.includes(clue.key) ? { ...clue, ...NAME } : clue
+    })
     knownClues.set(text, clues)
   }
   return clues
