@@ -72,6 +72,19 @@ test('the draft survives a dismissed sheet and a restart, and one tap clears it'
   await expect(app.field('Note')).toHaveValue('in blue bag')
 })
 
+test('a draft cleared inside a Board starts again in that Board', async ({ app }) => {
+  await app.open('/boards', { boards: ['School', 'Home'] })
+  await app.tap(/^School,/)
+  await app.tap('Quick Capture')
+  await app.paste('Bleed radiators')
+  await app.tap('File in Home')
+  await app.tap('Clear draft')
+  await app.field('Title').fill('Trip form')
+  await app.tap('Save')
+  await app.sheetIsGone()
+  expect(await app.titles()).toEqual(['Trip form'])
+})
+
 test('double taps on + and Save make one sheet and one thought', async ({ app, page }) => {
   await app.open()
   await app.doubleTap(app.button('Quick Capture'))

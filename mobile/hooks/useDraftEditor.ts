@@ -28,8 +28,11 @@ export interface DraftEditor {
   saveAndContinue(): void
 }
 
-/** Handlers read the store, not the last render, so that a fast second event sees the first. */
-export function useDraftEditor(key: string): DraftEditor {
+/**
+ * Handlers read the store, not the last render, so that a fast second event sees the first.
+ * A cleared draft starts again in `openedIn`, the Board whose + was tapped.
+ */
+export function useDraftEditor(key: string, openedIn: string | null = null): DraftEditor {
   const [problem, report] = useState<string | null>(null)
   const [confirmation, confirm] = useState<DraftEditor['confirmation']>(null)
 
@@ -61,7 +64,7 @@ export function useDraftEditor(key: string): DraftEditor {
     clear() {
       const cleared = useDrafts.getState()[key]
       if (!cleared) return
-      update(() => blankDraft(context.newId(), 'typed'))
+      update(() => blankDraft(context.newId(), 'typed', openedIn))
       const undo = { label: t('common.undo'), run: () => update(() => cleared) }
       confirm({ text: t('capture.cleared'), action: undo })
     },

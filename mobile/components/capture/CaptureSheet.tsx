@@ -16,11 +16,13 @@ import { VoicePanel } from './VoicePanel'
 
 interface Props {
   draftKey: string
+  /** The Board whose + was tapped. */
+  openedIn?: string | null
   startListening?: boolean
 }
 
 /** Quick Capture, and the receiver of a share: the same sheet on different drafts. */
-export function CaptureSheet({ draftKey, startListening }: Props): ReactNode {
+export function CaptureSheet({ draftKey, openedIn, startListening }: Props): ReactNode {
   const { closing } = use(SheetContext)
   const close = useCloseSheet()
   const [isShare] = useState(() => useDrafts.getState()[draftKey]?.source === 'shared')
@@ -35,22 +37,22 @@ export function CaptureSheet({ draftKey, startListening }: Props): ReactNode {
   useEffect(() => {
     // Another browser tab has saved or cleared it.
     if (!isGone || closing) return
-    if (isOwn) putDraft(draftKey, blankDraft(context.newId(), 'typed'))
+    if (isOwn) putDraft(draftKey, blankDraft(context.newId(), 'typed', openedIn))
     else close()
-  }, [isGone, closing, isOwn, draftKey, close])
+  }, [isGone, closing, isOwn, draftKey, openedIn, close])
 
   return (
     <Sheet label={t(isShare ? 'capture.shared' : 'capture.open')}>
-      <CaptureContent draftKey={draftKey} startListening={startListening} />
+      <CaptureContent draftKey={draftKey} openedIn={openedIn} startListening={startListening} />
     </Sheet>
   )
 }
 
 /** Apart from the sheet, so that a keystroke doesn't render the sheet again. */
-function CaptureContent({ draftKey, startListening = false }: Props): ReactNode {
+function CaptureContent({ draftKey, openedIn, startListening = false }: Props): ReactNode {
   const { closing } = use(SheetContext)
   const close = useCloseSheet()
-  const editor = useDraftEditor(draftKey)
+  const editor = useDraftEditor(draftKey, openedIn)
   const draft = useLastDefined(useDrafts(drafts => (closing ? undefined : drafts[draftKey])))
   const [listening, setListening] = useState(startListening)
   const [voiceProblem, setVoiceProblem] = useState<Dictation['problem']>(null)

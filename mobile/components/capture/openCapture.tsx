@@ -8,5 +8,12 @@ import { CaptureSheet } from './CaptureSheet'
 export function openCapture(boardId: string | null, { listening = false } = {}): void {
   const draft = useDrafts.getState()[TYPED_DRAFT]
   if (!draft || isBlank(draft)) putDraft(TYPED_DRAFT, blankDraft(context.newId(), 'typed', boardId))
-  openSheet(<CaptureSheet key={TYPED_DRAFT} draftKey={TYPED_DRAFT} startListening={listening} />)
+  openSheet(
+    <CaptureSheet
+      key={TYPED_DRAFT}
+      draftKey={TYPED_DRAFT}
+      openedIn={boardId}
+      startListening={listening}
+    />
+  )
 }
