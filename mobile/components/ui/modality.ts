@@ -6,7 +6,7 @@ export function coveredProps(covered: boolean): ViewProps {
   return { 'aria-hidden': covered }
 }
 
-/** Android's back button, or Escape in a browser. The latest to be enabled goes first. */
+/** Android's back button; in a browser, its back button or Escape. The latest to be enabled goes first. */
 export function useDismissKey(enabled: boolean, onDismiss: () => void): void {
   const dismiss = useEffectEvent(onDismiss)
   useEffect(() => {

@@ -14,6 +14,14 @@ document.addEventListener(
   true
 )
 
+// The app's own steps back, as from a share's address, are not the user's and leave a sheet open.
+window.navigation?.addEventListener('navigate', event => {
+  const dismiss = dismissers.at(-1)
+  if (!dismiss || !event.userInitiated || event.navigationType !== 'traverse') return
+  event.preventDefault()
+  dismiss()
+})
+
 export const useDismissKey: typeof phone.useDismissKey = (enabled, onDismiss) => {
   const dismiss = useEffectEvent(onDismiss)
   useEffect(() => {

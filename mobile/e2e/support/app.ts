@@ -47,6 +47,14 @@ export class App {
     await this.page.keyboard.press('Enter')
   }
 
+  /** The browser's own button. `page.goBack` would wait for a navigation that may be cancelled. */
+  async pressBack() {
+    const cdp = await this.page.context().newCDPSession(this.page)
+    const { entries, currentIndex } = await cdp.send('Page.getNavigationHistory')
+    await cdp.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id })
+    await cdp.detach()
+  }
+
   tab = (name: string) => this.tap(this.page.getByRole('tab', { name }))
   paste = (text: string) => this.page.keyboard.insertText(text)
 
