@@ -109,10 +109,15 @@ test('cards stay across a sheet and Thought Detail, and change after another tab
 })
 
 test('every feature works offline, and sync says Unavailable', async ({ app, page, context }) => {
+  // The connection is lost as soon as the page has its one script.
+  await page.route(/\/_expo\/.*\/(?!entry-)[^/]+\.js$/, route => route.abort())
   await app.open('/inbox', { thoughts: ['Old form'] })
-  await page.waitForLoadState('networkidle')
   await context.setOffline(true)
-  await app.capture('Milk')
+  await app.tap('Quick Capture')
+  await app.paste('Vet tomorrow at 5')
+  await expect(app.button(/^Remind me/)).toBeVisible()
+  await app.field('Title').fill('Milk')
+  await app.tap('Save')
   await app.tap(app.row('Milk'))
   await app.field('Title').fill('Oat milk')
   await app.tap('Back')

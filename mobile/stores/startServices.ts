@@ -2,7 +2,10 @@ import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import { crashLogger } from '@/lib/crash/crashLogger'
 import { deviceLocale } from '@/lib/locale'
+import { startReminders } from '@/lib/reminders/reminderService'
+import { startSync } from '@/lib/sync/syncService'
 import { speech } from '@/lib/voice/speech'
+import { offerTime } from '@thoughts/core/capture/offeredTime'
 import { refreshClock } from './records'
 import { useServices } from './services'
 import { startSuggesting } from './suggestions'
@@ -11,14 +14,14 @@ type Stop = () => void
 
 /**
  * Starts what the first screen doesn't need, one part per frame so that an early tap is answered.
+ * Metro runs a module at its first use, so the imports above wait too.
  * A part that fails doesn't hold back the others.
  */
 export function startServices(openThought: (id: string) => void): Stop {
   const set = useServices.setState
   const parts: (() => Promise<Stop | void> | Stop | void)[] = [
     async () => set({ voiceSupported: await speech.isSupported(deviceLocale) }),
-    async () => {
-      const { startReminders } = await import('@/lib/reminders/reminderService')
+    () => {
       const reminders = startReminders({
         onOpen(id) {
           refreshClock()
@@ -29,22 +32,18 @@ export function startServices(openThought: (id: string) => void): Stop {
       set({ reminders })
       return reminders.stop
     },
-    async () => {
-      const { offerTime } = await import('@thoughts/core/capture/offeredTime')
+    () => {
       // The first reading compiles its patterns, which would stall the first keystroke.
       offerTime('tomorrow at 5', context.now(), deviceLocale)
       set({ offerTime })
     },
     startSuggesting,
     () => context.repository.purgeTombstones(),
-    async () => {
-      const { startSync } = await import('@/lib/sync/syncService')
+    () => {
       const sync = startSync(syncStatus => set({ syncStatus }))
       set({ sync })
       return sync.stop
     },
-    // Fetched now, so that a browser that goes offline can still export.
-    async () => void (await import('./backup')),
   ]
 
   const stops: Stop[] = []

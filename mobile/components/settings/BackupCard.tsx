@@ -1,6 +1,7 @@
 import { context } from '@/lib/context'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
+import { chooseBackup, exportData } from '@/stores/backup'
 import { notifyProblem } from '@/stores/notice'
 import { useRecords } from '@/stores/records'
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore'
@@ -12,12 +13,8 @@ import { Message } from '../ui/Message'
 import { openSheet } from '../ui/sheetStack'
 import { SettingsCard } from './SettingsCard'
 
-async function exportData(): Promise<void> {
-  await (await import('@/stores/backup')).exportData()
-}
-
 async function restore(): Promise<void> {
-  const offer = await (await import('@/stores/backup')).chooseBackup()
+  const offer = await chooseBackup()
   if (!offer) return
   const choices = [{ label: t('backup.restore'), run: offer.restore }]
   openSheet(<ChoiceSheet title={t('backup.confirm')} text={offer.summary} choices={choices} />)
