@@ -46,8 +46,8 @@ const WHOLE_NOTE_WEIGHT = 1.5
 function stemOf(word: string): string {
   let end = word.length
   if (end > 3 && word[end - 1] === 's') end--
-  // A short word keeps its e, or "note" would be "not".
-  if (end > 4 && word[end - 1] === 'e') end--
+  // A short word keeps its e, or "note" would be "not". After an x it is a plural's: "taxes".
+  if (word[end - 1] === 'e' && end > (word[end - 2] === 'x' ? 3 : 4)) end--
   return word.slice(0, Math.min(end, STEM_LENGTH))
 }
 

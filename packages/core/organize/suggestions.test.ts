@@ -76,6 +76,15 @@ test('short words that differ by an e are different words', () => {
   expect([boardFor('Care'), boardFor('Cars')]).toEqual([null, 'Garage'])
 })
 
+test.each([
+  ['Taxes', 'Tax return'],
+  ['Boxes', 'Box for the loft'],
+  ['Notes', 'Note for Ella'],
+  ['Lunches', 'Lunch money'],
+])('the plural %j matches its singular', (name, title) => {
+  expect(filed({ [name]: [] }).boardFor(title)).toBe(name)
+})
+
 test('a note helps, and a long one does not drown the title', () => {
   const { boardFor } = filed(FAMILY)
   expect(boardFor('Remember', 'uniform, trip')).toBe('School')
