@@ -1,5 +1,5 @@
 import { AppShell } from '@/components/shell/AppShell'
-import { Services } from '@/components/shell/Services'
+import { Services } from '@/components/Services'
 import { SheetSnackbar } from '@/components/shell/Snackbar'
 import { SheetHost } from '@/components/ui/SheetHost'
 import { startCrashReports } from '@/lib/crash/crashLogger'

@@ -1,1 +1,1 @@
-export { FindScreen as default } from '@/components/inbox/FindScreen'
+export { SearchScreen as default } from '@/components/search/SearchScreen'

@@ -1,1 +1,1 @@
-export { SortScreen as default } from '@/components/inbox/SortScreen'
+export { SortScreen as default } from '@/components/sort/SortScreen'

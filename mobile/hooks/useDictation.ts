@@ -1,9 +1,9 @@
 import { context } from '@/lib/context'
 import { deviceLocale } from '@/lib/locale'
 import { speech } from '@/lib/voice/speech'
-import { startDictation, type Dictation } from '@thoughts/core/capture/dictation'
+import { startDictation, type Dictation } from '@thoughts/core/capture/voice/dictation'
 import type { Draft } from '@thoughts/core/capture/draft'
-import { withSpokenPhrases } from '@thoughts/core/capture/spoken'
+import { withSpokenPhrases } from '@thoughts/core/capture/voice/spoken'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { AppState } from 'react-native'
 

@@ -2,7 +2,7 @@ import { context } from '@/lib/context'
 import { attempt, explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { commitDraft, putDraft, useDrafts } from '@/stores/drafts'
-import { notify, offerUndo, type Notice } from '@/stores/notice'
+import { notify, showUndo, type Notice } from '@/stores/notice'
 import { nameThoughts, placeName } from '@/stores/thoughtCommands'
 import {
   blankDraft,
@@ -53,7 +53,7 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
         // Words typed into an emptied draft owe nothing to how the earlier ones came.
         const base = isBlank(draft) ? blankDraft(draft.id, 'typed', draft.boardId) : draft
         const next = withTitleText(base, text, context.newId)
-        if (next.refusal) report(explain(next.refusal))
+        if (next.userError) report(explain(next.userError))
         return next.draft
       }),
     typeNote: note =>
@@ -77,7 +77,7 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
       else {
         const ids = saved.map(({ id }) => id)
         const fields = { deletedAt: iso(context.now()) }
-        offerUndo(
+        showUndo(
           t('notice.savedNamed', { what: nameThoughts(ids), place }),
           ids.map(id => ({ kind: 'thought', id, fields }))
         )

@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n'
 import { dismissNotice, notify, tryWrite } from '@/stores/notice'
 import { useRecords } from '@/stores/records'
 import { carryOut, type Command } from '@/stores/thoughtCommands'
-import { shelve } from '@thoughts/core/organize/listing'
+import { groupThoughts } from '@thoughts/core/organize/listing'
 import {
   lookAhead,
   NEW_SESSION,
@@ -27,7 +27,7 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
   let aimedAt: string | undefined
   const look = (): SortProgress => {
     const records = useRecords.getState()
-    const [next, progress] = lookAhead(session, shelve(records, null, records.now).current)
+    const [next, progress] = lookAhead(session, groupThoughts(records, null, records.now).current)
     session = next
     return progress
   }
@@ -58,9 +58,9 @@ function createSession(): SortControls & { store: typeof store; refresh(): void 
         dismissNotice()
         return withStep(session, id, [])
       }
-      const [reversals, text] = carryOut(command, [id])
+      const [undo, text] = carryOut(command, [id])
       notify(text, { action: { label: t('common.undo'), run: back } })
-      return withStep(session, id, reversals)
+      return withStep(session, id, undo)
     })
   }
   return { store, refresh, aim, step, back }

@@ -1,6 +1,6 @@
 import { useSuggester } from '@/stores/suggestions'
 import type { Thought } from '@thoughts/core/model/records'
-import { groupSuggestions } from '@thoughts/core/organize/suggestions'
+import { groupSuggestions } from '@thoughts/core/organize/suggestions/suggester'
 import { useEffect, useState } from 'react'
 
 export type SuggestedGroup = ReturnType<typeof groupSuggestions>[number]

@@ -3,7 +3,7 @@ import { context } from '@/lib/context'
 import { attempt, explain } from '@/lib/explain'
 import { deviceStore } from '@/lib/storage/deviceStore'
 import { noteExcess } from '@thoughts/core/capture/draft'
-import { cutAt } from '@thoughts/core/capture/text'
+import { cutAt } from '@thoughts/core/capture/text/plainText'
 import { LIMITS } from '@thoughts/core/model/limits'
 import { sameText, type Thought, type ThoughtText } from '@thoughts/core/model/records'
 import {

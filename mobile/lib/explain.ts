@@ -1,12 +1,12 @@
 import { LIMITS } from '@thoughts/core/model/limits'
-import { Refusal } from '@thoughts/core/model/refusal'
+import { UserError } from '@thoughts/core/model/userError'
 import { crashLogger } from './crash/crashLogger'
 import { t } from './i18n'
 
 /** What to tell the user about a failure. One that no rule foresaw is also reported. */
 export function explain(error: unknown): string {
-  if (error instanceof Refusal)
-    return t(`refusal.${error.reason}`, { ...LIMITS, count: error.count })
+  if (error instanceof UserError)
+    return t(`userError.${error.reason}`, { ...LIMITS, count: error.count })
   crashLogger.record(error)
   return t('common.unexpected')
 }

@@ -17,12 +17,12 @@ export async function exportData(): Promise<void> {
     .catch(() => notifyProblem(t('backup.exportFailed')))
 }
 
-interface RestoreOffer {
+interface RestorePreview {
   summary: string
   restore(): void
 }
 
-function offerRestore(text: string): RestoreOffer | undefined {
+function previewRestore(text: string): RestorePreview | undefined {
   const backup = readBackup(text)
   const { boards, thoughts, updated } = planRestore(context, backup).counts
   if (boards + thoughts + updated === 0) return void notify(t('backup.nothingNew'))
@@ -49,11 +49,11 @@ function offerRestore(text: string): RestoreOffer | undefined {
   }
 }
 
-/** Asks for a file and checks all of it. Nothing is written until the offer is taken. */
-export async function chooseBackup(): Promise<RestoreOffer | undefined> {
+/** Asks for a file and checks all of it. Nothing is written until its `restore` is called. */
+export async function chooseBackup(): Promise<RestorePreview | undefined> {
   try {
     const text = await backupFiles.pick()
-    return text === null ? undefined : offerRestore(text)
+    return text === null ? undefined : previewRestore(text)
   } catch (error) {
     return void notifyProblem(
       error instanceof BackupProblem

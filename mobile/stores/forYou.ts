@@ -1,38 +1,38 @@
 import { context } from '@/lib/context'
 import type { Thought } from '@thoughts/core/model/records'
-import { EMPTY_HAND, markShown, refillHand } from '@thoughts/core/resurface/hand'
+import { EMPTY_SLOTS, markShown, refillSlots } from '@thoughts/core/resurface/slots'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
 import { useRecords } from './records'
 
-/** Null until a hand is dealt. A slot with nothing to show is undefined. */
+/** Null until the slots are filled. A slot with nothing to show is undefined. */
 export const useCards = create<{ cards: readonly (Thought | undefined)[] | null }>(() => ({
   cards: null,
 }))
 
-let hand = EMPTY_HAND
+let slots = EMPTY_SLOTS
 const shown = new Set<string>()
 
 function refill(): void {
   const records = useRecords.getState()
-  const next = refillHand(hand, records, context.now())
-  // A hand dealt from the first look is a guess, and is dealt again from all the records.
-  if (records.complete) hand = next.hand
+  const next = refillSlots(slots, records, context.now())
+  // A slots dealt from the first look is a guess, and is dealt again from all the records.
+  if (records.complete) slots = next.slots
   const { cards } = useCards.getState()
   if (next.cards.some((card, slot) => !cards || card !== cards[slot])) {
     useCards.setState({ cards: next.cards })
   }
 }
 
-/** The next look at For you gets a new hand. */
-export function discardHand(): void {
-  hand = EMPTY_HAND
+/** The next look at For you gets new cards. */
+export function clearSlots(): void {
+  slots = EMPTY_SLOTS
   shown.clear()
   useCards.setState({ cards: null })
 }
 
 /** Keeps the slots filled for as long as For you is the screen in front. */
-export function watchHand(): () => void {
+export function keepSlotsFilled(): () => void {
   refill()
   return useRecords.subscribe(refill)
 }
@@ -53,5 +53,5 @@ AppState.addEventListener('change', state => {
   if (state === 'background') wasInBackground = true
   if (state !== 'active' || !wasInBackground) return
   wasInBackground = false
-  discardHand()
+  clearSlots()
 })

@@ -2,14 +2,14 @@ import { context } from '@/lib/context'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { blankDraft, isBlank, withTitleText, type Draft } from '@thoughts/core/capture/draft'
-import { draftFromShare, type SharedContent } from '@thoughts/core/capture/share'
+import { draftFromShare, type SharedContent } from '@thoughts/core/capture/text/share'
 import { iso } from '@thoughts/core/model/time'
 import { create } from 'zustand'
 import { dropDraft, INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
 import { notify, notifyProblem, tryWrite } from './notice'
 
 /** The drafts from outside that are still to be shown, in turn. Dismissed ones only wait. */
-export const useOffers = create<{ keys: readonly string[] }>(() => ({
+export const usePendingShares = create<{ keys: readonly string[] }>(() => ({
   keys: waitingKeys(useDrafts.getState()),
 }))
 
@@ -19,12 +19,12 @@ export function waitingKeys(drafts: ReturnType<typeof useDrafts.getState>): stri
     .sort()
 }
 
-export function offer(keys: readonly string[]): void {
-  useOffers.setState(state => ({ keys: [...new Set([...state.keys, ...keys])] }))
+export function showPendingShares(keys: readonly string[]): void {
+  usePendingShares.setState(state => ({ keys: [...new Set([...state.keys, ...keys])] }))
 }
 
-export function finishOffer(key: string): void {
-  useOffers.setState(({ keys }) => ({ keys: keys.filter(other => other !== key) }))
+export function finishPendingShare(key: string): void {
+  usePendingShares.setState(({ keys }) => ({ keys: keys.filter(other => other !== key) }))
 }
 
 export function discardIncoming(key: string): void {
@@ -33,7 +33,7 @@ export function discardIncoming(key: string): void {
   dropDraft(key)
   const run = (): void => {
     tryWrite(() => putDraft(key, draft))
-    offer([key])
+    showPendingShares([key])
   }
   notify(t('capture.discarded'), { action: { label: t('common.undo'), run }, urgent: true })
 }
@@ -53,7 +53,7 @@ function enqueue(draft: Draft): void {
   const key =
     twin ?? `${INCOMING_DRAFTS}${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
   if (!twin) tryWrite(() => putDraft(key, draft))
-  offer([key])
+  showPendingShares([key])
 }
 
 /** Stores a share at once, so that it survives whatever happens before the user looks at it. */
@@ -64,7 +64,7 @@ export function receiveShare(
   const received = tryWrite(() => draftFromShare(content, context.newId))
   if (received === null && !maybeReplay) notify(t('capture.nothingToSave'), { urgent: true })
   if (!received) return
-  if (received.refusal) notifyProblem(explain(received.refusal))
+  if (received.userError) notifyProblem(explain(received.userError))
   if (!maybeReplay || waitingTwin(received.draft)) return enqueue(received.draft)
   // A replay at launch looks just like sharing the same thing again, so the user has the last word.
   const action = { label: t('capture.reviewAgain'), run: () => enqueue(received.draft) }
@@ -77,10 +77,10 @@ export function receiveText(text: string): void {
     withTitleText(blankDraft(context.newId(), 'typed'), text, context.newId)
   )
   if (!received) return
-  if (received.refusal) notifyProblem(explain(received.refusal))
+  if (received.userError) notifyProblem(explain(received.userError))
   const typed = useDrafts.getState()[TYPED_DRAFT]
   const inProgress = typed !== undefined && !isBlank(typed)
   if (inProgress && !isBlank(received.draft)) return enqueue(received.draft)
   if (!inProgress) tryWrite(() => putDraft(TYPED_DRAFT, received.draft))
-  offer([TYPED_DRAFT])
+  showPendingShares([TYPED_DRAFT])
 }

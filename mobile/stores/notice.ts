@@ -1,7 +1,7 @@
 import { context } from '@/lib/context'
 import { attempt } from '@/lib/explain'
 import { t } from '@/lib/i18n'
-import { reverse, UNDO_WINDOW, type Reversal } from '@thoughts/core/organize/undo'
+import { applyUndo, UNDO_WINDOW, type UndoPatch } from '@thoughts/core/organize/undo'
 import { create } from 'zustand'
 
 export interface Notice {
@@ -49,7 +49,7 @@ export function tryWrite<T>(write: () => T): T | undefined {
   return attempt(write, notifyProblem)
 }
 
-export function offerUndo(text: string, reversals: readonly Reversal[]): void {
-  const run = (): void => tryWrite(() => reverse(context, reversals))
+export function showUndo(text: string, undo: readonly UndoPatch[]): void {
+  const run = (): void => tryWrite(() => applyUndo(context, undo))
   notify(text, { action: { label: t('common.undo'), run } })
 }

@@ -3,7 +3,7 @@ import { photos } from '@/lib/scan/photos'
 import { textRecognizer } from '@/lib/scan/textRecognizer'
 import { blankDraft, toRows } from '@thoughts/core/capture/draft'
 import { withinRowLimit } from '@thoughts/core/capture/review'
-import { scannedItems } from '@thoughts/core/capture/scannedItems'
+import { scannedItems } from '@thoughts/core/capture/scan/scannedItems'
 import { ScanProblem, type RecognizeOptions } from '@thoughts/core/ports/textRecognizer'
 import { dropDraft, putDraft, SCAN_DRAFT, useDrafts } from './drafts'
 

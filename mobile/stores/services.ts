@@ -1,6 +1,6 @@
 import type { startReminders } from '@/lib/reminders/reminderService'
 import type { SyncControls } from '@/lib/sync/syncService'
-import type { offerTime } from '@thoughts/core/capture/offeredTime'
+import type { offerTime } from '@thoughts/core/capture/times/offeredTime'
 import type { ReminderAccess } from '@thoughts/core/ports/notifier'
 import type { SyncReport } from '@thoughts/core/sync/status'
 import { create } from 'zustand'

@@ -1,7 +1,7 @@
 import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import type { ThoughtText } from '@thoughts/core/model/records'
-import { createSuggester, type Suggester } from '@thoughts/core/organize/suggestions'
+import { createSuggester, type Suggester } from '@thoughts/core/organize/suggestions/suggester'
 import { create } from 'zustand'
 import { useRecords } from './records'
 

@@ -1,10 +1,10 @@
 import { context } from '@/lib/context'
 import { formatReturnDay } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
-import { cutAt } from '@thoughts/core/capture/text'
+import { cutAt } from '@thoughts/core/capture/text/plainText'
 import * as actions from '@thoughts/core/organize/thoughtActions'
-import type { Reversal } from '@thoughts/core/organize/undo'
-import { offerUndo, tryWrite } from './notice'
+import type { UndoPatch } from '@thoughts/core/organize/undo'
+import { showUndo, tryWrite } from './notice'
 
 export type Command =
   { type: 'done' | 'notNow' | 'reopen' | 'delete' } | { type: 'move'; boardId: string | null }
@@ -35,13 +35,13 @@ function describeNotNow(ids: Ids, what: string): string {
 }
 
 /** Carries a command out, and returns how to take it back with a line that names it. */
-export function carryOut(command: Command, ids: Ids): [reversals: Reversal[], text: string] {
+export function carryOut(command: Command, ids: Ids): [undo: UndoPatch[], text: string] {
   const what = nameThoughts(ids)
   switch (command.type) {
     case 'done':
       return [actions.markDone(context, ids), t('notice.done', { what })]
     case 'notNow':
-      return [actions.putOff(context, ids), describeNotNow(ids, what)]
+      return [actions.snooze(context, ids), describeNotNow(ids, what)]
     case 'reopen':
       return [actions.reopen(context, ids), t('notice.reopened', { what })]
     case 'delete':
@@ -55,8 +55,8 @@ export function carryOut(command: Command, ids: Ids): [reversals: Reversal[], te
 }
 
 /** A command with its Undo in the snackbar. False if the write failed. */
-export function act(command: Command, ids: Ids): boolean {
+export function runCommand(command: Command, ids: Ids): boolean {
   const outcome = tryWrite(() => carryOut(command, ids))
-  if (outcome && outcome[0].length > 0) offerUndo(outcome[1], outcome[0])
+  if (outcome && outcome[0].length > 0) showUndo(outcome[1], outcome[0])
   return outcome !== undefined
 }

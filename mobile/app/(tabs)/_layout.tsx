@@ -1,13 +1,13 @@
 import { TabBar } from '@/components/shell/TabBar'
 import { TabScene } from '@/components/shell/TabScene'
-import { discardHand } from '@/stores/forYou'
+import { clearSlots } from '@/stores/forYou'
 import { refreshClock } from '@/stores/records'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
 
 function onTabFocus(name: string): void {
   refreshClock()
-  if (name !== 'index') discardHand()
+  if (name !== 'index') clearSlots()
 }
 
 export default function TabsLayout(): ReactNode {

@@ -1,4 +1,4 @@
-import { ThoughtScreen } from '@/components/thought/ThoughtScreen'
+import { ThoughtScreen } from '@/components/thoughtDetail/ThoughtScreen'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 

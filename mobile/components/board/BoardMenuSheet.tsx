@@ -1,7 +1,7 @@
 import { goBack } from '@/hooks/navigation'
 import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
-import { offerUndo, tryWrite } from '@/stores/notice'
+import { showUndo, tryWrite } from '@/stores/notice'
 import { quote } from '@/stores/thoughtCommands'
 import type { Board } from '@thoughts/core/model/records'
 import { deleteBoard } from '@thoughts/core/organize/boards'
@@ -13,15 +13,15 @@ import { ChoiceSheet } from '../ui/ChoiceSheet'
 import { MenuRow } from '../ui/MenuRow'
 import { TitledSheet } from '../ui/Sheet'
 import { openSheet, useCloseSheet } from '../ui/sheetStack'
-import { BoardFormSheet } from './BoardFormSheet'
+import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
 
 function askToDelete({ id, name }: Board): ReactElement {
   const count = context.repository.list('thought').filter(({ boardId }) => boardId === id).length
   const remove = (thoughts: 'keep' | 'delete'): void => {
-    const reversals = tryWrite(() => deleteBoard(context, id, thoughts))
-    if (!reversals) return
+    const undo = tryWrite(() => deleteBoard(context, id, thoughts))
+    if (!undo) return
     goBack()
-    offerUndo(t('notice.deleted', { what: quote(name) }), reversals)
+    showUndo(t('notice.deleted', { what: quote(name) }), undo)
   }
   const choices = [
     { label: t('boards.keepThoughts'), run: () => remove('keep') },

@@ -1,12 +1,12 @@
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
-import { shelve } from '@thoughts/core/organize/listing'
+import { groupThoughts } from '@thoughts/core/organize/listing'
 import { useIsFocused } from 'expo-router'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Leaf from 'lucide-react-native/icons/leaf'
 import type { ReactNode } from 'react'
-import { SelectButton, ShelfView } from '../inbox/ShelfView'
+import { SelectButton, GroupedThoughts } from '../thought/GroupedThoughts'
 import { BackButton } from '../shell/BackButton'
 import { MissingScreen } from '../shell/MissingScreen'
 import { IconButton } from '../ui/Button'
@@ -26,19 +26,19 @@ export function BoardScreen({ id }: { id: string }): ReactNode {
   if (!board || (!present && focused)) {
     return <MissingScreen title={t('boards.missing')} hint={t('thought.missingHint')} />
   }
-  const shelf = shelve(records, id, records.now)
+  const groups = groupThoughts(records, id, records.now)
   return (
     <Screen>
-      <ShelfView shelf={shelf} boardId={id} empty={EMPTY}>
+      <GroupedThoughts groups={groups} boardId={id} empty={EMPTY}>
         <Header title={board.name} leading={<BackButton />} mark={<Dot tone={board.color} />}>
-          {shelf.current.length + shelf.later.length > 0 && <SelectButton />}
+          {groups.current.length + groups.later.length > 0 && <SelectButton />}
           <IconButton
             glyph={Ellipsis}
             label={t('boards.menu')}
             onPress={() => openSheet(<BoardMenuSheet board={board} />)}
           />
         </Header>
-      </ShelfView>
+      </GroupedThoughts>
     </Screen>
   )
 }

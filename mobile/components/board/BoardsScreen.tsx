@@ -8,7 +8,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
-import { Dock } from '../shell/Dock'
+import { Dock } from '../capture/Dock'
 import { Button } from '../ui/Button'
 import { Dot } from '../ui/Dot'
 import { EmptyState } from '../ui/EmptyState'
@@ -17,7 +17,7 @@ import { openSheet } from '../ui/sheetStack'
 import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
-import { BoardFormSheet } from './BoardFormSheet'
+import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
 
 export function BoardsScreen(): ReactNode {
   const styles = useStyles()

@@ -3,8 +3,8 @@ import { useLastDefined } from '@/hooks/useLastDefined'
 import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
 import { putDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
-import { discardIncoming, finishOffer, useOffers } from '@/stores/incoming'
-import type { Dictation } from '@thoughts/core/capture/dictation'
+import { discardIncoming, finishPendingShare, usePendingShares } from '@/stores/incoming'
+import type { Dictation } from '@thoughts/core/capture/voice/dictation'
 import { blankDraft, keepAsOne } from '@thoughts/core/capture/draft'
 import { use, useEffect, useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
@@ -27,13 +27,13 @@ export function CaptureSheet({ draftKey, openedIn, startListening }: Props): Rea
   const close = useCloseSheet()
   const [isShare] = useState(() => useDrafts.getState()[draftKey]?.source === 'shared')
   const isOwn = draftKey === TYPED_DRAFT
-  const isOffered = useOffers(({ keys }) => keys.includes(draftKey))
+  const isPending = usePendingShares(({ keys }) => keys.includes(draftKey))
   const isGone = useDrafts(drafts => drafts[draftKey] === undefined)
 
   useEffect(() => {
-    // Quick Capture's own offer is met once it shows; the next share waits until this one closes.
-    if (isOffered && (isOwn ? !closing : closing)) finishOffer(draftKey)
-  }, [closing, draftKey, isOffered, isOwn])
+    // Quick Capture's own turn is over once it shows; the next share waits until this one closes.
+    if (isPending && (isOwn ? !closing : closing)) finishPendingShare(draftKey)
+  }, [closing, draftKey, isPending, isOwn])
   useEffect(() => {
     // Another browser tab has saved or cleared it.
     if (!isGone || closing) return

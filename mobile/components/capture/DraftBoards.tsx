@@ -2,7 +2,7 @@ import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { useRecords } from '@/stores/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
 import type { ReactNode } from 'react'
-import { BoardChips, useBoardChoices } from '../board/BoardChips'
+import { BoardChips, useBoardChoices } from '../boardPicker/BoardChips'
 
 interface Props {
   boardId: string | null

@@ -2,13 +2,13 @@ import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { SCAN_DRAFT, useDrafts } from '@/stores/drafts'
-import { offer, waitingKeys } from '@/stores/incoming'
+import { showPendingShares, waitingKeys } from '@/stores/incoming'
 import { useRecords } from '@/stores/records'
 import { noteExcess, trimToFit, type Draft } from '@thoughts/core/capture/draft'
-import { findSavedLink } from '@thoughts/core/capture/links'
+import { findSavedLink } from '@thoughts/core/capture/text/links'
 import { LIMITS } from '@thoughts/core/model/limits'
 import type { ThoughtText } from '@thoughts/core/model/records'
-import { Refusal } from '@thoughts/core/model/refusal'
+import { UserError } from '@thoughts/core/model/userError'
 import { boardOf } from '@thoughts/core/organize/catalog'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -26,7 +26,7 @@ interface Props {
 export function DraftMessages({ draft, text, editor }: Props): ReactNode {
   const { problem, confirmation, update } = editor
   const excess = noteExcess(text)
-  const tooLong = excess > 0 && explain(new Refusal('noteTooLong', excess))
+  const tooLong = excess > 0 && explain(new UserError('noteTooLong', excess))
   const overflows = draft.title.length > LIMITS.title && text.note !== draft.note.trim()
   useAnnouncement(confirmation?.text)
   return (
@@ -70,7 +70,7 @@ export function WaitingDrafts({ onScan }: { onScan(): void }): ReactNode {
   const label = t('capture.resume')
   const openShares = (): void => {
     close()
-    offer(waitingKeys(useDrafts.getState()))
+    showPendingShares(waitingKeys(useDrafts.getState()))
   }
   return (
     <>

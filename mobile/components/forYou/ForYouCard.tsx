@@ -3,7 +3,7 @@ import { openThought } from '@/hooks/navigation'
 import type { Thought } from '@thoughts/core/model/records'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Excerpt, Facts } from '../thought/Facts'
+import { Excerpt, SmallPrint } from '../thought/SmallPrint'
 import { DONE, NOT_NOW } from '../thought/swipeActions'
 import { Button } from '../ui/Button'
 import { Swipeable } from '../ui/Swipeable'
@@ -21,7 +21,7 @@ export function ForYouCard({ thought }: { thought: Thought }): ReactNode {
             {thought.title}
           </Text>
           <Excerpt note={thought.note} lines={2} />
-          <Facts thought={thought} withPlace />
+          <SmallPrint thought={thought} withPlace />
         </Tap>
         <View style={styles.buttons}>
           {[NOT_NOW, DONE].map(action => (

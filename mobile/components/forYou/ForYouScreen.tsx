@@ -2,13 +2,13 @@ import { dockClearance, gutter, space } from '@/constants/scales'
 import { useAppIsActive } from '@/hooks/useAppIsActive'
 import { afterPaint } from '@/lib/afterPaint'
 import { t } from '@/lib/i18n'
-import { noteCardsSeen, useCards, watchHand } from '@/stores/forYou'
+import { noteCardsSeen, useCards, keepSlotsFilled } from '@/stores/forYou'
 import { useIsFocused } from 'expo-router'
 import Leaf from 'lucide-react-native/icons/leaf'
 import { useEffect, useLayoutEffect, type ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { openCapture } from '../capture/openCapture'
-import { Dock } from '../shell/Dock'
+import { Dock } from '../capture/Dock'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Header, Screen } from '../ui/Screen'
@@ -20,9 +20,9 @@ export function ForYouScreen(): ReactNode {
   const inFront = useIsFocused()
   const appIsActive = useAppIsActive()
   const uncovered = !useSheetIsOpen()
-  const undealt = cards === null
+  const isUnfilled = cards === null
 
-  useLayoutEffect(() => (inFront ? watchHand() : undefined), [inFront, undealt])
+  useLayoutEffect(() => (inFront ? keepSlotsFilled() : undefined), [inFront, isUnfilled])
   useEffect(() => {
     if (cards && inFront && appIsActive && uncovered) return afterPaint(() => noteCardsSeen(cards))
   }, [cards, inFront, appIsActive, uncovered])

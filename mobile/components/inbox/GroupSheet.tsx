@@ -1,6 +1,6 @@
 import { size, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
-import { act } from '@/stores/thoughtCommands'
+import { runCommand } from '@/stores/thoughtCommands'
 import type { Board, Thought } from '@thoughts/core/model/records'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -22,7 +22,7 @@ export function GroupSheet({
   const [chosen, setChosen] = useState(() => thoughts.map(({ id }) => id))
   const file = (): void => {
     close()
-    act({ type: 'move', boardId: board.id }, chosen)
+    runCommand({ type: 'move', boardId: board.id }, chosen)
   }
   const label = t('inbox.fileGroup', { count: chosen.length, board: board.name })
   return (

@@ -1,6 +1,6 @@
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
-import { shelve } from '@thoughts/core/organize/listing'
+import { groupThoughts } from '@thoughts/core/organize/listing'
 import { router } from 'expo-router'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Search from 'lucide-react-native/icons/search'
@@ -8,21 +8,21 @@ import type { ReactNode } from 'react'
 import { Button, IconButton } from '../ui/Button'
 import { Header, Screen } from '../ui/Screen'
 import { GroupStrip } from './GroupStrip'
-import { SelectButton, ShelfView } from './ShelfView'
+import { SelectButton, GroupedThoughts } from '../thought/GroupedThoughts'
 
 const EMPTY = { glyph: Inbox, title: t('inbox.empty'), hint: t('inbox.emptyHint') }
 
 export function InboxScreen(): ReactNode {
   const records = useVisibleRecords()
-  const shelf = shelve(records, null, records.now)
-  const hasCurrent = shelf.current.length > 0
+  const groups = groupThoughts(records, null, records.now)
+  const hasCurrent = groups.current.length > 0
   return (
     <Screen inTabs>
-      <ShelfView
-        shelf={shelf}
+      <GroupedThoughts
+        groups={groups}
         boardId={null}
         empty={EMPTY}
-        strip={hasCurrent && <GroupStrip unsorted={shelf.current} />}
+        strip={hasCurrent && <GroupStrip unsorted={groups.current} />}
       >
         <Header title={t('inbox.title')}>
           <IconButton
@@ -30,7 +30,7 @@ export function InboxScreen(): ReactNode {
             label={t('inbox.search')}
             onPress={() => router.navigate('/search')}
           />
-          {(hasCurrent || shelf.later.length > 0) && <SelectButton />}
+          {(hasCurrent || groups.later.length > 0) && <SelectButton />}
           {hasCurrent && (
             <Button
               kind="washed"
@@ -39,7 +39,7 @@ export function InboxScreen(): ReactNode {
             />
           )}
         </Header>
-      </ShelfView>
+      </GroupedThoughts>
     </Screen>
   )
 }

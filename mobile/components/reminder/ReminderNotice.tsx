@@ -2,7 +2,7 @@ import { t } from '@/lib/i18n'
 import { openSystemSettings } from '@/lib/systemSettings'
 import { useServices } from '@/stores/services'
 import type { ReactNode } from 'react'
-import { settingsAction } from '../settings/settingsAction'
+import { settingsAction } from '../shell/settingsAction'
 import { Message } from '../ui/Message'
 
 /** Says what stands between a reminder and its ringing, with the way to mend it. */

@@ -14,10 +14,10 @@ import { openSheet } from '../ui/sheetStack'
 import { SettingsCard } from './SettingsCard'
 
 async function restore(): Promise<void> {
-  const offer = await chooseBackup()
-  if (!offer) return
-  const choices = [{ label: t('backup.restore'), run: offer.restore }]
-  openSheet(<ChoiceSheet title={t('backup.confirm')} text={offer.summary} choices={choices} />)
+  const preview = await chooseBackup()
+  if (!preview) return
+  const choices = [{ label: t('backup.restore'), run: preview.restore }]
+  openSheet(<ChoiceSheet title={t('backup.confirm')} text={preview.summary} choices={choices} />)
 }
 
 const run = (task: () => Promise<void>): void =>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react'
 import { ReminderNotice } from '../reminder/ReminderNotice'
 import { MenuRow } from '../ui/MenuRow'
 import { Message } from '../ui/Message'
-import { settingsAction } from './settingsAction'
+import { settingsAction } from '../shell/settingsAction'
 import { SettingsCard } from './SettingsCard'
 
 export function NotificationsCard(): ReactNode {

@@ -7,7 +7,7 @@ interface Props<T> {
   /** Rows of one kind may reuse each other's views. */
   kindOf(item: T): string
   /** The list goes back to its top when this changes. */
-  topFor?: string
+  scrollResetKey?: string
   onNearEnd(): void
   paddingBottom: number
 }
@@ -20,12 +20,12 @@ export function VirtualList<T extends { id: string }>({
   items,
   renderItem,
   kindOf,
-  topFor,
+  scrollResetKey,
   onNearEnd,
   paddingBottom,
 }: Props<T>): ReactNode {
   const list = useRef<FlashListRef<T>>(null)
-  useLayoutEffect(() => list.current?.scrollToTop(), [topFor])
+  useLayoutEffect(() => list.current?.scrollToTop(), [scrollResetKey])
   return (
     <FlashList
       ref={list}

@@ -21,7 +21,7 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
   items,
   renderItem,
   kindOf,
-  topFor,
+  scrollResetKey,
   onNearEnd,
   paddingBottom,
 }) {
@@ -51,7 +51,7 @@ export const VirtualList: typeof phone.VirtualList = function VirtualList({
   )
   useLayoutEffect(() => {
     if (virtualizer.scrollOffset) scroller.current?.scrollTo({ top: 0 })
-  }, [topFor, virtualizer])
+  }, [scrollResetKey, virtualizer])
 
   const rows = virtualizer.getVirtualItems()
   const isNearEnd = (rows.at(-1)?.index ?? 0) >= items.length - ROWS_AHEAD

@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next'
 import { boards } from './en/boards'
 import { capture } from './en/capture'
-import { common, refusal } from './en/common'
+import { common, userError } from './en/common'
 import { forYou, inbox, sort } from './en/organize'
 import { reminder } from './en/reminder'
 import { scan, voice } from './en/recognizers'
@@ -10,7 +10,7 @@ import { system } from './en/system'
 import { notice, thought } from './en/thought'
 
 const translation = {
-  ...{ common, refusal, capture, scan, voice, reminder, thought, notice },
+  ...{ common, userError, capture, scan, voice, reminder, thought, notice },
   ...{ forYou, inbox, sort, boards, settings, sync, backup, system },
 }
 

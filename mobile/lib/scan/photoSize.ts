@@ -6,7 +6,7 @@ interface Size {
   height: number
 }
 
-export function modestSize({ width, height }: Size): Size {
+export function scaledDownSize({ width, height }: Size): Size {
   const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height))
   return { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 }
 }

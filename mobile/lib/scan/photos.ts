@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { choosePhoto } from './choosePhoto'
-import { modestCopy } from './modestCopy'
+import { scaledDownCopy } from './scaledDownCopy'
 import { failAs } from './scanProblems'
 import type { Photos } from './types'
 
@@ -14,7 +14,7 @@ function keptFile(uri: string): File | null {
 }
 
 async function keep(uri: string): Promise<string> {
-  const copy = await modestCopy(uri)
+  const copy = await scaledDownCopy(uri)
   try {
     const folder = new Directory(Paths.document, KEPT_FOLDER)
     folder.create({ idempotent: true })

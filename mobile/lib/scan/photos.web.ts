@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { choosePhoto } from './choosePhoto'
-import { modestCanvas } from './modestCanvas'
+import { scaledDownCanvas } from './scaledDownCanvas'
 import { failAs } from './scanProblems'
 import type { Photos } from './types'
 
@@ -11,7 +11,7 @@ const KEPT_PREFIX = `/${CACHE}/`
 const objectUrls = new Map<string, string>()
 
 async function keep(uri: string): Promise<string> {
-  const canvas = await modestCanvas(uri)
+  const canvas = await scaledDownCanvas(uri)
   const copy = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 })
   const kept = KEPT_PREFIX + randomUUID()
   await (await caches.open(CACHE)).put(kept, new Response(copy))

@@ -1,7 +1,7 @@
-import { readingOrder } from '@thoughts/core/capture/readingOrder'
+import { readingOrder } from '@thoughts/core/capture/scan/readingOrder'
 import type { TextRecognizer } from '@thoughts/core/ports/textRecognizer'
 import { recognizeText } from 'expo-mlkit-ocr'
-import { modestCopy } from './modestCopy'
+import { scaledDownCopy } from './scaledDownCopy'
 import { photos } from './photos'
 import { cancellable } from './scanProblems'
 
@@ -11,7 +11,7 @@ export const textRecognizer: TextRecognizer = {
     cancellable(signal, async () => {
       onStage?.('reading')
       // Upright as well as small: on iOS the library scales a turned photo's boxes by the wrong sides.
-      const copy = await modestCopy((await photos.resolve(uri)) ?? uri)
+      const copy = await scaledDownCopy((await photos.resolve(uri)) ?? uri)
       const { blocks } = await recognizeText(copy).finally(() => photos.discard(copy))
       return readingOrder(
         blocks

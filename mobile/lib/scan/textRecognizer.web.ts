@@ -1,5 +1,5 @@
 import type { RecognizeOptions, TextRecognizer } from '@thoughts/core/ports/textRecognizer'
-import { modestCanvas } from './modestCanvas'
+import { scaledDownCanvas } from './scaledDownCanvas'
 import { photos } from './photos'
 import { cancellable } from './scanProblems'
 import type { WorkerReply } from './worker/main'
@@ -41,7 +41,7 @@ function readInWorker(
 export const textRecognizer: TextRecognizer = {
   recognize: (uri, options = {}) =>
     cancellable(options.signal, async () => {
-      const canvas = await modestCanvas((await photos.resolve(uri)) ?? uri)
+      const canvas = await scaledDownCanvas((await photos.resolve(uri)) ?? uri)
       options.signal?.throwIfAborted()
       return readInWorker(canvas.transferToImageBitmap(), options)
     }),

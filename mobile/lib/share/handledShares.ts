@@ -1,4 +1,4 @@
-import type { SharedContent } from '@thoughts/core/capture/share'
+import type { SharedContent } from '@thoughts/core/capture/text/share'
 import { deviceStore } from '../storage/deviceStore'
 
 // Android recreates an activity with the intent that launched it, even if other shares came since.

@@ -1,4 +1,4 @@
-import type { SharedContent } from '@thoughts/core/capture/share'
+import type { SharedContent } from '@thoughts/core/capture/text/share'
 import { addEventListener, getLinkingURL } from 'expo-linking'
 import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent'
 import { AppState, Platform } from 'react-native'

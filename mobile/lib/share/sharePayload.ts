@@ -1,4 +1,4 @@
-import type { SharedContent } from '@thoughts/core/capture/share'
+import type { SharedContent } from '@thoughts/core/capture/text/share'
 
 /** JSON on iOS and an object on Android. Files, which the app doesn't take, have none of these. */
 interface Payload {

@@ -1,4 +1,4 @@
-import type { SharedContent } from '@thoughts/core/capture/share'
+import type { SharedContent } from '@thoughts/core/capture/text/share'
 
 /**
  * Reports each share once, the one that launched the app included, until the returned function is

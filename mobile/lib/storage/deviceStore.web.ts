@@ -1,4 +1,4 @@
-import { Refusal } from '@thoughts/core/model/refusal'
+import { UserError } from '@thoughts/core/model/userError'
 import type { KeyValueStore } from '@thoughts/core/ports/keyValueStore'
 import { openMmkv, STORE_ID } from './mmkv'
 
@@ -17,7 +17,7 @@ const blockedStore: Omit<KeyValueStore, 'onOutsideChange'> = {
   keys: () => [],
   get: () => undefined,
   set() {
-    throw new Refusal('storageBlocked')
+    throw new UserError('storageBlocked')
   },
   remove() {},
 }

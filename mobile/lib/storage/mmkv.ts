@@ -1,4 +1,4 @@
-import { Refusal } from '@thoughts/core/model/refusal'
+import { UserError } from '@thoughts/core/model/userError'
 import type { KeyValueStore } from '@thoughts/core/ports/keyValueStore'
 import { createMMKV, type Configuration } from 'react-native-mmkv'
 
@@ -15,7 +15,7 @@ export function openMmkv(
       try {
         mmkv.set(key, value)
       } catch {
-        throw new Refusal('storageFull')
+        throw new UserError('storageFull')
       }
     },
     remove: key => void mmkv.remove(key),

@@ -1,4 +1,4 @@
-import { startDictation, type Dictation } from '@thoughts/core/capture/dictation'
+import { startDictation, type Dictation } from '@thoughts/core/capture/voice/dictation'
 import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition'
 import { Platform } from 'react-native'
 import { speech } from './speech'

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { BOARD_COLORS } from '../model/records'
 import { DAY, HOUR, iso } from '../model/time'
 import { createBoard, deleteBoard, editBoard } from '../organize/boards'
-import { deleteThoughts, markDone, moveTo, putOff, reopen } from '../organize/thoughtActions'
+import { deleteThoughts, markDone, moveTo, snooze, reopen } from '../organize/thoughtActions'
 import { ringsAt, setReminder } from '../reminders/reminder'
 import { keyOf } from '../storage/codec'
 import { mergeVersions } from '../sync/merge'
@@ -189,7 +189,7 @@ describe('after any history', () => {
         () => boardId && deleteBoard(device, boardId, any(['keep', 'delete'] as const)),
         () => retitle(device, id, words.slice(0, 200)),
         () => markDone(device, [id]),
-        () => putOff(device, [id]),
+        () => snooze(device, [id]),
         () => moveTo(device, [id], boardId),
         () => deleteThoughts(device, [id]),
         () => setReminder(device, id, iso(device.time + DAY)),

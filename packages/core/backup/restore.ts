@@ -1,5 +1,5 @@
 import type { Kind, Records, Reminder, Thought } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { Context } from '../ports/context'
 import type { LocalRepository } from '../ports/repository'
 import { reminderIdFor } from '../reminders/reminder'
@@ -93,17 +93,17 @@ function write(repository: LocalRepository, { kind, record }: Write): void {
   if (updatedAt > stored.updatedAt) repository.putVerbatim(kind, { ...written, updatedAt })
 }
 
-/** Merges a backup into the device's records. It can be repeated, also after a `Refusal`. */
+/** Merges a backup into the device's records. It can be repeated, also after a `UserError`. */
 export function restoreBackup(context: Context, backup: Backup): void {
   const { repository } = context
-  let setAside: Refusal | undefined
+  let setAside: UserError | undefined
   repository.batch(() => {
     for (const step of planRestore(context, backup).writes) {
       try {
         write(repository, step)
       } catch (error) {
         // One damaged record on the device must not keep all the later ones from coming back.
-        if (error instanceof Refusal && error.reason === 'recordUnreadable') setAside = error
+        if (error instanceof UserError && error.reason === 'recordUnreadable') setAside = error
         else throw error
       }
     }

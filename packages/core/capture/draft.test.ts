@@ -106,7 +106,7 @@ test('500 rows are a list; more, or over 100,000 characters, are refused', () =>
   expect(typed('a\n'.repeat(500)).rows).toHaveLength(500)
   expect(withTitleText(blank, 'a\n'.repeat(501), newId)).toMatchObject({
     draft: { rows: null, title: 'a' },
-    refusal: { reason: 'tooManyRows', count: 501 },
+    userError: { reason: 'tooManyRows', count: 501 },
   })
   expect(() => typed('a'.repeat(100_001))).toThrow('inputTooLong')
 })

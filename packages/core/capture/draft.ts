@@ -1,11 +1,11 @@
 import * as v from 'valibot'
 import { LIMITS } from '../model/limits'
 import { SOURCES, type Source, type ThoughtText } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { NewId } from '../ports/context'
-import { firstLink, withoutLink } from './links'
-import { readListItems, type ListItem } from './listItems'
-import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text'
+import { firstLink, withoutLink } from './text/links'
+import { readListItems, type ListItem } from './text/listItems'
+import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text/plainText'
 
 const reviewRow = v.object({ id: v.string(), text: v.string(), checked: v.boolean() })
 const scannedPage = v.object({
@@ -44,7 +44,7 @@ export function isBlank({ title, note, link, remindAt, rows }: Draft): boolean {
 }
 
 export function requireWithinInputLimit(text: string): void {
-  if (text.length > LIMITS.input) throw new Refusal('inputTooLong', text.length)
+  if (text.length > LIMITS.input) throw new UserError('inputTooLong', text.length)
 }
 
 export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
@@ -54,13 +54,13 @@ export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
 /**
  * Puts typed, pasted, shared or spoken text into the title. Several lines are offered as a list,
  * with the first line as title and the rest as note for "Keep as one". A list with too many rows
- * takes that form at once, and `refusal` says why.
+ * takes that form at once, and `userError` says why.
  */
 export function withTitleText(
   draft: Draft,
   text: string,
   newId: NewId
-): { draft: Draft; refusal?: Refusal } {
+): { draft: Draft; userError?: UserError } {
   requireWithinInputLimit(text)
   const clean = tidy(text)
   if (!clean.includes('\n')) return { draft: { ...draft, title: clean } }
@@ -70,7 +70,7 @@ export function withTitleText(
   if (items.length < 2) return { draft: asOne }
   const withNote = items.concat(readListItems(draft.note))
   if (withNote.length > LIMITS.listRows) {
-    return { draft: asOne, refusal: new Refusal('tooManyRows', withNote.length) }
+    return { draft: asOne, userError: new UserError('tooManyRows', withNote.length) }
   }
   return { draft: { ...asOne, rows: toRows(withNote, newId) } }
 }

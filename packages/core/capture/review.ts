@@ -1,14 +1,14 @@
 import { LIMITS } from '../model/limits'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { NewId } from '../ports/context'
 import { requireWithinInputLimit, toRows, type ReviewRow } from './draft'
-import { readListItems } from './listItems'
-import { oneLine, tidy } from './text'
+import { readListItems } from './text/listItems'
+import { oneLine, tidy } from './text/plainText'
 
 type Rows = readonly ReviewRow[]
 
 export function withinRowLimit(rows: ReviewRow[]): ReviewRow[] {
-  if (rows.length > LIMITS.listRows) throw new Refusal('tooManyRows', rows.length)
+  if (rows.length > LIMITS.listRows) throw new UserError('tooManyRows', rows.length)
   return rows
 }
 

@@ -2,7 +2,7 @@ import { HOUR, iso } from '../model/time'
 import { testDevice, TEST_NOW } from '../testing/device'
 import { blankDraft, keepAsOne, withTitleText } from './draft'
 import { saveDraft, wasSaved } from './save'
-import { withSpokenPhrases } from './spoken'
+import { withSpokenPhrases } from './voice/spoken'
 
 const titles = device => device.catalog().thoughts.map(({ title }) => title)
 const list = (device, text) =>

@@ -1,5 +1,5 @@
 import { newThought, type Thought, type ThoughtText } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import { iso, MINUTE } from '../model/time'
 import type { Context } from '../ports/context'
 import type { Repository } from '../ports/repository'
@@ -33,9 +33,9 @@ export function saveDraft(context: Context, draft: Draft, newest?: Thought): Tho
   const { repository } = context
   const texts = textsOf(draft)
   const [first] = texts
-  if (!first?.title) throw new Refusal('titleEmpty')
+  if (!first?.title) throw new UserError('titleEmpty')
   const excess = Math.max(...texts.map(noteExcess))
-  if (excess > 0) throw new Refusal(draft.rows ? 'rowTooLong' : 'noteTooLong', excess)
+  if (excess > 0) throw new UserError(draft.rows ? 'rowTooLong' : 'noteTooLong', excess)
 
   const top = topOfBatch(texts.length, context.now(), newest)
   const boardId = draft.boardId && repository.get('board', draft.boardId) ? draft.boardId : null

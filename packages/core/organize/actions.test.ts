@@ -5,18 +5,18 @@ import { testDevice, TEST_NOW } from '../testing/device'
 import { createBoard, deleteBoard } from './boards'
 import { readCatalog, updateCatalog } from './catalog'
 import { editText } from './editing'
-import { listEntries, shelve } from './listing'
+import { listEntries, groupThoughts } from './listing'
 import { lookAhead, NEW_SESSION, stepBack, withStep } from './sorting'
-import { deleteThoughts, markDone, moveTo, putOff, reopen } from './thoughtActions'
-import { reverse } from './undo'
+import { deleteThoughts, markDone, moveTo, snooze, reopen } from './thoughtActions'
+import { applyUndo } from './undo'
 
-const inbox = device => shelve(device.catalog(), null, device.time)
+const inbox = device => groupThoughts(device.catalog(), null, device.time)
 
 test('Not now puts a thought off by 1, 3, 7, then 14 days', () => {
   const device = testDevice()
   const { id } = device.capture('Haircut')
   const days = [1, 2, 3, 4, 5].map(() => {
-    putOff(device, [id])
+    snooze(device, [id])
     return (Date.parse(device.repository.get('thought', id).snoozeUntil) - device.time) / DAY
   })
   expect(days).toEqual([1, 3, 7, 14, 14])
@@ -26,7 +26,7 @@ test('a day is a calendar day, also across the clock change', () => {
   const device = testDevice()
   device.time = Date.parse('2027-03-27T20:00:00Z')
   const { id } = device.capture('Haircut')
-  putOff(device, [id])
+  snooze(device, [id])
   expect(device.repository.get('thought', id).snoozeUntil).toBe('2027-03-28T19:00:00.000Z')
 })
 
@@ -35,7 +35,7 @@ test('Reopen and a new title reset Not now; a new note does not', () => {
   const thought = device.capture('Haircut')
   const ids = [thought.id]
   const countAfter = (change: () => void) => {
-    putOff(device, ids)
+    snooze(device, ids)
     change()
     return device.repository.get('thought', thought.id).notNowCount
   }
@@ -51,10 +51,10 @@ test('Reopen and a new title reset Not now; a new note does not', () => {
 test('Undo restores only what the action changed, as a newer write', () => {
   const device = testDevice()
   const { id } = device.capture('Soup')
-  const reversals = markDone(device, [id])
+  const undo = markDone(device, [id])
   editText(device, id, { title: 'Lentil soup', note: '', link: null })
   const { updatedAt } = device.repository.get('thought', id)
-  reverse(device, reversals)
+  applyUndo(device, undo)
   const thought = device.repository.get('thought', id)
   expect(thought).toMatchObject({ title: 'Lentil soup', status: 'active', completedAt: null })
   expect(thought.updatedAt > updatedAt).toBe(true)
@@ -85,7 +85,7 @@ test('a list has days, then Later, then Done, and stops at its limit with each d
   const [done, later] = ['Done', 'Later', 'Old'].map(title => device.capture(title))
   device.time = TEST_NOW + 14.5 * HOUR
   markDone(device, [done.id])
-  putOff(device, [later.id])
+  snooze(device, [later.id])
   device.capture('First today')
   device.capture('Second today')
 
@@ -106,7 +106,7 @@ describe('over any sequence of actions', () => {
     )
     const actions = [
       markDone,
-      putOff,
+      snooze,
       deleteThoughts,
       (context, ids) => moveTo(context, ids, boards[0]),
       (context, ids) => moveTo(context, ids, boards[1]),
@@ -133,15 +133,15 @@ describe('over any sequence of actions', () => {
         const { repository } = device
         let catalog = readCatalog(repository)
         repository.subscribe(changes => (catalog = updateCatalog(catalog, changes, repository)))
-        for (const [action, picks, undo] of steps) {
+        for (const [action, picks, takeBack] of steps) {
           device.time += HOUR
           const before = state()
-          const reversals = actions[action](
+          const undo = actions[action](
             device,
             picks.map(pick => thoughts[pick])
           )
-          if (undo) {
-            reverse(device, reversals)
+          if (takeBack) {
+            applyUndo(device, undo)
             expect(state()).toEqual(before)
           }
           expect(catalog).toEqual(readCatalog(repository))

@@ -1,10 +1,10 @@
-import { oneLine } from '../capture/text'
+import { oneLine } from '../capture/text/plainText'
 import { LIMITS } from '../model/limits'
 import { BOARD_COLORS, type Board, type BoardColor } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
-import { asOneAction, remove, revise, type Reversal } from './undo'
+import { asOneAction, remove, revise, type UndoPatch } from './undo'
 
 export interface BoardFields {
   name: string
@@ -13,9 +13,9 @@ export interface BoardFields {
 
 function checked({ name, color }: BoardFields): BoardFields {
   const tidy = oneLine(name)
-  if (tidy === '') throw new Refusal('boardNameEmpty')
+  if (tidy === '') throw new UserError('boardNameEmpty')
   if (tidy.length > LIMITS.boardName) {
-    throw new Refusal('boardNameTooLong', tidy.length - LIMITS.boardName)
+    throw new UserError('boardNameTooLong', tidy.length - LIMITS.boardName)
   }
   return { name: tidy, color }
 }
@@ -44,7 +44,11 @@ export function editBoard(context: Context, id: string, fields: BoardFields): vo
 }
 
 /** Kept thoughts need no write: one whose Board is gone is in the Inbox. */
-export function deleteBoard(context: Context, id: string, thoughts: 'keep' | 'delete'): Reversal[] {
+export function deleteBoard(
+  context: Context,
+  id: string,
+  thoughts: 'keep' | 'delete'
+): UndoPatch[] {
   const removals = context.repository
     .list('thought')
     .filter(thought => thoughts === 'delete' && thought.boardId === id)

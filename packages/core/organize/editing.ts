@@ -1,9 +1,9 @@
 import * as v from 'valibot'
 import { noteExcess, requireWithinInputLimit } from '../capture/draft'
-import { asLink } from '../capture/links'
-import { fitTitle, joinLines } from '../capture/text'
+import { asLink } from '../capture/text/links'
+import { fitTitle, joinLines } from '../capture/text/plainText'
 import type { ThoughtText } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { Context } from '../ports/context'
 import { revise } from './undo'
 
@@ -24,7 +24,7 @@ export function textFromFields(fields: EditFields, earlierTitle: string): Though
 }
 
 export function editText(context: Context, id: string, text: ThoughtText): void {
-  if (noteExcess(text) > 0) throw new Refusal('noteTooLong', noteExcess(text))
+  if (noteExcess(text) > 0) throw new UserError('noteTooLong', noteExcess(text))
   revise(context, 'thought', id, ({ title }) =>
     title === text.title ? text : { ...text, notNowCount: 0 }
   )

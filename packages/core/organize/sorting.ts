@@ -1,13 +1,13 @@
 import type { Thought } from '../model/records'
 import type { Context } from '../ports/context'
-import { reverse, type Reversal } from './undo'
+import { applyUndo, type UndoPatch } from './undo'
 
 /** One pass through the Inbox. */
 export interface SortSession {
   /** Each thought's turn, fixed when it was first seen, so that arrivals go to the end. */
   turns: ReadonlyMap<string, number>
   /** What was done so far, oldest first. A skip has nothing to reverse. */
-  steps: readonly { id: string; reversals: readonly Reversal[] }[]
+  steps: readonly { id: string; undo: readonly UndoPatch[] }[]
 }
 
 export interface SortProgress {
@@ -54,12 +54,12 @@ export function lookAhead(
 export function withStep(
   session: SortSession,
   id: string,
-  reversals: readonly Reversal[]
+  undo: readonly UndoPatch[]
 ): SortSession {
-  return { ...session, steps: [...session.steps, { id, reversals }] }
+  return { ...session, steps: [...session.steps, { id, undo }] }
 }
 
 export function stepBack(context: Context, session: SortSession): SortSession {
-  reverse(context, session.steps.at(-1)?.reversals ?? [])
+  applyUndo(context, session.steps.at(-1)?.undo ?? [])
   return { ...session, steps: session.steps.slice(0, -1) }
 }

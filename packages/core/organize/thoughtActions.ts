@@ -2,7 +2,7 @@ import type { Thought } from '../model/records'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
 import { returnTime } from '../resurface/snooze'
-import { asOneAction, remove, revise, type Reversal } from './undo'
+import { asOneAction, remove, revise, type UndoPatch } from './undo'
 
 type Ids = readonly string[]
 
@@ -10,21 +10,21 @@ function reviseAll(
   context: Context,
   ids: Ids,
   patchFor: (thought: Thought) => Partial<Thought>
-): Reversal[] {
+): UndoPatch[] {
   return asOneAction(
     context,
     ids.map(id => () => revise(context, 'thought', id, patchFor))
   )
 }
 
-export function markDone(context: Context, ids: Ids): Reversal[] {
+export function markDone(context: Context, ids: Ids): UndoPatch[] {
   const completedAt = iso(context.now())
   return reviseAll(context, ids, ({ status }) =>
     status === 'active' ? { status: 'done', completedAt } : {}
   )
 }
 
-export function reopen(context: Context, ids: Ids): Reversal[] {
+export function reopen(context: Context, ids: Ids): UndoPatch[] {
   return reviseAll(context, ids, ({ status }) =>
     status === 'done'
       ? { status: 'active', completedAt: null, notNowCount: 0, snoozeUntil: null }
@@ -32,7 +32,7 @@ export function reopen(context: Context, ids: Ids): Reversal[] {
   )
 }
 
-export function putOff(context: Context, ids: Ids): Reversal[] {
+export function snooze(context: Context, ids: Ids): UndoPatch[] {
   const now = context.now()
   return reviseAll(context, ids, thought => {
     const notNowCount = thought.notNowCount + 1
@@ -42,11 +42,11 @@ export function putOff(context: Context, ids: Ids): Reversal[] {
   })
 }
 
-export function moveTo(context: Context, ids: Ids, boardId: string | null): Reversal[] {
+export function moveTo(context: Context, ids: Ids, boardId: string | null): UndoPatch[] {
   return reviseAll(context, ids, () => ({ boardId }))
 }
 
-export function deleteThoughts(context: Context, ids: Ids): Reversal[] {
+export function deleteThoughts(context: Context, ids: Ids): UndoPatch[] {
   return asOneAction(
     context,
     ids.map(id => () => remove(context, 'thought', id))

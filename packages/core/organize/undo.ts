@@ -2,7 +2,7 @@ import { isPurged, type Kind, type Records } from '../model/records'
 import type { Context } from '../ports/context'
 
 /** The fields that an action changed, with the values they had. */
-export type Reversal = {
+export type UndoPatch = {
   [K in Kind]: { kind: K; id: string; fields: Partial<Records[K]> }
 }[Kind]
 
@@ -14,7 +14,7 @@ export function revise<K extends Kind>(
   kind: K,
   id: string,
   patchFor: (record: Records[K]) => Partial<Records[K]>
-): Reversal[] {
+): UndoPatch[] {
   const record = repository.get(kind, id)
   if (!record) return []
   const patch = patchFor(record)
@@ -27,16 +27,16 @@ export function revise<K extends Kind>(
   return [{ kind, id, fields }]
 }
 
-export function remove({ repository }: Context, kind: Kind, id: string): Reversal[] {
+export function remove({ repository }: Context, kind: Kind, id: string): UndoPatch[] {
   if (!repository.get(kind, id)) return []
   repository.softDelete(kind, id)
   return [{ kind, id, fields: { deletedAt: null } }]
 }
 
 /** A new write of the earlier values, so that edits to other fields stand and sync sees it. */
-export function reverse({ repository }: Context, reversals: readonly Reversal[]): void {
+export function applyUndo({ repository }: Context, undo: readonly UndoPatch[]): void {
   repository.batch(() => {
-    for (const { kind, id, fields } of [...reversals].reverse()) {
+    for (const { kind, id, fields } of [...undo].reverse()) {
       const stored = repository.getStored(kind, id)
       if (!stored || isPurged(stored)) continue
       if (stored.deletedAt !== null && !('deletedAt' in fields)) continue
@@ -46,14 +46,14 @@ export function reverse({ repository }: Context, reversals: readonly Reversal[])
 }
 
 /** Runs the steps as one change. If a write fails, those before it are taken back. */
-export function asOneAction(context: Context, steps: readonly (() => Reversal[])[]): Reversal[] {
-  const reversals: Reversal[] = []
+export function asOneAction(context: Context, steps: readonly (() => UndoPatch[])[]): UndoPatch[] {
+  const undo: UndoPatch[] = []
   return context.repository.batch(() => {
     try {
-      for (const step of steps) reversals.push(...step())
-      return reversals
+      for (const step of steps) undo.push(...step())
+      return undo
     } catch (error) {
-      reverse(context, reversals)
+      applyUndo(context, undo)
       throw error
     }
   })

@@ -4,7 +4,7 @@ export interface Repository {
   /** Records that are not deleted, in no particular order. */
   list<K extends Kind>(kind: K): Records[K][]
   get<K extends Kind>(kind: K, id: string): Records[K] | undefined
-  /** Stamps `updatedAt` and counts a text edit. Throws a `Refusal` if the write fails. */
+  /** Stamps `updatedAt` and counts a text edit. Throws a `UserError` if the write fails. */
   put<K extends Kind>(kind: K, record: Records[K]): Records[K]
   softDelete(kind: Kind, id: string): void
   purgeTombstones(): void

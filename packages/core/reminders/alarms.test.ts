@@ -1,6 +1,6 @@
 import { DAY, HOUR, iso, MINUTE } from '../model/time'
-import { deleteThoughts, markDone, putOff, reopen } from '../organize/thoughtActions'
-import { reverse } from '../organize/undo'
+import { deleteThoughts, markDone, snooze, reopen } from '../organize/thoughtActions'
+import { applyUndo } from '../organize/undo'
 import { testDevice, TEST_NOW } from '../testing/device'
 import { recordingNotifier } from '../testing/recordingNotifier'
 import { affectsAlarms, syncAlarms } from './alarms'
@@ -33,9 +33,9 @@ test.each([
   ['Delete', deleteThoughts],
 ])('%s cancels the notification, and Undo brings it back', async (_, act) => {
   const { device, thought, sync } = await withReminder()
-  const reversals = act(device, [thought.id])
+  const undo = act(device, [thought.id])
   expect(await sync()).toEqual([])
-  reverse(device, reversals)
+  applyUndo(device, undo)
   expect(await sync()).toEqual([['Call the vet', SOON]])
 })
 
@@ -150,7 +150,7 @@ test('only writes that can change a notification affect the alarms', async () =>
   const affects = (write: () => unknown) => (write(), affected)
 
   expect(affects(() => markDone(device, [device.capture('Milk').id]))).toBe(false)
-  expect(affects(() => putOff(device, [thought.id]))).toBe(false)
+  expect(affects(() => snooze(device, [thought.id]))).toBe(false)
   expect(affects(() => device.repository.put('thought', { ...thought, title: 'Vet' }))).toBe(true)
   expect(affects(() => markDone(device, [thought.id]))).toBe(true)
   expect(affects(() => deleteThoughts(device, [thought.id]))).toBe(true)

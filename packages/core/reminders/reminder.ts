@@ -1,5 +1,5 @@
 import type { Reminder, Thought } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
 
@@ -24,7 +24,7 @@ export function ringsAt(
 }
 
 export function requireFuture(fireAt: string, now: number): void {
-  if (fireAt <= iso(now)) throw new Refusal('timePassed')
+  if (fireAt <= iso(now)) throw new UserError('timePassed')
 }
 
 /** Sets or replaces a thought's one reminder; null removes it. */

@@ -1,7 +1,7 @@
-import { listEntries, shelve } from '../organize/listing'
+import { listEntries, groupThoughts } from '../organize/listing'
 import { createBoard } from '../organize/boards'
 import { deleteThoughts } from '../organize/thoughtActions'
-import { EMPTY_HAND, refillHand } from '../resurface/hand'
+import { EMPTY_SLOTS, refillSlots } from '../resurface/slots'
 import { testDevice, TEST_NOW } from '../testing/device'
 import { variedThoughts } from '../testing/variedThoughts'
 import { noteFirstLook, readFirstLook } from './firstLook'
@@ -16,8 +16,8 @@ function deviceWith(count: number) {
 }
 
 const firstScreens = catalog => [
-  refillHand(EMPTY_HAND, catalog, TEST_NOW).cards,
-  listEntries(shelve(catalog, null, TEST_NOW), { later: true, done: false }, 16).map(
+  refillSlots(EMPTY_SLOTS, catalog, TEST_NOW).cards,
+  listEntries(groupThoughts(catalog, null, TEST_NOW), { later: true, done: false }, 16).map(
     ({ id }) => id
   ),
   catalog.boards,

@@ -1,7 +1,7 @@
 import { readCatalog, type Catalog } from '../organize/catalog'
-import { shelve } from '../organize/listing'
+import { groupThoughts } from '../organize/listing'
 import type { KeyValueStore } from '../ports/keyValueStore'
-import { EMPTY_HAND, refillHand } from '../resurface/hand'
+import { EMPTY_SLOTS, refillSlots } from '../resurface/slots'
 import { keyOf } from './codec'
 import { openRepository } from './localRepository'
 
@@ -14,10 +14,10 @@ const WORTHWHILE_FROM = 300
 
 export function noteFirstLook(store: KeyValueStore, catalog: Catalog, now: number): void {
   if (catalog.thoughts.length < WORTHWHILE_FROM) return store.remove(KEY)
-  const { current, later, done } = shelve(catalog, null, now)
+  const { current, later, done } = groupThoughts(catalog, null, now)
   const rows = [...current.slice(0, SCREENFUL), ...later.slice(0, SCREENFUL), ...done.slice(0, 1)]
   const keys = [...catalog.boards.keys()].map(id => keyOf('board', id))
-  for (const thought of [...rows, ...refillHand(EMPTY_HAND, catalog, now).cards]) {
+  for (const thought of [...rows, ...refillSlots(EMPTY_SLOTS, catalog, now).cards]) {
     const reminder = thought && catalog.reminders.get(thought.id)
     if (thought) keys.push(keyOf('thought', thought.id))
     if (reminder) keys.push(keyOf('reminder', reminder.id))

@@ -8,7 +8,7 @@ import {
   type Stored,
   type Thought,
 } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import { DAY, iso } from '../model/time'
 import type { Clock } from '../ports/context'
 import type { KeyValueStore } from '../ports/keyValueStore'
@@ -66,7 +66,7 @@ export function openRepository(
 
   function putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void {
     const key = keyOf(kind, stored.id)
-    if (unreadable.has(key)) throw new Refusal('recordUnreadable')
+    if (unreadable.has(key)) throw new UserError('recordUnreadable')
     store.set(key, encodeRecord(stored))
     batch(() => remember(kind, stored.id, stored))
   }

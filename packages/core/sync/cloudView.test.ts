@@ -1,9 +1,9 @@
 import { fakeCloud } from '../testing/fakeCloud'
 import { edit, textsOn, twoDevicesWith } from '../testing/household'
 import { settle, syncedDevice } from '../testing/syncedDevice'
-import { readCloudView, shareKey } from './cloudView'
+import { readCloudView, snapshotKey } from './cloudView'
 
-const keyOf = device => shareKey(device.repository.deviceId)
+const keyOf = device => snapshotKey(device.repository.deviceId)
 const noPause = async () => {}
 
 test.each([

@@ -4,28 +4,32 @@ import { SLOTS, splitChunks } from './cloudValue'
 const PREFIX = 'records/'
 
 /** What one device's key holds. */
-export interface Share {
+export interface DeviceSnapshot {
   value: string
   /** One for each slot. */
   chunks: readonly Chunk[]
   problem: 'damaged' | 'newerFormat' | null
 }
 
-/** Every device's share, by its id. */
-export type CloudView = ReadonlyMap<string, Share>
+/** Every device's snapshot, by its id. */
+export type CloudView = ReadonlyMap<string, DeviceSnapshot>
 
 /** Lets a waiting tap or frame go first. */
 export type Pause = () => Promise<void>
 
-export function shareKey(deviceId: string): string {
+export function snapshotKey(deviceId: string): string {
   return PREFIX + deviceId
 }
 
-export function chunkAt(share: Share | undefined, slot: number): Chunk {
-  return share?.chunks[slot] ?? EMPTY_CHUNK
+export function chunkAt(snapshot: DeviceSnapshot | undefined, slot: number): Chunk {
+  return snapshot?.chunks[slot] ?? EMPTY_CHUNK
 }
 
-async function readShare(value: string, known: Share | undefined, pause: Pause): Promise<Share> {
+async function readSnapshot(
+  value: string,
+  known: DeviceSnapshot | undefined,
+  pause: Pause
+): Promise<DeviceSnapshot> {
   if (value === known?.value) return known
   const texts = splitChunks(value)
   if (typeof texts === 'string') {
@@ -46,11 +50,11 @@ export async function readCloudView(
   known: CloudView,
   pause: Pause
 ): Promise<CloudView> {
-  const view = new Map<string, Share>()
+  const view = new Map<string, DeviceSnapshot>()
   for (const [key, value] of Object.entries(values)) {
     if (!key.startsWith(PREFIX)) continue
     const deviceId = key.slice(PREFIX.length)
-    view.set(deviceId, await readShare(value, known.get(deviceId), pause))
+    view.set(deviceId, await readSnapshot(value, known.get(deviceId), pause))
   }
   return view
 }

@@ -2,10 +2,10 @@ import { LIMITS } from '../model/limits'
 import { newThought } from '../model/records'
 import { DAY, HOUR, iso, MINUTE } from '../model/time'
 import { createBoard, deleteBoard } from '../organize/boards'
-import { deleteThoughts, markDone, moveTo, putOff } from '../organize/thoughtActions'
-import { reverse } from '../organize/undo'
+import { deleteThoughts, markDone, moveTo, snooze } from '../organize/thoughtActions'
+import { applyUndo } from '../organize/undo'
 import { reminderIdFor, setReminder } from '../reminders/reminder'
-import { markShown } from '../resurface/hand'
+import { markShown } from '../resurface/slots'
 import { TEST_NOW } from '../testing/device'
 import { edit, textsOn, twoDevicesWith } from '../testing/household'
 import { settle } from '../testing/syncedDevice'
@@ -30,7 +30,7 @@ test("an edited note and another device's later Not now both stand", async () =>
   edit(a, id, { note: 'in the blue bag' })
   await settle(a, b)
   b.time += HOUR
-  putOff(b, [id])
+  snooze(b, [id])
   b.setOnline(true)
   await settle(a, b)
 
@@ -147,7 +147,7 @@ describe('when both devices typed', () => {
     await settle(a, b)
     expect([textsOn(a), textsOn(b)]).toEqual([[], []])
 
-    reverse(a, undo)
+    applyUndo(a, undo)
     await settle(a, b)
     expect(textsOn(b)).toEqual(['Trip form: by Friday\nTrip form\nblue bag'])
   })

@@ -1,4 +1,4 @@
-import { joinLines } from '../capture/text'
+import { joinLines } from '../capture/text/plainText'
 import { LIMITS } from '../model/limits'
 import {
   isPurged,

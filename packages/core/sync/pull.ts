@@ -1,5 +1,5 @@
 import { KINDS } from '../model/records'
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { LocalRepository } from '../ports/repository'
 import type { Chunk, Entry } from './chunk'
 import type { Pause } from './cloudView'
@@ -26,7 +26,7 @@ function mergeEntries(repository: LocalRepository, entries: readonly Entry[]): v
       mergeEntry(repository, entry)
     } catch (error) {
       // A record that this device has set aside stays as it is, and doesn't hold up the others.
-      if (!(error instanceof Refusal && error.reason === 'recordUnreadable')) throw error
+      if (!(error instanceof UserError && error.reason === 'recordUnreadable')) throw error
     }
   }
 }

@@ -1,8 +1,14 @@
 import type { Change, LocalRepository } from '../ports/repository'
 import { EMPTY_CHUNK } from './chunk'
 import { joinChunks, slotOf, SLOTS } from './cloudValue'
-import { changedChunks, readCloudView, type CloudView, type Pause, type Share } from './cloudView'
-import { packOwnSlots } from './ownShare'
+import {
+  changedChunks,
+  readCloudView,
+  type CloudView,
+  type Pause,
+  type DeviceSnapshot,
+} from './cloudView'
+import { packOwnSlots } from './ownSnapshot'
 import { pull } from './pull'
 import { sameVersion } from './versions'
 
@@ -12,7 +18,7 @@ export interface Reconciled {
   /** Whether the key holds something else now. */
   differs: boolean
   /** What could not be read, and isn't put right by writing `value`. */
-  problem: Share['problem']
+  problem: DeviceSnapshot['problem']
 }
 
 /** This device's records set against the cloud's. What waits to be pushed is the difference. */
@@ -24,10 +30,10 @@ export interface Replica {
 
 const EMPTY_CHUNKS = SLOTS.map(() => EMPTY_CHUNK.text)
 
-function problemIn(view: CloudView, ownId: string): Share['problem'] {
-  const shares = [...view]
-  if (shares.some(([, share]) => share.problem === 'newerFormat')) return 'newerFormat'
-  return shares.some(([id, share]) => id !== ownId && share.problem) ? 'damaged' : null
+function problemIn(view: CloudView, ownId: string): DeviceSnapshot['problem'] {
+  const snapshots = [...view]
+  if (snapshots.some(([, snapshot]) => snapshot.problem === 'newerFormat')) return 'newerFormat'
+  return snapshots.some(([id, snapshot]) => id !== ownId && snapshot.problem) ? 'damaged' : null
 }
 
 /** All that it remembers is a shortcut: after a restart it is worked out again from the records. */

@@ -18,7 +18,7 @@ export interface SyncReport {
 }
 
 export interface SyncControls {
-  /** Throws a `Refusal` when the choice could not be kept. */
+  /** Throws a `UserError` when the choice could not be kept. */
   setEnabled(enabled: boolean): void
   /** The user agreed to send this device's thoughts to the new iCloud account. */
   acceptAccount(): void

@@ -1,7 +1,7 @@
 import { HOUR, iso } from '../model/time'
 import { createBoard } from '../organize/boards'
 import { reminderIdFor } from '../reminders/reminder'
-import { markShown } from '../resurface/hand'
+import { markShown } from '../resurface/slots'
 import { keyOf } from '../storage/codec'
 import { TEST_NOW } from '../testing/device'
 import { fakeCloud } from '../testing/fakeCloud'

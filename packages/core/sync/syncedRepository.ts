@@ -1,4 +1,4 @@
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import type { CloudStore } from '../ports/cloudStore'
 import type { Connectivity } from '../ports/connectivity'
@@ -7,7 +7,7 @@ import type { CrashLogger } from '../ports/crashLogger'
 import type { KeyValueStore } from '../ports/keyValueStore'
 import type { Repository } from '../ports/repository'
 import { openAccountLink } from './accountLink'
-import { shareKey } from './cloudView'
+import { snapshotKey } from './cloudView'
 import { openReplica } from './replica'
 import { statusOf, type SyncControls, type SyncReason, type SyncReport } from './status'
 
@@ -65,7 +65,7 @@ export function openSyncedRepository(
     if (!link.isIn(await cloud.readAll())) return 'accountChanged'
     if (!isActive()) return null
     settings.remove(TURNED_DOWN)
-    const result = await cloud.write(shareKey(repository.deviceId), value)
+    const result = await cloud.write(snapshotKey(repository.deviceId), value)
     return result === 'overQuota' ? 'quota' : null
   }
 
@@ -84,7 +84,7 @@ export function openSyncedRepository(
   }
 
   function failed(error: unknown): SyncReason {
-    if (!(error instanceof Refusal)) crashLogger.record(error)
+    if (!(error instanceof UserError)) crashLogger.record(error)
     return 'failed'
   }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../model/refusal'
+import { UserError } from '../model/userError'
 import type { KeyValueStore } from '../ports/keyValueStore'
 
 export interface MemoryStore extends KeyValueStore {
@@ -17,7 +17,7 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
     keys: () => [...values.keys()],
     get: key => values.get(key),
     set(key, value) {
-      if (this.writesLeft-- <= 0) throw new Refusal('storageFull')
+      if (this.writesLeft-- <= 0) throw new UserError('storageFull')
       values.set(key, value)
     },
     remove: key => void values.delete(key),

@@ -22,7 +22,7 @@ export const common = {
   goHome: 'Go to For you',
 }
 
-export const refusal = {
+export const userError = {
   storageFull: 'Couldn’t save: storage is full. Free some space and try again.',
   storageBlocked:
     'Couldn’t save: this browser blocks storage for the app. Allow site data and try again.',

@@ -1,4 +1,4 @@
-import { readingOrder } from '@thoughts/core/capture/readingOrder'
+import { readingOrder } from '@thoughts/core/capture/scan/readingOrder'
 import { loadModels } from './models'
 import { readPhoto } from './readPhoto'
 

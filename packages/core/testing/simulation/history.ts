@@ -1,8 +1,8 @@
-import { Refusal } from '../../model/refusal'
+import { UserError } from '../../model/userError'
 import { DAY, HOUR, MINUTE } from '../../model/time'
-import { reverse, type Reversal } from '../../organize/undo'
+import { applyUndo, type UndoPatch } from '../../organize/undo'
 import { syncAlarms } from '../../reminders/alarms'
-import { markShown } from '../../resurface/hand'
+import { markShown } from '../../resurface/slots'
 import { fakeCloud, type FakeCloud } from '../fakeCloud'
 import { seededRandom } from '../random'
 import { settle, syncedDevice, type SyncedDevice } from '../syncedDevice'
@@ -35,7 +35,7 @@ export async function playHistory(seed: number): Promise<History> {
   const ledger = openLedger()
   const devices = Array.from({ length: 2 + below(2) }, (_, n) => syncedDevice(cloud, seed * 3 + n))
   const history = { cloud, devices, ledger, pushesWithoutConsent: 0 }
-  const undoable = new Map<SyncedDevice, Reversal[]>()
+  const undoable = new Map<SyncedDevice, UndoPatch[]>()
   const clockErrors = new Map<SyncedDevice, number>()
   const agreedAccounts = new Map<SyncedDevice, string | null>()
   let byUser = false
@@ -51,12 +51,12 @@ export async function playHistory(seed: number): Promise<History> {
     }
   }
 
-  function asUser(device: SyncedDevice, action: () => Reversal[] | void): void {
+  function asUser(device: SyncedDevice, action: () => UndoPatch[] | void): void {
     byUser = true
     try {
       undoable.set(device, action() ?? [])
     } catch (error) {
-      if (!(error instanceof Refusal && error.reason === 'storageFull')) throw error
+      if (!(error instanceof UserError && error.reason === 'storageFull')) throw error
     }
     byUser = false
   }
@@ -76,7 +76,7 @@ export async function playHistory(seed: number): Promise<History> {
 
   const events: [weight: number, happen: (device: SyncedDevice) => unknown][] = [
     [30, act],
-    [4, device => asUser(device, () => reverse(device, undoable.get(device) ?? []))],
+    [4, device => asUser(device, () => applyUndo(device, undoable.get(device) ?? []))],
     [
       3,
       device =>

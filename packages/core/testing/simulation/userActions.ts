@@ -1,8 +1,8 @@
 import type { Thought } from '../../model/records'
 import { DAY, HOUR, iso } from '../../model/time'
 import { createBoard, deleteBoard, editBoard } from '../../organize/boards'
-import { deleteThoughts, markDone, moveTo, putOff, reopen } from '../../organize/thoughtActions'
-import { revise, type Reversal } from '../../organize/undo'
+import { deleteThoughts, markDone, moveTo, snooze, reopen } from '../../organize/thoughtActions'
+import { revise, type UndoPatch } from '../../organize/undo'
 import { setReminder } from '../../reminders/reminder'
 import type { TestDevice } from '../device'
 
@@ -18,7 +18,7 @@ export interface Chance {
 const CROWD = 3
 
 /** Does one thing that a user could, and returns what Undo would reverse. */
-export function actAsUser(device: TestDevice, { below, pick, word }: Chance): Reversal[] {
+export function actAsUser(device: TestDevice, { below, pick, word }: Chance): UndoPatch[] {
   const { thoughts, boards } = device.catalog()
   const soon = (): string => iso(device.time + HOUR + below(60 * DAY))
   if (below(thoughts.length < CROWD ? 2 * thoughts.length + 1 : 30) === 0) {
@@ -33,13 +33,13 @@ export function actAsUser(device: TestDevice, { below, pick, word }: Chance): Re
   const board = pick([undefined, ...boards.values()])
   const type = (patch: Partial<Thought>): void =>
     void revise(device, 'thought', thought.id, () => patch)
-  const actions: (() => Reversal[] | void)[] = [
+  const actions: (() => UndoPatch[] | void)[] = [
     () => type({ note: `${thought.note} ${word()}`.trim() }),
     () => type({ note: `${thought.note} ${word()}`.trim() }),
     () => type({ title: `${familyOf(thought)} ${word()}` }),
     () => type({ link: `https://example.com/${word()}` }),
     () => (thought.status === 'active' ? markDone(device, ids) : reopen(device, ids)),
-    () => putOff(device, ids),
+    () => snooze(device, ids),
     () => moveTo(device, ids, board?.id ?? null),
     () => deleteThoughts(device, ids),
     () => deleteThoughts(device, ids),

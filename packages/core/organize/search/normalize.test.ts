@@ -1,0 +1,23 @@
+import { normalizeForSearch } from './normalize'
+
+test.each([
+  ['Crème BRÛLÉE', 'creme brulee'],
+  ['cre\u0300me', 'creme'],
+  ['Mum’s “list”', `mum's "list"`],
+  ['ＭＩＬＫ２', 'milk2'],
+  ['ﾊﾟﾝ', 'パン'],
+  ['Straße Łódź SMØR', 'strasse lodz smor'],
+  ['İzmir ılık', 'izmir ilik'],
+  ['ΟΔΟΣ', 'οδός'],
+  ['حَلِيب', 'حليب'],
+])('%s reads the same as %s', (one, other) => {
+  expect(normalizeForSearch(one)).toBe(normalizeForSearch(other))
+})
+
+test.each([
+  ['パン', 'ハン'],
+  ['ข้าว', 'ขาว'],
+  ['दूध', 'दध'],
+])('%s stays a different word from %s', (one, other) => {
+  expect(normalizeForSearch(one)).not.toBe(normalizeForSearch(other))
+})
