@@ -1,8 +1,7 @@
 import { openThought } from '@/hooks/navigation'
-import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame'
 import { watchShares } from '@/lib/share/incomingShares'
 import { receiveShare } from '@/stores/incoming'
-import { completeRecords, startClock } from '@/stores/records'
+import { startClock } from '@/stores/records'
 import { startServices } from '@/stores/startServices'
 import { useEffect, type ReactNode } from 'react'
 import { IncomingDrafts } from './capture/IncomingDrafts'
@@ -13,13 +12,8 @@ function openFromNotification(id: string): void {
   openThought(id)
 }
 
-/** The work that goes on behind the screens. None of it holds up the first. */
+/** The work that goes on behind the screens. */
 export function Services(): ReactNode {
-  return useAfterFirstFrame() && <Running />
-}
-
-function Running(): ReactNode {
-  useEffect(completeRecords, [])
   useEffect(startClock, [])
   useEffect(() => watchShares(receiveShare), [])
   useEffect(() => startServices(openFromNotification), [])

@@ -102,13 +102,11 @@ test('a screen that fails offers a retry', async ({ app, page }) => {
   await expect(app.cards).toContainText(['Soup'])
 })
 
-test('a launch with many thoughts corrects its first look, and counts only the true hand as shown', async ({
+test('a launch with many thoughts shows the right cards, and Sort has them in order', async ({
   app,
-  page,
 }) => {
   const thoughts = Array.from({ length: 400 }, (_, index) => `Thought ${400 - index}`)
   await app.open('/inbox', { thoughts })
-  await expect.poll(() => page.evaluate(() => localStorage['thoughts\\firstLook'])).toBeTruthy()
 
   await app.open('/', {
     thoughts: [{ title: 'Oldest of all', createdAt: '2020-01-01T00:00:00.000Z' }],
@@ -119,4 +117,8 @@ test('a launch with many thoughts corrects its first look, and counts only the t
   await expect.poll(shown).toEqual(['Thought 2', 'Thought 1', 'Oldest of all'])
   await app.open('/sort')
   await expect(app.text('1 of 401')).toBeVisible()
+  for (const title of thoughts.slice(0, 20)) {
+    await expect(app.field('Title')).toHaveValue(title)
+    await app.tap('Skip')
+  }
 })

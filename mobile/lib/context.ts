@@ -7,18 +7,9 @@ import { ownEditorId } from './storage/editorId'
 
 const now = (): number => Date.now()
 
-let repository: Context['repository'] | undefined
-
-/** The core, wired to this device. The records are read when they are first asked for. */
+/** The core, wired to this device. Only stores and adapters use it. */
 export const context: Context = {
-  get repository() {
-    return (repository ??= openRepository(
-      deviceStore,
-      now,
-      loadDeviceId(deviceStore, randomUUID),
-      ownEditorId
-    ))
-  },
+  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID), ownEditorId),
   now,
   newId: randomUUID,
 }

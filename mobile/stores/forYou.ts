@@ -14,10 +14,8 @@ let slots = EMPTY_SLOTS
 const shown = new Set<string>()
 
 function refill(): void {
-  const records = useRecords.getState()
-  const next = refillSlots(slots, records, context.now())
-  // A slots dealt from the first look is a guess, and is dealt again from all the records.
-  if (records.complete) slots = next.slots
+  const next = refillSlots(slots, useRecords.getState(), context.now())
+  slots = next.slots
   const { cards } = useCards.getState()
   if (next.cards.some((card, slot) => !cards || card !== cards[slot])) {
     useCards.setState({ cards: next.cards })
@@ -38,7 +36,6 @@ export function keepSlotsFilled(): () => void {
 }
 
 export function noteCardsSeen(cards: readonly (Thought | undefined)[]): void {
-  if (!useRecords.getState().complete) return
   const fresh = cards.flatMap(card => (card && !shown.has(card.id) ? card.id : []))
   fresh.forEach(id => shown.add(id))
   try {

@@ -22,7 +22,6 @@ export function BoardScreen({ id }: { id: string }): ReactNode {
   const present = records.boards.get(id)
   const board = useLastDefined(present)
   const focused = useIsFocused()
-  if (!records.complete) return <Screen />
   if (!board || (!present && focused)) {
     return <MissingScreen title={t('boards.missing')} hint={t('thought.missingHint')} />
   }

@@ -23,7 +23,6 @@ export function BoardsScreen(): ReactNode {
   const styles = useStyles()
   const records = useVisibleRecords()
   const counts = countActiveByBoard(records)
-  if (!records.complete) return <Screen inTabs />
   const boards = [...records.boards.values()]
   const newBoard = (
     <Button

@@ -1,6 +1,5 @@
 import { duration } from '@/constants/motion'
 import { space } from '@/constants/scales'
-import { useAfterFirstFrame } from '@/hooks/useAfterFirstFrame'
 import { lightHaptic } from '@/lib/haptics'
 import type { LucideIcon } from 'lucide-react-native'
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
@@ -38,12 +37,7 @@ const SLOP = 12
 const FLICK_REACH = 0.06
 const OFF_SCREEN = 480
 
-/** The gesture and animation libraries load after the first frame, before a finger can land. */
-export function Swipeable(props: Props): ReactNode {
-  return useAfterFirstFrame() ? <WithGesture {...props} /> : props.children
-}
-
-function WithGesture({
+export function Swipeable({
   subject,
   toRight,
   toLeft,
