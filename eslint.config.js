@@ -7,6 +7,9 @@ const TESTS = ['**/*.test.*', '**/testing/**', 'mobile/e2e/**', 'mobile/bench/**
 // Each layer may import only the layers after it.
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib', 'constants']
 
+// Likewise for the folders of components. Screens are built from the shared ones, never each other.
+const SHARED_COMPONENTS = ['thought', 'capture', 'boardPicker', 'reminder', 'shell', 'ui']
+
 const noStandIns = { group: ['**/testing/*'], message: 'Stand-ins are for tests only.' }
 const restrict = (files, ...patterns) => ({
   files,
@@ -31,6 +34,16 @@ const upwardFrom = layer => ({
   regex: `^(@/|(\\.\\./)+)(${LAYERS.slice(0, LAYERS.indexOf(layer)).join('|') || '$^'})/`,
   message: `Imports run ${LAYERS.join(' → ')} → core.`,
 })
+
+const noContext = {
+  regex: 'lib/(context|storage/)',
+  message: 'Read a store, and write with a command.',
+}
+const onlyComponentsOf = folders => ({
+  regex: `^(@/components|\\.\\.)/(?!(${folders.join('|')})/)`,
+  message: `Imports run screens → ${SHARED_COMPONENTS.join(' → ')}.`,
+})
+const componentRules = [upwardFrom('components'), noContext]
 
 const missingInHermes = [
   ...['toSorted', 'groupBy'].map(property => ({ property })),
@@ -80,7 +93,18 @@ module.exports = defineConfig([
     message: 'The core is plain TypeScript.',
   }),
   ...LAYERS.map(layer => restrict([`mobile/${layer}/**`], upwardFrom(layer))),
-  restrict(['mobile/components/ui/**'], upwardFrom('components'), {
+  restrict(['mobile/app/**'], noContext),
+  restrict(['mobile/hooks/**'], upwardFrom('hooks'), noContext),
+  restrict(['mobile/components/*'], ...componentRules),
+  restrict(['mobile/components/*/**'], ...componentRules, onlyComponentsOf(SHARED_COMPONENTS)),
+  ...SHARED_COMPONENTS.map((folder, place) =>
+    restrict(
+      [`mobile/components/${folder}/**`],
+      ...componentRules,
+      onlyComponentsOf(SHARED_COMPONENTS.slice(place))
+    )
+  ),
+  restrict(['mobile/components/ui/**'], ...componentRules, {
     regex: '^(@thoughts/core/|@/stores/(?!appearance)|@/components/|\\.\\./)',
     message: 'The ui kit knows no records.',
   }),

@@ -21,7 +21,7 @@ const phone = installPhone()
 const { renderRouter } = require('expo-router/testing-library')
 const { context } = require('@/lib/context')
 const { deviceStore } = require('@/lib/storage/deviceStore')
-const { dropDraft, TYPED_DRAFT } = require('@/stores/drafts')
+const { putDraft, TYPED_DRAFT } = require('@/stores/drafts')
 const { useSheetStack } = require('./ui/sheetStack')
 const { redirectSystemPath } = require('@/app/+native-intent')
 const faults = jest.spyOn(require('@/lib/crash/crashLogger').crashLogger, 'record')
@@ -44,7 +44,7 @@ const stored = () =>
 afterEach(() => {
   expect(faults.mock.calls).toEqual([])
   useSheetStack.setState({ sheets: [] })
-  dropDraft(TYPED_DRAFT)
+  putDraft(TYPED_DRAFT, undefined)
   context.repository
     .list('thought')
     .forEach(({ id }) => context.repository.softDelete('thought', id))

@@ -1,4 +1,4 @@
-import { context } from '@/lib/context'
+import { newId } from '@/lib/newId'
 import { deviceLocale } from '@/lib/locale'
 import { speech } from '@/lib/voice/speech'
 import { startDictation, type Dictation } from '@thoughts/core/capture/voice/dictation'
@@ -23,7 +23,7 @@ export function useDictation(draft: Draft, { onDraft, onEnd }: Handlers): Dictat
     problem: null,
   })
   const keep = useEffectEvent((phrases: string[]) =>
-    onDraft(withSpokenPhrases(typed, phrases, context.newId))
+    onDraft(withSpokenPhrases(typed, phrases, newId))
   )
   const end = useEffectEvent(onEnd)
 

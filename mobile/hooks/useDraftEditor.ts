@@ -1,7 +1,8 @@
-import { context } from '@/lib/context'
+import { newId } from '@/lib/newId'
 import { attempt, explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
-import { commitDraft, putDraft, useDrafts } from '@/stores/drafts'
+import { commitDraft, startDraft } from '@/stores/captureCommands'
+import { getDraft, putDraft } from '@/stores/drafts'
 import { notify, showUndo, type Notice } from '@/stores/notice'
 import { nameThoughts, placeName } from '@/stores/thoughtCommands'
 import {
@@ -11,7 +12,6 @@ import {
   withTitleText,
   type Draft,
 } from '@thoughts/core/capture/draft'
-import { iso } from '@thoughts/core/model/time'
 import { useState } from 'react'
 
 export interface DraftEditor {
@@ -37,7 +37,7 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
   const [confirmation, confirm] = useState<DraftEditor['confirmation']>(null)
 
   const update: DraftEditor['update'] = change => {
-    const draft = useDrafts.getState()[key] ?? blankDraft(context.newId(), 'typed')
+    const draft = getDraft(key) ?? blankDraft(newId(), 'typed')
     report(null)
     confirm(null)
     attempt(() => putDraft(key, change(draft)), report)
@@ -52,7 +52,7 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
       update(draft => {
         // Words typed into an emptied draft owe nothing to how the earlier ones came.
         const base = isBlank(draft) ? blankDraft(draft.id, 'typed', draft.boardId) : draft
-        const next = withTitleText(base, text, context.newId)
+        const next = withTitleText(base, text, newId)
         if (next.userError) report(explain(next.userError))
         return next.draft
       }),
@@ -62,33 +62,27 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
         return { ...draft, note }
       }),
     clear() {
-      const cleared = useDrafts.getState()[key]
+      const cleared = getDraft(key)
       if (!cleared) return
-      update(() => blankDraft(context.newId(), 'typed', openedIn))
+      update(() => blankDraft(newId(), 'typed', openedIn))
       const undo = { label: t('common.undo'), run: () => update(() => cleared) }
       confirm({ text: t('capture.cleared'), action: undo })
     },
     save() {
-      const isList = !!useDrafts.getState()[key]?.rows
+      const isList = !!getDraft(key)?.rows
       const saved = commitDraft(key, report)
       if (!saved) return false
-      const place = placeName(saved[0]?.boardId ?? null)
-      if (!isList) notify(t('notice.saved', { place }))
-      else {
-        const ids = saved.map(({ id }) => id)
-        const fields = { deletedAt: iso(context.now()) }
-        showUndo(
-          t('notice.savedNamed', { what: nameThoughts(ids), place }),
-          ids.map(id => ({ kind: 'thought', id, fields }))
-        )
-      }
+      const place = placeName(saved.thoughts[0]?.boardId ?? null)
+      const what = nameThoughts(saved.thoughts.map(({ id }) => id))
+      if (isList) showUndo(t('notice.savedNamed', { what, place }), saved.undo)
+      else notify(t('notice.saved', { place }))
       return true
     },
     saveAndContinue() {
-      if (!useDrafts.getState()[key]?.title.trim()) return
-      const [thought] = commitDraft(key, report) ?? []
+      if (!getDraft(key)?.title.trim()) return
+      const thought = commitDraft(key, report)?.thoughts[0]
       if (!thought) return
-      putDraft(key, blankDraft(context.newId(), 'typed', thought.boardId))
+      startDraft(key, thought.boardId)
       report(null)
       const place = placeName(thought.boardId)
       confirm({ text: t('notice.savedNamed', { what: nameThoughts([thought.id]), place }) })

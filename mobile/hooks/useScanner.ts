@@ -1,6 +1,6 @@
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
-import { TYPED_DRAFT, useDrafts } from '@/stores/drafts'
+import { getDraft, TYPED_DRAFT } from '@/stores/drafts'
 import { readPage } from '@/stores/scan'
 import { ScanProblem } from '@thoughts/core/ports/textRecognizer'
 import { useEffect, useRef, useState } from 'react'
@@ -32,7 +32,7 @@ export function useScanner(retake: boolean, onRead: () => void): Scanner {
     if (uri === null) return
     running.current?.abort()
     const { signal } = (running.current = new AbortController())
-    const boardId = useDrafts.getState()[TYPED_DRAFT]?.boardId ?? null
+    const boardId = getDraft(TYPED_DRAFT)?.boardId ?? null
     const onStage = (next: Scanner['stage']): void => void (signal.aborted || setStage(next))
     onStage('reading')
     const found = await readPage(uri, { retake, boardId, signal, onStage }).finally(() =>

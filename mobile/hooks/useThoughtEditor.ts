@@ -1,19 +1,13 @@
 import { afterPaint } from '@/lib/afterPaint'
-import { context } from '@/lib/context'
 import { attempt, explain } from '@/lib/explain'
-import { deviceStore } from '@/lib/storage/deviceStore'
+import { useDrafts } from '@/stores/drafts'
+import { editThought } from '@/stores/editCommands'
 import { noteExcess } from '@thoughts/core/capture/draft'
 import { cutAt } from '@thoughts/core/capture/text/plainText'
 import { LIMITS } from '@thoughts/core/model/limits'
-import { sameText, type Thought, type ThoughtText } from '@thoughts/core/model/records'
-import {
-  editFieldsSchema,
-  editText,
-  fieldsOf,
-  textFromFields,
-  type EditFields,
-} from '@thoughts/core/organize/editing'
-import { readValue } from '@thoughts/core/storage/storedValue'
+import { sameText, type Thought } from '@thoughts/core/model/records'
+import { UserError } from '@thoughts/core/model/userError'
+import { fieldsOf, textFromFields, type EditFields } from '@thoughts/core/organize/editing'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 export interface ThoughtEditor {
@@ -24,63 +18,32 @@ export interface ThoughtEditor {
   trim: (() => void) | null
 }
 
-interface EditorState {
-  fields: EditFields
-  /** The stored text that the fields stand for. Any other was written elsewhere. */
-  basis: ThoughtText
-  problem: string | null
-}
-
-/** Holds an edit that can't be saved as it is, so that leaving doesn't lose it. */
-const heldKey = (id: string): string => `edit/${id}`
-
-function open(thought: Thought): EditorState {
-  const held = readValue(deviceStore, heldKey(thought.id), editFieldsSchema)
-  return { fields: held ?? fieldsOf(thought), basis: thought, problem: null }
-}
-
-function store(thought: Thought, fields: EditFields, text: ThoughtText): EditorState {
-  try {
-    editText(context, thought.id, text)
-    deviceStore.remove(heldKey(thought.id))
-    return { fields, basis: text, problem: null }
-  } catch (error) {
-    let problem = explain(error)
-    attempt(
-      () => deviceStore.set(heldKey(thought.id), JSON.stringify(fields)),
-      message => (problem = message)
-    )
-    return { fields, basis: thought, problem }
-  }
-}
-
 /** Every keystroke is saved, so an edit is kept however the user leaves. */
 export function useThoughtEditor(thought: Thought): ThoughtEditor {
-  const [earlierTitle] = useState(thought.title)
-  const [state, setState] = useState(() => open(thought))
-  if (!sameText(state.basis, thought)) {
-    setState(state.problem ? { ...state, basis: thought } : open(thought))
-  }
+  const [opened] = useState(thought)
+  const unsaved = useDrafts(({ edits }) => edits[thought.id])
+  const kept = fieldsOf(thought, unsaved)
+  const [typed, setTyped] = useState(kept)
+  const [problem, setProblem] = useState<string | null>(null)
+  // The letters as typed, last space and all, for as long as they are what was kept.
+  const fields = sameText(fieldsOf(textFromFields(typed, opened.title)), kept) ? typed : kept
 
   const change = (patch: Partial<EditFields>): void => {
-    const fields = { ...state.fields, ...patch }
-    const text = attempt(
-      () => textFromFields(fields, earlierTitle),
-      problem => setState({ ...state, problem })
-    )
-    if (text) setState(store(thought, fields, text))
+    const next = { ...fields, ...patch }
+    const text = attempt(() => textFromFields(next, opened.title), setProblem)
+    if (!text) return
+    setTyped(next)
+    setProblem(editThought(opened, text))
   }
   // An edit that was held while storage was full is saved at the next chance.
-  const saveHeld = useEffectEvent(() => deviceStore.get(heldKey(thought.id)) && change({}))
+  const saveHeld = useEffectEvent(() => unsaved && change({}))
   useEffect(() => afterPaint(() => saveHeld()), [])
 
-  const text = state.problem ? textFromFields(state.fields, earlierTitle) : thought
-  const trim = (): void => change({ ...fieldsOf(text), note: cutAt(text.note, LIMITS.note)[0] })
-
+  const excess = noteExcess(kept)
   return {
-    fields: state.fields,
-    problem: state.problem,
+    fields,
+    problem: problem ?? (excess > 0 ? explain(new UserError('noteTooLong', excess)) : null),
     change,
-    trim: noteExcess(text) > 0 ? trim : null,
+    trim: excess > 0 ? () => change({ ...kept, note: cutAt(kept.note, LIMITS.note)[0] }) : null,
   }
 }

@@ -1,7 +1,7 @@
 import type { Context } from '@thoughts/core/ports/context'
 import { loadDeviceId } from '@thoughts/core/storage/deviceId'
 import { openRepository } from '@thoughts/core/storage/localRepository'
-import { randomUUID } from 'expo-crypto'
+import { newId } from './newId'
 import { deviceStore } from './storage/deviceStore'
 import { ownEditorId } from './storage/editorId'
 
@@ -9,7 +9,7 @@ const now = (): number => Date.now()
 
 /** The core, wired to this device. Only stores and adapters use it. */
 export const context: Context = {
-  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, randomUUID), ownEditorId),
+  repository: openRepository(deviceStore, now, loadDeviceId(deviceStore, newId), ownEditorId),
   now,
-  newId: randomUUID,
+  newId,
 }

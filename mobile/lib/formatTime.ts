@@ -1,4 +1,4 @@
-import { DAY } from '@thoughts/core/model/time'
+import dayjs from 'dayjs'
 import { getCalendars } from 'expo-localization'
 import { t } from './i18n'
 import { deviceLocale } from './locale'
@@ -21,8 +21,7 @@ const clock = formatter(() => {
 })
 
 function daysAhead(date: Date, now: number): number {
-  const midnight = (time: Date | number): number => new Date(time).setHours(0, 0, 0, 0)
-  return Math.round((midnight(date) - midnight(now)) / DAY)
+  return dayjs(date).startOf('day').diff(dayjs(now).startOf('day'), 'day')
 }
 
 function calendarDate(date: Date, now: number): string {

@@ -1,65 +1,80 @@
 import { context } from '@/lib/context'
-import { attempt } from '@/lib/explain'
-import { lightHaptic } from '@/lib/haptics'
 import { deviceStore } from '@/lib/storage/deviceStore'
 import { draftSchema, isBlank, type Draft } from '@thoughts/core/capture/draft'
-import { saveDraft, wasSaved } from '@thoughts/core/capture/save'
-import type { Thought } from '@thoughts/core/model/records'
+import { wasSaved } from '@thoughts/core/capture/save'
+import { isPurged } from '@thoughts/core/model/records'
+import { unsavedEditSchema, type UnsavedEdit } from '@thoughts/core/organize/editing'
 import { readValue } from '@thoughts/core/storage/storedValue'
+import { migrateHeldEdits } from '@thoughts/core/storage/heldEdits'
 import { create } from 'zustand'
-import { useRecords } from './records'
 
 const PREFIX = 'draft/'
+const EDITS = `${PREFIX}edit/`
 
 /** Each capture method has a place of its own, so that none disturbs another's words. */
 export const TYPED_DRAFT = `${PREFIX}typed`
 export const SCAN_DRAFT = `${PREFIX}scan`
 export const INCOMING_DRAFTS = `${PREFIX}incoming/`
 
-type Drafts = Readonly<Record<string, Draft | undefined>>
-
-function readDraft(key: string): Draft | undefined {
-  const draft = readValue(deviceStore, key, draftSchema)
-  if (!draft || !wasSaved(context.repository, draft)) return draft
-  deviceStore.remove(key)
-  return undefined
+/** All text that is not a saved thought yet. */
+interface Drafts {
+  /** New thoughts, by their key. */
+  captures: Readonly<Record<string, Draft | undefined>>
+  /** Changes to saved thoughts, by the thought's id. */
+  edits: Readonly<Record<string, UnsavedEdit | undefined>>
 }
 
-function readDrafts(): Drafts {
-  const keys = deviceStore.keys().filter(key => key.startsWith(PREFIX))
-  return Object.fromEntries(keys.map(key => [key, readDraft(key)]))
+function readDrafts(keys: string[], known: Drafts = { captures: {}, edits: {} }): Drafts {
+  const [captures, edits] = [{ ...known.captures }, { ...known.edits }]
+  for (const key of keys.filter(each => each.startsWith(PREFIX))) {
+    if (key.startsWith(EDITS)) {
+      edits[key.slice(EDITS.length)] = readValue(deviceStore, key, unsavedEditSchema)
+    } else {
+      const draft = readValue(deviceStore, key, draftSchema)
+      if (draft && wasSaved(context.repository, draft)) deviceStore.remove(key)
+      captures[key] = deviceStore.get(key) === undefined ? undefined : draft
+    }
+  }
+  return { captures, edits }
 }
 
-export const useDrafts = create<Drafts>(readDrafts)
-
-deviceStore.onOutsideChange(key => {
-  if (key === null) useDrafts.setState(readDrafts(), true)
-  else if (key.startsWith(PREFIX)) useDrafts.setState({ [key]: readDraft(key) })
+export const useDrafts = create<Drafts>(() => {
+  const known = readDrafts(deviceStore.keys())
+  return {
+    ...known,
+    edits: { ...known.edits, ...migrateHeldEdits(deviceStore, context.repository, EDITS) },
+  }
 })
 
-/** Stores every change as it is made. If storage refuses, the draft still stands on screen. */
-export function putDraft(key: string, draft: Draft): void {
-  useDrafts.setState({ [key]: draft })
-  if (isBlank(draft)) deviceStore.remove(key)
-  else deviceStore.set(key, JSON.stringify(draft))
-}
+deviceStore.onOutsideChange(key =>
+  useDrafts.setState(known =>
+    key === null ? readDrafts(deviceStore.keys()) : readDrafts([key], known)
+  )
+)
 
-export function dropDraft(key: string): void {
-  deviceStore.remove(key)
-  useDrafts.setState(({ [key]: _dropped, ...others }) => others, true)
-}
-
-/** Saves a draft, and only then lets go of it. */
-export function commitDraft(
-  key: string,
-  onProblem: (message: string) => void
-): Thought[] | undefined {
-  const draft = useDrafts.getState()[key]
-  const newest = useRecords.getState().thoughts[0]
-  const saved = draft && attempt(() => saveDraft(context, draft, newest), onProblem)
-  if (saved) {
-    dropDraft(key)
-    lightHaptic()
+// An edit outlasts a deletion for as long as its thought can be put back.
+context.repository.subscribe(changes => {
+  for (const { id } of changes.filter(change => useDrafts.getState().edits[change.id])) {
+    const stored = context.repository.getStored('thought', id)
+    if (!stored || isPurged(stored)) putUnsavedEdit(id, undefined)
   }
-  return saved
+})
+
+/** Called after the store has changed: if storage refuses, the words still stand on screen. */
+function persist(key: string, value: object | undefined): void {
+  if (value) deviceStore.set(key, JSON.stringify(value))
+  else deviceStore.remove(key)
+}
+
+export const getDraft = (key: string): Draft | undefined => useDrafts.getState().captures[key]
+
+/** Undefined drops the draft. */
+export function putDraft(key: string, draft: Draft | undefined): void {
+  useDrafts.setState(({ captures }) => ({ captures: { ...captures, [key]: draft } }))
+  persist(key, draft && !isBlank(draft) ? draft : undefined)
+}
+
+export function putUnsavedEdit(id: string, edit: UnsavedEdit | undefined): void {
+  useDrafts.setState(({ edits }) => ({ edits: { ...edits, [id]: edit } }))
+  persist(EDITS + id, edit)
 }

@@ -5,7 +5,7 @@ import { blankDraft, isBlank, withTitleText, type Draft } from '@thoughts/core/c
 import { draftFromShare, type SharedContent } from '@thoughts/core/capture/text/share'
 import { iso } from '@thoughts/core/model/time'
 import { create } from 'zustand'
-import { dropDraft, INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
+import { getDraft, INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
 import { notify, notifyProblem, tryWrite } from './notice'
 
 /** The drafts from outside that are still to be shown, in turn. Dismissed ones only wait. */
@@ -13,9 +13,9 @@ export const usePendingShares = create<{ keys: readonly string[] }>(() => ({
   keys: waitingKeys(useDrafts.getState()),
 }))
 
-export function waitingKeys(drafts: ReturnType<typeof useDrafts.getState>): string[] {
-  return Object.keys(drafts)
-    .filter(key => key.startsWith(INCOMING_DRAFTS) && drafts[key] && !isBlank(drafts[key]))
+export function waitingKeys({ captures }: ReturnType<typeof useDrafts.getState>): string[] {
+  return Object.keys(captures)
+    .filter(key => key.startsWith(INCOMING_DRAFTS) && captures[key] && !isBlank(captures[key]))
     .sort()
 }
 
@@ -28,9 +28,9 @@ export function finishPendingShare(key: string): void {
 }
 
 export function discardIncoming(key: string): void {
-  const draft = useDrafts.getState()[key]
+  const draft = getDraft(key)
   if (!draft) return
-  dropDraft(key)
+  putDraft(key, undefined)
   const run = (): void => {
     tryWrite(() => putDraft(key, draft))
     showPendingShares([key])
@@ -41,9 +41,8 @@ export function discardIncoming(key: string): void {
 let arrivals = 0
 
 function waitingTwin({ title, note, link }: Draft): string | undefined {
-  const drafts = useDrafts.getState()
-  return waitingKeys(drafts).find(key => {
-    const other = drafts[key]
+  return waitingKeys(useDrafts.getState()).find(key => {
+    const other = getDraft(key)
     return other?.title === title && other.note === note && other.link === link
   })
 }
@@ -78,7 +77,7 @@ export function receiveText(text: string): void {
   )
   if (!received) return
   if (received.userError) notifyProblem(explain(received.userError))
-  const typed = useDrafts.getState()[TYPED_DRAFT]
+  const typed = getDraft(TYPED_DRAFT)
   const inProgress = typed !== undefined && !isBlank(typed)
   if (inProgress && !isBlank(received.draft)) return enqueue(received.draft)
   if (!inProgress) tryWrite(() => putDraft(TYPED_DRAFT, received.draft))

@@ -49,7 +49,12 @@ export function tryWrite<T>(write: () => T): T | undefined {
   return attempt(write, notifyProblem)
 }
 
-export function showUndo(text: string, undo: readonly UndoPatch[]): void {
-  const run = (): void => tryWrite(() => applyUndo(context, undo))
+/** False if the write failed. */
+export function runUndo(undo: readonly UndoPatch[]): boolean {
+  return tryWrite(() => applyUndo(context, undo)) !== undefined
+}
+
+export function showUndo(text: string, undo: readonly UndoPatch[], onUndone?: () => void): void {
+  const run = (): void => void (runUndo(undo) && onUndone?.())
   notify(text, { action: { label: t('common.undo'), run } })
 }

@@ -7,20 +7,22 @@ import { create } from 'zustand'
 export interface RecordsState extends Catalog {
   /** The current minute. Screens read it, so that they follow snoozes, reminders and midnight. */
   now: number
+  /** How many stored records are set aside. */
+  unreadable: number
 }
 
 const currentMinute = (): number => Math.floor(context.now() / MINUTE) * MINUTE
 
-export const useRecords = create<RecordsState>(() => ({
-  ...readCatalog(context.repository),
+const stateOf = (catalog: Catalog): RecordsState => ({
+  ...catalog,
   now: currentMinute(),
-}))
+  unreadable: context.repository.unreadableCount(),
+})
+
+export const useRecords = create(() => stateOf(readCatalog(context.repository)))
 
 context.repository.subscribe(changes =>
-  useRecords.setState(state => ({
-    ...updateCatalog(state, changes, context.repository),
-    now: currentMinute(),
-  }))
+  useRecords.setState(state => stateOf(updateCatalog(state, changes, context.repository)))
 )
 
 export function refreshClock(): void {

@@ -5,7 +5,7 @@ import { blankDraft, toRows } from '@thoughts/core/capture/draft'
 import { withinRowLimit } from '@thoughts/core/capture/review'
 import { scannedItems } from '@thoughts/core/capture/scan/scannedItems'
 import { ScanProblem, type RecognizeOptions } from '@thoughts/core/ports/textRecognizer'
-import { dropDraft, putDraft, SCAN_DRAFT, useDrafts } from './drafts'
+import { getDraft, putDraft, SCAN_DRAFT } from './drafts'
 
 interface PageOptions extends RecognizeOptions {
   /** Replaces the last page, but only once the new one has been read. */
@@ -27,7 +27,7 @@ export async function readPage(
     const { items, leftOut } = scannedItems(await textRecognizer.recognize(photo, options))
     if (items.length === 0) return false
 
-    const draft = useDrafts.getState()[SCAN_DRAFT] ?? blankDraft(context.newId(), 'scan', boardId)
+    const draft = getDraft(SCAN_DRAFT) ?? blankDraft(context.newId(), 'scan', boardId)
     const replaced = retake ? draft.pages.at(-1) : undefined
     const fresh = toRows(items, context.newId)
     const earlier = (draft.rows ?? []).filter(({ id }) => !replaced?.rowIds.includes(id))
@@ -47,6 +47,6 @@ export async function readPage(
 }
 
 export function endScan(pages: readonly { photo: string }[]): void {
-  dropDraft(SCAN_DRAFT)
+  putDraft(SCAN_DRAFT, undefined)
   pages.forEach(({ photo }) => photos.discard(photo))
 }

@@ -4,6 +4,7 @@ import { t } from '@/lib/i18n'
 import { cutAt } from '@thoughts/core/capture/text/plainText'
 import * as actions from '@thoughts/core/organize/thoughtActions'
 import type { UndoPatch } from '@thoughts/core/organize/undo'
+import { setReminder } from '@thoughts/core/reminders/reminder'
 import { showUndo, tryWrite } from './notice'
 
 export type Command =
@@ -34,8 +35,8 @@ function describeNotNow(ids: Ids, what: string): string {
     : t('notice.notNowMany', { what })
 }
 
-/** Carries a command out, and returns how to take it back with a line that names it. */
-export function carryOut(command: Command, ids: Ids): [undo: UndoPatch[], text: string] {
+/** How to take a command back, with a line that says what it did. */
+function write(command: Command, ids: Ids): [undo: UndoPatch[], text: string] {
   const what = nameThoughts(ids)
   switch (command.type) {
     case 'done':
@@ -54,9 +55,18 @@ export function carryOut(command: Command, ids: Ids): [undo: UndoPatch[], text: 
   }
 }
 
-/** A command with its Undo in the snackbar. False if the write failed. */
-export function runCommand(command: Command, ids: Ids): boolean {
-  const outcome = tryWrite(() => carryOut(command, ids))
-  if (outcome && outcome[0].length > 0) showUndo(outcome[1], outcome[0])
-  return outcome !== undefined
+/** Runs a command and puts its Undo in the snackbar. Undefined if the write failed. */
+export function runCommand(
+  command: Command,
+  ids: Ids,
+  onUndone?: () => void
+): UndoPatch[] | undefined {
+  const [undo, text = ''] = tryWrite(() => write(command, ids)) ?? []
+  if (undo?.length) showUndo(text, undo, onUndone)
+  return undo
+}
+
+/** Throws a `UserError`, for the picker to show. */
+export function changeReminder(id: string, fireAt: string | null): void {
+  setReminder(context, id, fireAt)
 }

@@ -1,10 +1,8 @@
 import { goBack } from '@/hooks/navigation'
-import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
-import { showUndo, tryWrite } from '@/stores/notice'
-import { quote } from '@/stores/thoughtCommands'
+import { removeBoard } from '@/stores/boardCommands'
+import { useRecords } from '@/stores/records'
 import type { Board } from '@thoughts/core/model/records'
-import { deleteBoard } from '@thoughts/core/organize/boards'
 import Palette from 'lucide-react-native/icons/palette'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
@@ -15,13 +13,10 @@ import { TitledSheet } from '../ui/Sheet'
 import { openSheet, useCloseSheet } from '../ui/sheetStack'
 import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
 
-function askToDelete({ id, name }: Board): ReactElement {
-  const count = context.repository.list('thought').filter(({ boardId }) => boardId === id).length
+function askToDelete(board: Board): ReactElement {
+  const count = useRecords.getState().thoughts.filter(({ boardId }) => boardId === board.id).length
   const remove = (thoughts: 'keep' | 'delete'): void => {
-    const undo = tryWrite(() => deleteBoard(context, id, thoughts))
-    if (!undo) return
-    goBack()
-    showUndo(t('notice.deleted', { what: quote(name) }), undo)
+    if (removeBoard(board, thoughts)) goBack()
   }
   const choices = [
     { label: t('boards.keepThoughts'), run: () => remove('keep') },
@@ -29,7 +24,7 @@ function askToDelete({ id, name }: Board): ReactElement {
   ]
   return (
     <ChoiceSheet
-      title={t('boards.confirmDelete', { board: name })}
+      title={t('boards.confirmDelete', { board: board.name })}
       text={
         count > 0
           ? t('boards.confirmDeleteHint', { thoughts: t('common.thoughts', { count }) })

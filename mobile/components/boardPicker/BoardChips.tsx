@@ -1,11 +1,9 @@
 import { gutter, space } from '@/constants/scales'
-import { context } from '@/lib/context'
-import { attempt } from '@/lib/explain'
 import { t } from '@/lib/i18n'
-import { notifyProblem } from '@/stores/notice'
+import { saveBoard } from '@/stores/boardCommands'
 import { useRecords } from '@/stores/records'
 import type { Board } from '@thoughts/core/model/records'
-import { createBoard, freshColor } from '@thoughts/core/organize/boards'
+import { freshColor } from '@thoughts/core/organize/boards'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import { useRef, useState, type ReactNode } from 'react'
@@ -35,10 +33,13 @@ function arrange(boards: Board[], starters: readonly string[]): BoardChoice[] {
   return [...first, ...boards.filter(board => !first.includes(board))]
 }
 
-export function boardIdFor(choice: BoardChoice, onProblem = notifyProblem): string | undefined {
+export function boardIdFor(
+  choice: BoardChoice,
+  onProblem?: (message: string) => void
+): string | undefined {
   if (typeof choice !== 'string') return choice.id
-  const color = freshColor(context.repository.list('board'))
-  return attempt(() => createBoard(context, { name: choice, color }), onProblem)?.id
+  const color = freshColor([...useRecords.getState().boards.values()])
+  return saveBoard({ name: choice, color }, onProblem)
 }
 
 interface Props {

@@ -1,9 +1,9 @@
 import { radius, size, space } from '@/constants/scales'
-import { context } from '@/lib/context'
-import { attempt } from '@/lib/explain'
 import { t } from '@/lib/i18n'
+import { saveBoard } from '@/stores/boardCommands'
+import { useRecords } from '@/stores/records'
 import { BOARD_COLORS, type Board } from '@thoughts/core/model/records'
-import { createBoard, editBoard, freshColor } from '@thoughts/core/organize/boards'
+import { freshColor } from '@thoughts/core/organize/boards'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from '../ui/Button'
@@ -26,17 +26,16 @@ export function BoardFormSheet({ editing, onCreated }: Props): ReactNode {
   const close = useCloseSheet()
   const [name, setName] = useState(editing?.board.name ?? '')
   const [color, setColor] = useState(
-    () => editing?.board.color ?? freshColor(context.repository.list('board'))
+    () => editing?.board.color ?? freshColor([...useRecords.getState().boards.values()])
   )
   const [problem, setProblem] = useState<string | null>(null)
 
-  const save = (): void =>
-    attempt(() => {
-      if (editing) editBoard(context, editing.board.id, { name, color })
-      const created = editing ? null : createBoard(context, { name, color })
-      close()
-      if (created) onCreated?.(created.id)
-    }, setProblem)
+  const save = (): void => {
+    const id = saveBoard({ id: editing?.board.id, name, color }, setProblem)
+    if (!id) return
+    close()
+    onCreated?.(id)
+  }
 
   return (
     <TitledSheet

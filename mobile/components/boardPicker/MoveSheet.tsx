@@ -1,8 +1,8 @@
-import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
+import { useRecords } from '@/stores/records'
 import { useSuggestedBoardId } from '@/stores/suggestions'
 import { runCommand, nameThoughts } from '@/stores/thoughtCommands'
-import { useState, type ReactNode } from 'react'
+import { type ReactNode } from 'react'
 import { TitledSheet } from '../ui/Sheet'
 import { useCloseSheet } from '../ui/sheetStack'
 import { Text } from '../ui/Text'
@@ -17,9 +17,7 @@ interface Props {
 
 export function MoveSheet({ ids, from, onMoved }: Props): ReactNode {
   const close = useCloseSheet()
-  const [only] = useState(
-    () => (ids.length === 1 && context.repository.get('thought', ids[0]!)) || null
-  )
+  const only = useRecords(({ findThought }) => (ids.length === 1 && findThought(ids[0]!)) || null)
   const move = (boardId: string | null): void => {
     close()
     if (runCommand({ type: 'move', boardId }, ids)) onMoved?.()

@@ -1,11 +1,11 @@
 import { useDraftEditor } from '@/hooks/useDraftEditor'
 import { useLastDefined } from '@/hooks/useLastDefined'
-import { context } from '@/lib/context'
 import { t } from '@/lib/i18n'
-import { putDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
+import { startDraft } from '@/stores/captureCommands'
+import { getDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
 import { discardIncoming, finishPendingShare, usePendingShares } from '@/stores/incoming'
 import type { Dictation } from '@thoughts/core/capture/voice/dictation'
-import { blankDraft, keepAsOne } from '@thoughts/core/capture/draft'
+import { keepAsOne } from '@thoughts/core/capture/draft'
 import { use, useEffect, useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Sheet, SheetHeading } from '../ui/Sheet'
@@ -25,10 +25,10 @@ interface Props {
 export function CaptureSheet({ draftKey, openedIn, startListening }: Props): ReactNode {
   const { closing } = use(SheetContext)
   const close = useCloseSheet()
-  const [isShare] = useState(() => useDrafts.getState()[draftKey]?.source === 'shared')
+  const [isShare] = useState(() => getDraft(draftKey)?.source === 'shared')
   const isOwn = draftKey === TYPED_DRAFT
   const isPending = usePendingShares(({ keys }) => keys.includes(draftKey))
-  const isGone = useDrafts(drafts => drafts[draftKey] === undefined)
+  const isGone = useDrafts(({ captures }) => captures[draftKey] === undefined)
 
   useEffect(() => {
     // Quick Capture's own turn is over once it shows; the next share waits until this one closes.
@@ -37,7 +37,7 @@ export function CaptureSheet({ draftKey, openedIn, startListening }: Props): Rea
   useEffect(() => {
     // Another browser tab has saved or cleared it.
     if (!isGone || closing) return
-    if (isOwn) putDraft(draftKey, blankDraft(context.newId(), 'typed', openedIn))
+    if (isOwn) startDraft(draftKey, openedIn)
     else close()
   }, [isGone, closing, isOwn, draftKey, openedIn, close])
 
@@ -53,7 +53,9 @@ function CaptureContent({ draftKey, openedIn, startListening = false }: Props): 
   const { closing } = use(SheetContext)
   const close = useCloseSheet()
   const editor = useDraftEditor(draftKey, openedIn)
-  const draft = useLastDefined(useDrafts(drafts => (closing ? undefined : drafts[draftKey])))
+  const draft = useLastDefined(
+    useDrafts(({ captures }) => (closing ? undefined : captures[draftKey]))
+  )
   const [listening, setListening] = useState(startListening)
   const [voiceProblem, setVoiceProblem] = useState<Dictation['problem']>(null)
   const isOwn = draftKey === TYPED_DRAFT

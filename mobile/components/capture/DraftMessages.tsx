@@ -65,7 +65,7 @@ function AlreadySaved({ link, draftId }: { link: string; draftId: string }): Rea
 /** The way back to shares and scans that were left unsaved. */
 export function WaitingDrafts({ onScan }: { onScan(): void }): ReactNode {
   const count = useDrafts(drafts => waitingKeys(drafts).length)
-  const hasScan = useDrafts(drafts => drafts[SCAN_DRAFT] !== undefined)
+  const hasScan = useDrafts(({ captures }) => captures[SCAN_DRAFT] !== undefined)
   const close = useCloseSheet()
   const label = t('capture.resume')
   const openShares = (): void => {

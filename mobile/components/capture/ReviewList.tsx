@@ -1,6 +1,6 @@
 import { gutter, space } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
-import { context } from '@/lib/context'
+import { newId } from '@/lib/newId'
 import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
@@ -44,7 +44,7 @@ export function ReviewList({
   const changeRows: ChangeRows = change =>
     update(current => ({ ...current, rows: change(current.rows ?? []) }))
   const add = (): void => {
-    const id = context.newId()
+    const id = newId()
     changeRows(current => addRow(current, id))
     setAddedId(id)
   }

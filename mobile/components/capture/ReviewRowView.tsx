@@ -1,5 +1,5 @@
 import { radius, size, space } from '@/constants/scales'
-import { context } from '@/lib/context'
+import { newId } from '@/lib/newId'
 import { t } from '@/lib/i18n'
 import type { ReviewRow } from '@thoughts/core/capture/draft'
 import { deleteRow, editRow, joinWithRowAbove, toggleRow } from '@thoughts/core/capture/review'
@@ -49,7 +49,7 @@ export const ReviewRowView = memo(function ReviewRowView({
         label={name}
         enterKeyHint="done"
         value={text}
-        onChangeText={next => changeRows(rows => editRow(rows, id, next, context.newId))}
+        onChangeText={next => changeRows(rows => editRow(rows, id, next, newId))}
         onReturn={() => Keyboard.dismiss()}
         style={[styles.text, !checked && styles.unchecked]}
       />

@@ -24,10 +24,10 @@ export function GroupSheet({
     close()
     runCommand({ type: 'move', boardId: board.id }, chosen)
   }
-  const label = t('inbox.fileGroup', { count: chosen.length, board: board.name })
+  const label = t('suggestions.fileGroup', { count: chosen.length, board: board.name })
   return (
     <TitledSheet
-      title={t('inbox.groupTitle', { board: board.name })}
+      title={t('suggestions.groupTitle', { board: board.name })}
       footer={<Button kind="filled" label={label} disabled={chosen.length === 0} onPress={file} />}
     >
       <View>

@@ -37,7 +37,7 @@ export function GroupStrip({ unsorted }: { unsorted: readonly Thought[] }): Reac
     >
       {groups.map(({ boardId, thoughts }) => {
         const board = boards.get(boardId)
-        const text = t('inbox.group', { count: thoughts.length, board: board?.name })
+        const text = t('suggestions.group', { count: thoughts.length, board: board?.name })
         return (
           board && (
             <Chip

@@ -27,7 +27,7 @@ export function InboxScreen(): ReactNode {
         <Header title={t('inbox.title')}>
           <IconButton
             glyph={Search}
-            label={t('inbox.search')}
+            label={t('search.title')}
             onPress={() => router.navigate('/search')}
           />
           {(hasCurrent || groups.later.length > 0) && <SelectButton />}

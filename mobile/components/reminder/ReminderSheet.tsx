@@ -1,5 +1,4 @@
 import { space } from '@/constants/scales'
-import { context } from '@/lib/context'
 import { attempt } from '@/lib/explain'
 import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
@@ -40,7 +39,7 @@ export function ReminderSheet({ time, onChange }: ReminderProps): ReactNode {
 
   const choose = (next: string | null): void =>
     attempt(() => {
-      if (next) requireFuture(next, context.now())
+      if (next) requireFuture(next, Date.now())
       onChange(next)
       close()
     }, setProblem)

@@ -6,7 +6,7 @@ import { ReviewStep } from './ReviewStep'
 
 /** Opens on the review if one was left unfinished, and on the camera otherwise. */
 export function ScanScreen(): ReactNode {
-  const draft = useLastDefined(useDrafts(drafts => drafts[SCAN_DRAFT]))
+  const draft = useLastDefined(useDrafts(({ captures }) => captures[SCAN_DRAFT]))
   const [shooting, setShooting] = useState<'retake' | 'addPage' | null>(null)
   if (draft && !shooting) return <ReviewStep draft={draft} onShoot={setShooting} />
   return (

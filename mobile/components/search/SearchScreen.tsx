@@ -14,8 +14,8 @@ import { Screen } from '../ui/Screen'
 import { Text } from '../ui/Text'
 import { ThoughtList } from '../thought/ThoughtList'
 
-const PROMPT = { glyph: Search, title: t('inbox.searchPrompt'), hint: t('inbox.searchHint') }
-const NO_RESULTS = { glyph: Search, title: t('inbox.noResults'), hint: t('inbox.noResultsHint') }
+const PROMPT = { glyph: Search, title: t('search.prompt'), hint: t('search.hint') }
+const NO_RESULTS = { glyph: Search, title: t('search.noResults'), hint: t('search.noResultsHint') }
 
 export function SearchScreen(): ReactNode {
   const { thoughts } = useVisibleRecords()
@@ -29,8 +29,8 @@ export function SearchScreen(): ReactNode {
         <Field
           boxed
           autoFocus
-          label={t('inbox.search')}
-          placeholder={t('inbox.search')}
+          label={t('search.title')}
+          placeholder={t('search.title')}
           enterKeyHint="search"
           autoCapitalize="none"
           autoCorrect={false}
@@ -41,7 +41,7 @@ export function SearchScreen(): ReactNode {
         />
       </View>
       <Text aria-live="polite" variant="label" tone="soft" style={styles.inset}>
-        {results.length > 0 && t('inbox.results', { count: results.length })}
+        {results.length > 0 && t('search.results', { count: results.length })}
       </Text>
       <View style={styles.fill}>
         <ThoughtList

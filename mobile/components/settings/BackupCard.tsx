@@ -1,4 +1,3 @@
-import { context } from '@/lib/context'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { chooseBackup, exportData } from '@/stores/backup'
@@ -24,7 +23,7 @@ const run = (task: () => Promise<void>): void =>
   void task().catch(error => notifyProblem(explain(error)))
 
 export function BackupCard(): ReactNode {
-  const unreadable = useRecords(() => context.repository.unreadableCount())
+  const unreadable = useRecords(state => state.unreadable)
   return (
     <SettingsCard>
       <MenuRow glyph={Download} label={t('backup.export')} onPress={() => run(exportData)} />

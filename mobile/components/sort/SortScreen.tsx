@@ -30,6 +30,7 @@ import { EmptyState } from '../ui/EmptyState'
 import { KeyboardSpace } from '../ui/KeyboardSpace'
 import { Header, Screen } from '../ui/Screen'
 import { useSheetIsOpen } from '../ui/sheetStack'
+import { TapSubject } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
 
@@ -68,7 +69,9 @@ export function SortScreen(): ReactNode {
         )}
         <FloatingSnackbar />
       </View>
-      {thought && <SortButtons choices={choices} suggested={suggested} controls={controls} />}
+      <TapSubject value={thought?.id}>
+        {thought && <SortButtons choices={choices} suggested={suggested} controls={controls} />}
+      </TapSubject>
       <KeyboardSpace />
     </Screen>
   )
@@ -92,23 +95,18 @@ interface ButtonsProps {
   controls: SortControls
 }
 
-function SortButtons({ choices, suggested, controls: { aim, step } }: ButtonsProps): ReactNode {
+function SortButtons({ choices, suggested, controls: { step } }: ButtonsProps): ReactNode {
   const styles = useStyles()
   const fileByNumber = (number: number): void => {
     const choice = choices[number - 1]
     const boardId = choice && boardIdFor(choice)
-    aim()
     if (boardId) step({ type: 'move', boardId })
   }
   const focused = useIsFocused()
   const keys = useNumberKeys(useSheetIsOpen() || !focused ? null : fileByNumber)
 
-  const onFingerDown = (): boolean => {
-    aim()
-    return false
-  }
   return (
-    <View style={styles.controls} onStartShouldSetResponderCapture={onFingerDown}>
+    <View style={styles.controls}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
         <BoardChips
           withoutInbox

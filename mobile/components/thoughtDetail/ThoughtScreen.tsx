@@ -3,15 +3,13 @@ import { goBack } from '@/hooks/navigation'
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { useRingTime } from '@/hooks/useRingTime'
 import { useThoughtEditor } from '@/hooks/useThoughtEditor'
-import { context } from '@/lib/context'
 import { formatPastDay } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import { runCommand } from '@/stores/thoughtCommands'
+import { changeReminder, runCommand } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
-import { setReminder } from '@thoughts/core/reminders/reminder'
 import { useIsFocused } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
 import Moon from 'lucide-react-native/icons/moon'
@@ -36,7 +34,7 @@ import { LinkField } from './LinkField'
 import { TextFields } from '../thought/TextFields'
 
 export function ThoughtScreen({ id }: { id: string }): ReactNode {
-  const present = useRecords(() => context.repository.get('thought', id))
+  const present = useRecords(({ findThought }) => findThought(id))
   const thought = useLastDefined(present)
   const focused = useIsFocused()
   if (!thought || (!present && focused)) {
@@ -88,7 +86,7 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
           </Section>
           {isActive && (
             <Section title={t('reminder.title')}>
-              <ReminderChip time={ringTime} onChange={time => setReminder(context, id, time)} />
+              <ReminderChip time={ringTime} onChange={time => changeReminder(id, time)} />
               {ringTime && <ReminderNotice />}
             </Section>
           )}

@@ -20,6 +20,9 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 /** True during a swipe: with a mouse, letting go would otherwise count as a tap. */
 export const TapsHeld = createContext(false)
 
+/** What the controls inside act on. If it changes under the finger, the tap is dropped. */
+export const TapSubject = createContext<string | undefined>(undefined)
+
 /** The base of everything that can be pressed. */
 export function Tap({
   label,
@@ -32,6 +35,8 @@ export function Tap({
   ...props
 }: TapProps): ReactNode {
   const held = use(TapsHeld)
+  const subject = use(TapSubject)
+  const aimedAt = useRef<string | undefined>(undefined)
   const [pressed, setPressed] = useState(false)
   const [resting, rest] = useTapRest()
   const heldLong = useRef(false)
@@ -41,7 +46,9 @@ export function Tap({
     onLongPress?.(event)
   }
   const press = (): void => {
-    if (held) return
+    const missed = (aimedAt.current ?? subject) !== subject
+    aimedAt.current = undefined
+    if (held || missed) return
     if (single) rest()
     onPress()
   }
@@ -59,7 +66,10 @@ export function Tap({
         if (heldLong.current && event.cancelable) event.preventDefault()
         heldLong.current = false
       }}
-      onPressIn={() => setPressed(true)}
+      onPressIn={() => {
+        aimedAt.current = subject
+        setPressed(true)
+      }}
       onPressOut={() => setPressed(false)}
       style={[
         styles.base,

@@ -4,14 +4,17 @@ import { capture } from './en/capture'
 import { common, userError } from './en/common'
 import { forYou, inbox, sort } from './en/organize'
 import { reminder } from './en/reminder'
-import { scan, voice } from './en/recognizers'
+import { scan } from './en/scan'
+import { search } from './en/search'
 import { backup, settings, sync } from './en/settings'
+import { suggestions } from './en/suggestions'
 import { system } from './en/system'
 import { notice, thought } from './en/thought'
+import { voice } from './en/voice'
 
 const translation = {
   ...{ common, userError, capture, scan, voice, reminder, thought, notice },
-  ...{ forYou, inbox, sort, boards, settings, sync, backup, system },
+  ...{ forYou, inbox, sort, search, suggestions, boards, settings, sync, backup, system },
 }
 
 declare module 'i18next' {

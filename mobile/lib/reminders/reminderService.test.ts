@@ -47,7 +47,7 @@ function install({ androidVersion = 34 } = {}) {
     capture(title: string, delay?: number): string {
       const remindAt = delay === undefined ? null : iso(Date.now() + delay)
       const draft = { ...blankDraft(context.newId(), 'typed'), title, remindAt }
-      return saveDraft(context, draft)[0].id
+      return saveDraft(context, draft).thoughts[0].id
     },
   }
 }

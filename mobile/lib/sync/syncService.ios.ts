@@ -1,5 +1,5 @@
 import type { StartSync } from '@thoughts/core/sync/status'
-import { openSyncedRepository } from '@thoughts/core/sync/syncedRepository'
+import { startCloudSync } from '@thoughts/core/sync/cloudSync'
 import { AppState } from 'react-native'
 import { context } from '../context'
 import { crashLogger } from '../crash/crashLogger'
@@ -15,7 +15,7 @@ function after(delay: number, task: () => void): () => void {
 }
 
 export const startSync: StartSync = onStatus => {
-  const { setEnabled, acceptAccount, requestSync, stop } = openSyncedRepository(
+  const { setEnabled, acceptAccount, requestSync, stop } = startCloudSync(
     context,
     { cloud: iCloudStore, connectivity, settings: deviceStore, crashLogger, after },
     onStatus

@@ -7,7 +7,9 @@ import { exportBackup } from './exportBackup'
 
 test('2 Boards and 4 thoughts are exported with exactly the documented fields', () => {
   const device = testDevice()
-  const boards = ['School', 'Home'].map(name => createBoard(device, { name, color: 'mint' }))
+  const boards = ['School', 'Home'].map(name =>
+    device.repository.get('board', createBoard(device, { name, color: 'mint' }).id)
+  )
   const fireAt = iso(TEST_NOW + HOUR)
   const thoughts = [
     device.capture('Trip form', { boardId: boards[0].id, remindAt: fireAt }),

@@ -118,7 +118,7 @@ test('a note past its limit is refused whole, and trimmed only on request', () =
     expect.objectContaining({ reason: 'noteTooLong', count: 49 })
   )
   expect(device.catalog().thoughts).toEqual([])
-  expect(saveDraft(device, trimToFit(draft))).toMatchObject([
+  expect(saveDraft(device, trimToFit(draft)).thoughts).toMatchObject([
     { title: 'Essay', note: 'word '.repeat(1000).trim() },
   ])
 })
@@ -150,7 +150,7 @@ test('for any text, every word is in the saved title, note or link, and no limit
       const device = testDevice()
       const draft = { ...typed(title, note), rows: null }
       fc.pre(composeText(draft).title !== '' && noteExcess(composeText(draft)) === 0)
-      const [{ id }] = saveDraft(device, draft)
+      const [{ id }] = saveDraft(device, draft).thoughts
       device.restart()
       const thought = device.repository.get('thought', id)
 

@@ -1,11 +1,17 @@
 import { newThought, type Thought, type ThoughtText } from '../model/records'
 import { UserError } from '../model/userError'
 import { iso, MINUTE } from '../model/time'
+import { asOneAction, type UndoPatch } from '../organize/undo'
 import type { Context } from '../ports/context'
 import type { Repository } from '../ports/repository'
 import { setReminder } from '../reminders/reminder'
 import { composeText, noteExcess, type Draft } from './draft'
 import { rowsToSave } from './review'
+
+export interface SavedDraft {
+  thoughts: Thought[]
+  undo: UndoPatch[]
+}
 
 function textsOf(draft: Draft): (ThoughtText & { id: string })[] {
   if (!draft.rows) return [{ id: draft.id, ...composeText(draft) }]
@@ -29,7 +35,7 @@ function topOfBatch(count: number, now: number, newest: Thought | undefined): nu
 }
 
 /** The one save of every capture method. A list reads top to bottom in a newest-first Inbox. */
-export function saveDraft(context: Context, draft: Draft, newest?: Thought): Thought[] {
+export function saveDraft(context: Context, draft: Draft, newest?: Thought): SavedDraft {
   const { repository } = context
   const texts = textsOf(draft)
   const [first] = texts
@@ -39,14 +45,12 @@ export function saveDraft(context: Context, draft: Draft, newest?: Thought): Tho
 
   const top = topOfBatch(texts.length, context.now(), newest)
   const boardId = draft.boardId && repository.get('board', draft.boardId) ? draft.boardId : null
-  return repository.batch(() => {
-    // First, because a reminder without its thought is harmless and the reverse is a broken promise.
+  const thoughts = texts.map((text, index) =>
+    newThought({ ...text, boardId, source: draft.source, createdAt: iso(top - index) })
+  )
+  const undo = asOneAction(context, () => {
     setReminder(context, first.id, draft.remindAt)
-    return texts.map((text, index) =>
-      repository.put(
-        'thought',
-        newThought({ ...text, boardId, source: draft.source, createdAt: iso(top - index) })
-      )
-    )
+    thoughts.forEach(thought => repository.put('thought', thought))
   })
+  return { thoughts, undo }
 }

@@ -4,7 +4,7 @@ import { BOARD_COLORS, type Board, type BoardColor } from '../model/records'
 import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
-import { asOneAction, remove, revise, type UndoPatch } from './undo'
+import { asOneAction, revise, type UndoPatch } from './undo'
 
 export interface BoardFields {
   name: string
@@ -26,21 +26,20 @@ export function freshColor(boards: readonly Board[]): BoardColor {
   return BOARD_COLORS.reduce((best, color) => (uses(color) < uses(best) ? color : best))
 }
 
-export function createBoard({ repository, now, newId }: Context, fields: BoardFields): Board {
-  const last = Math.max(-1, ...repository.list('board').map(board => board.sortOrder))
+export function createBoard(
+  context: Context,
+  fields: BoardFields
+): { id: string; undo: UndoPatch[] } {
+  const { repository, now, newId } = context
+  const sortOrder = 1 + Math.max(-1, ...repository.list('board').map(board => board.sortOrder))
   const createdAt = iso(now())
-  return repository.put('board', {
-    id: newId(),
-    ...checked(fields),
-    sortOrder: last + 1,
-    createdAt,
-    updatedAt: createdAt,
-    deletedAt: null,
-  })
+  const board = { id: newId(), ...checked(fields), sortOrder, createdAt, updatedAt: createdAt }
+  const undo = asOneAction(context, () => repository.put('board', { ...board, deletedAt: null }))
+  return { id: board.id, undo }
 }
 
-export function editBoard(context: Context, id: string, fields: BoardFields): void {
-  revise(context, 'board', id, () => checked(fields))
+export function editBoard(context: Context, id: string, fields: BoardFields): UndoPatch[] {
+  return asOneAction(context, () => revise(context, 'board', id, () => checked(fields)))
 }
 
 /** Kept thoughts need no write: one whose Board is gone is in the Inbox. */
@@ -49,9 +48,11 @@ export function deleteBoard(
   id: string,
   thoughts: 'keep' | 'delete'
 ): UndoPatch[] {
-  const removals = context.repository
-    .list('thought')
-    .filter(thought => thoughts === 'delete' && thought.boardId === id)
-    .map(thought => () => remove(context, 'thought', thought.id))
-  return asOneAction(context, [...removals, () => remove(context, 'board', id)])
+  const { repository } = context
+  return asOneAction(context, () => {
+    for (const thought of thoughts === 'delete' ? repository.list('thought') : []) {
+      if (thought.boardId === id) repository.softDelete('thought', thought.id)
+    }
+    repository.softDelete('board', id)
+  })
 }

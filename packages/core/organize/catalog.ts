@@ -6,6 +6,7 @@ import type { Change, Repository } from '../ports/repository'
 export interface Catalog {
   /** Newest first. */
   thoughts: readonly Thought[]
+  findThought(id: string): Thought | undefined
   /** By id, iterating in the user's order. */
   boards: ReadonlyMap<string, Board>
   /** By the id of their thought. */
@@ -30,6 +31,7 @@ function readReminders(repository: Repository): Catalog['reminders'] {
 export function readCatalog(repository: Repository): Catalog {
   return {
     thoughts: repository.list('thought').sort(newestFirst),
+    findThought: id => repository.get('thought', id),
     boards: readBoards(repository),
     reminders: readReminders(repository),
   }
@@ -60,6 +62,7 @@ export function updateCatalog(
   const touched = (kind: Change['kind']): boolean => changes.some(change => change.kind === kind)
   const thoughtIds = new Set(changes.filter(({ kind }) => kind === 'thought').map(({ id }) => id))
   return {
+    ...catalog,
     thoughts: touched('thought')
       ? mergeThoughts(catalog.thoughts, thoughtIds, repository)
       : catalog.thoughts,

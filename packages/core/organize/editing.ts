@@ -2,17 +2,32 @@ import * as v from 'valibot'
 import { noteExcess, requireWithinInputLimit } from '../capture/draft'
 import { asLink } from '../capture/text/links'
 import { fitTitle, joinLines } from '../capture/text/plainText'
-import type { ThoughtText } from '../model/records'
-import { UserError } from '../model/userError'
+import { newThought, type Thought, type ThoughtText } from '../model/records'
+import { iso } from '../model/time'
 import type { Context } from '../ports/context'
-import { revise } from './undo'
+import { asOneAction, revise, type UndoPatch } from './undo'
+
+const FIELDS = ['title', 'note', 'link'] as const
 
 /** What the fields of an editor hold, which need not be a valid thought yet. */
-export const editFieldsSchema = v.object({ title: v.string(), note: v.string(), link: v.string() })
-export type EditFields = v.InferOutput<typeof editFieldsSchema>
+export type EditFields = Record<(typeof FIELDS)[number], string>
 
-export function fieldsOf({ title, note, link }: ThoughtText): EditFields {
-  return { title, note, link: link ?? '' }
+/** The fields that couldn't be saved, each with the stored text that it was typed over. */
+export const unsavedEditSchema = v.record(
+  v.picklist(FIELDS),
+  v.object({ text: v.string(), basedOn: v.string() })
+)
+export type UnsavedEdit = v.InferOutput<typeof unsavedEditSchema>
+
+export function fieldsOf(
+  { title, note, link }: ThoughtText,
+  unsaved: UnsavedEdit = {}
+): EditFields {
+  return {
+    title: unsaved.title?.text ?? title,
+    note: unsaved.note?.text ?? note,
+    link: unsaved.link?.text ?? link ?? '',
+  }
 }
 
 /** Nothing typed is dropped: a long title runs into the note, and so does a link that isn't one. */
@@ -23,9 +38,48 @@ export function textFromFields(fields: EditFields, earlierTitle: string): Though
   return { title: title || earlierTitle, note, link }
 }
 
-export function editText(context: Context, id: string, text: ThoughtText): void {
-  if (noteExcess(text) > 0) throw new UserError('noteTooLong', noteExcess(text))
-  revise(context, 'thought', id, ({ title }) =>
-    title === text.title ? text : { ...text, notNowCount: 0 }
-  )
+/** The part of `text` that the thought doesn't hold. Undefined when all of it is saved. */
+export function unsavedPart(
+  thought: ThoughtText,
+  text: ThoughtText,
+  earlier: UnsavedEdit = {}
+): UnsavedEdit | undefined {
+  const [stored, typed] = [fieldsOf(thought), fieldsOf(text)]
+  const parts = FIELDS.filter(field => typed[field] !== stored[field]).map(field => [
+    field,
+    { text: typed[field], basedOn: earlier[field]?.basedOn ?? stored[field] },
+  ])
+  return parts.length > 0 ? Object.fromEntries(parts) : undefined
+}
+
+interface EditHistory {
+  /** The thought as its editor first showed it. A title typed back to that is no edit. */
+  opened?: Thought
+  unsaved?: UnsavedEdit
+}
+
+/** Saves what fits: a note over its limit is left as it is stored, and the rest is written. */
+export function editText(
+  context: Context,
+  id: string,
+  text: ThoughtText,
+  { opened, unsaved = {} }: EditHistory = {}
+): UndoPatch[] {
+  const patchFor = (thought: Thought): Partial<Thought> => {
+    const next = { ...text, note: noteExcess(text) > 0 ? thought.note : text.note }
+    const [stored, typed] = [fieldsOf(thought), fieldsOf(next)]
+    const replacesUnseenWords = FIELDS.some(
+      field =>
+        typed[field] !== stored[field] &&
+        (unsaved[field]?.basedOn ?? stored[field]) !== stored[field]
+    )
+    if (replacesUnseenWords) {
+      const { title, note, link, source } = thought
+      const copy = { id: context.newId(), title, note, link, source, createdAt: iso(context.now()) }
+      context.repository.put('thought', newThought(copy))
+    }
+    if (next.title === thought.title) return next
+    return { ...next, notNowCount: next.title === opened?.title ? opened.notNowCount : 0 }
+  }
+  return asOneAction(context, () => revise(context, 'thought', id, patchFor))
 }

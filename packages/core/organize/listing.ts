@@ -1,5 +1,6 @@
+import dayjs from 'dayjs'
 import type { Thought } from '../model/records'
-import { compareText, iso } from '../model/time'
+import { compareText } from '../model/time'
 import { snoozedAt } from '../resurface/snooze'
 import { boardOf, type Catalog } from './catalog'
 
@@ -53,7 +54,7 @@ export function listEntries(
   for (const thought of groups.current) {
     if (!day || thought.createdAt < day.id) {
       if (entries.length >= limit) return entries
-      day = { type: 'day', id: iso(new Date(thought.createdAt).setHours(0, 0, 0, 0)), thoughts: [] }
+      day = { type: 'day', id: dayjs(thought.createdAt).startOf('day').toISOString(), thoughts: [] }
       entries.push(day)
     }
     day.thoughts.push(thought)

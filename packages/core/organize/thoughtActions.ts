@@ -2,7 +2,7 @@ import type { Thought } from '../model/records'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
 import { returnTime } from '../resurface/snooze'
-import { asOneAction, remove, revise, type UndoPatch } from './undo'
+import { asOneAction, revise, type UndoPatch } from './undo'
 
 type Ids = readonly string[]
 
@@ -11,10 +11,7 @@ function reviseAll(
   ids: Ids,
   patchFor: (thought: Thought) => Partial<Thought>
 ): UndoPatch[] {
-  return asOneAction(
-    context,
-    ids.map(id => () => revise(context, 'thought', id, patchFor))
-  )
+  return asOneAction(context, () => ids.forEach(id => revise(context, 'thought', id, patchFor)))
 }
 
 export function markDone(context: Context, ids: Ids): UndoPatch[] {
@@ -47,8 +44,6 @@ export function moveTo(context: Context, ids: Ids, boardId: string | null): Undo
 }
 
 export function deleteThoughts(context: Context, ids: Ids): UndoPatch[] {
-  return asOneAction(
-    context,
-    ids.map(id => () => remove(context, 'thought', id))
-  )
+  const deletedAt = iso(context.now())
+  return reviseAll(context, ids, () => ({ deletedAt }))
 }

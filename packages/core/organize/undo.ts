@@ -1,5 +1,7 @@
 import { isPurged, type Kind, type Records } from '../model/records'
+import { iso } from '../model/time'
 import type { Context } from '../ports/context'
+import type { Change } from '../ports/repository'
 
 /** The fields that an action changed, with the values they had. */
 export type UndoPatch = {
@@ -8,53 +10,47 @@ export type UndoPatch = {
 
 export const UNDO_WINDOW = 5000
 
-/** Changes fields of one record. Nothing happens, and nothing is returned, if it is gone. */
+/** The repository sets these on every write. */
+const BOOKKEEPING = ['updatedAt', 'edits']
+
+function differingFields<T extends object>(fields: Partial<T>, record: T): Partial<T> {
+  const differing = Object.entries(fields).filter(
+    ([name, value]) => value !== record[name as keyof T] && !BOOKKEEPING.includes(name)
+  )
+  return Object.fromEntries(differing) as Partial<T>
+}
+
+function undoOf({ kind, id, before, after }: Change, now: number): UndoPatch {
+  if (!before || !after) return { kind, id, fields: { deletedAt: before ? null : iso(now) } }
+  return { kind, id, fields: differingFields<object>(before, after) }
+}
+
+/** Every action runs through here: all of its writes land or none, and it returns its undo. */
+export function asOneAction({ repository, now }: Context, writes: () => void): UndoPatch[] {
+  return repository.transaction(writes).map(change => undoOf(change, now()))
+}
+
+/** Changes fields of one record. Nothing is written if it is gone, or has those values. */
 export function revise<K extends Kind>(
   { repository }: Context,
   kind: K,
   id: string,
   patchFor: (record: Records[K]) => Partial<Records[K]>
-): UndoPatch[] {
+): void {
   const record = repository.get(kind, id)
-  if (!record) return []
-  const patch = patchFor(record)
-  const changed = (Object.keys(patch) as (keyof Records[K])[]).filter(
-    field => patch[field] !== record[field]
-  )
-  if (changed.length === 0) return []
-  repository.put(kind, { ...record, ...patch })
-  const fields = Object.fromEntries(changed.map(field => [field, record[field]]))
-  return [{ kind, id, fields }]
-}
-
-export function remove({ repository }: Context, kind: Kind, id: string): UndoPatch[] {
-  if (!repository.get(kind, id)) return []
-  repository.softDelete(kind, id)
-  return [{ kind, id, fields: { deletedAt: null } }]
+  const patch = record ? differingFields(patchFor(record), record) : {}
+  if (record && Object.keys(patch).length > 0) repository.put(kind, { ...record, ...patch })
 }
 
 /** A new write of the earlier values, so that edits to other fields stand and sync sees it. */
-export function applyUndo({ repository }: Context, undo: readonly UndoPatch[]): void {
-  repository.batch(() => {
+export function applyUndo(context: Context, undo: readonly UndoPatch[]): UndoPatch[] {
+  const { repository } = context
+  return asOneAction(context, () => {
     for (const { kind, id, fields } of [...undo].reverse()) {
       const stored = repository.getStored(kind, id)
       if (!stored || isPurged(stored)) continue
       if (stored.deletedAt !== null && !('deletedAt' in fields)) continue
       repository.put(kind, { ...stored, ...fields } as Records[Kind])
-    }
-  })
-}
-
-/** Runs the steps as one change. If a write fails, those before it are taken back. */
-export function asOneAction(context: Context, steps: readonly (() => UndoPatch[])[]): UndoPatch[] {
-  const undo: UndoPatch[] = []
-  return context.repository.batch(() => {
-    try {
-      for (const step of steps) undo.push(...step())
-      return undo
-    } catch (error) {
-      applyUndo(context, undo)
-      throw error
     }
   })
 }

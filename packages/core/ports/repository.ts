@@ -27,6 +27,8 @@ export interface LocalRepository extends Repository {
   putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void
   /** Runs several writes and tells listeners once. It is not a transaction. */
   batch<T>(writes: () => T): T
+  /** Runs writes of which all land or none, and returns what they changed. */
+  transaction(writes: () => void): Change[]
   subscribe(listener: (changes: Change[]) => void): () => void
   /** How many stored values are damaged or in a newer format. They are never overwritten. */
   unreadableCount(): number

@@ -1,6 +1,7 @@
 import type { Reminder, Thought } from '../model/records'
 import { UserError } from '../model/userError'
 import { iso } from '../model/time'
+import { asOneAction, type UndoPatch } from '../organize/undo'
 import type { Context } from '../ports/context'
 
 /** Derived, so that two devices that each add a reminder write the same record. */
@@ -29,20 +30,16 @@ export function requireFuture(fireAt: string, now: number): void {
 
 /** Sets or replaces a thought's one reminder; null removes it. */
 export function setReminder(
-  { repository, now }: Context,
+  context: Context,
   thoughtId: string,
   fireAt: string | null
-): void {
+): UndoPatch[] {
+  const { repository, now } = context
   const id = reminderIdFor(thoughtId)
-  if (fireAt === null) return repository.softDelete('reminder', id)
-  requireFuture(fireAt, now())
-  repository.put('reminder', {
-    id,
-    thoughtId,
-    fireAt,
-    notificationId: null,
-    state: 'scheduled',
-    updatedAt: iso(now()),
-    deletedAt: null,
+  return asOneAction(context, () => {
+    if (fireAt === null) return repository.softDelete('reminder', id)
+    requireFuture(fireAt, now())
+    const reminder = { id, thoughtId, fireAt, notificationId: null, updatedAt: iso(now()) }
+    repository.put('reminder', { ...reminder, state: 'scheduled', deletedAt: null })
   })
 }

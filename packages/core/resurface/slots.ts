@@ -49,10 +49,8 @@ export function refillSlots(
   now: number
 ): { slots: Slots; cards: (Thought | undefined)[] } {
   const isEligible = eligibleAt(now)
-  const placed = new Set(slots.flat())
-  const held = catalog.thoughts.filter(thought => placed.has(thought.id) && isEligible(thought))
   const filled = slots.map(slot => {
-    const card = slot.flatMap(id => held.find(thought => thought.id === id) ?? [])[0]
+    const card = slot.flatMap(id => catalog.findThought(id) ?? []).find(isEligible)
     return { ids: card ? slot.slice(0, slot.indexOf(card.id) + 1) : slot, card }
   })
   const gaps = filled.filter(slot => !slot.card)

@@ -34,6 +34,7 @@ export function openRepository(
   const unreadable = new Set<string>()
   const listeners = new Set<(changes: Change[]) => void>()
   let pending: Change[] | null = null
+  let rollbacks: (() => void)[] | null = null
 
   function batch<T>(writes: () => T): T {
     if (pending) return writes()
@@ -67,8 +68,33 @@ export function openRepository(
   function putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void {
     const key = keyOf(kind, stored.id)
     if (unreadable.has(key)) throw new UserError('recordUnreadable')
+    const previous = tables[kind].get(stored.id)
     store.set(key, encodeRecord(stored))
     batch(() => remember(kind, stored.id, stored))
+    rollbacks?.unshift(() => {
+      if (previous) store.set(key, encodeRecord(previous))
+      else store.remove(key)
+      remember(kind, stored.id, previous)
+    })
+  }
+
+  function transaction(writes: () => void): Change[] {
+    const outer = rollbacks
+    const own: (() => void)[] = (rollbacks = [])
+    return batch(() => {
+      const start = pending!.length
+      try {
+        writes()
+        outer?.unshift(...own)
+        return pending!.slice(start)
+      } catch (error) {
+        own.forEach(rollBack => rollBack())
+        pending!.length = start
+        throw error
+      } finally {
+        rollbacks = outer
+      }
+    })
   }
 
   function countEdit(thought: Thought): Thought['edits'] {
@@ -134,6 +160,7 @@ export function openRepository(
     getStored: (kind, id) => tables[kind].get(id),
     putVerbatim,
     batch,
+    transaction,
     subscribe(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)

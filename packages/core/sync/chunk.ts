@@ -4,7 +4,7 @@ import { isPurged, KINDS, type Kind, type Stored } from '../model/records'
 import { compareText } from '../model/time'
 import { toStored } from '../model/validation'
 import { keyOf } from '../storage/codec'
-import { digest } from './digest'
+import { digest } from '../model/digest'
 import { withDeviceFields } from './versions'
 
 export interface Entry {

@@ -11,7 +11,7 @@ import {
   type ThoughtText,
 } from '../model/records'
 import { iso } from '../model/time'
-import { derivedId } from './digest'
+import { derivedId } from '../model/digest'
 import { canonical, compareVersions } from './versions'
 
 type Edits = Thought['edits']

@@ -39,7 +39,8 @@ export function testDevice(seed = 1): TestDevice {
     repository: open(),
     capture(title, fields) {
       const draft = { ...blankDraft(newId(), 'typed'), title, ...fields }
-      return saveDraft(device, draft, device.catalog().thoughts[0])[0]!
+      const [{ id }] = saveDraft(device, draft, device.catalog().thoughts[0]).thoughts
+      return device.repository.get('thought', id)!
     },
     catalog: () => readCatalog(device.repository),
     restart() {

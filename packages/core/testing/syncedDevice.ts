@@ -1,7 +1,7 @@
 import type { Change } from '../ports/repository'
 import { affectsAlarms, syncAlarms } from '../reminders/alarms'
 import type { SyncReport } from '../sync/status'
-import { openSyncedRepository, type SyncedRepository } from '../sync/syncedRepository'
+import { startCloudSync, type CloudSync } from '../sync/cloudSync'
 import { testDevice, type TestDevice } from './device'
 import type { FakeCloud, FakeCloudStore } from './fakeCloud'
 import { recordingNotifier, type RecordingNotifier } from './recordingNotifier'
@@ -10,7 +10,7 @@ import { recordingNotifier, type RecordingNotifier } from './recordingNotifier'
 export interface SyncedDevice extends TestDevice {
   cloud: FakeCloudStore
   notifier: RecordingNotifier
-  sync: SyncedRepository
+  sync: CloudSync
   status: SyncReport
   online: boolean
   /** What reached the crash logger. */
@@ -38,7 +38,7 @@ export function syncedDevice(cloud: FakeCloud, seed: number): SyncedDevice {
     })
     repository.purgeTombstones()
     void syncAlarms(device, device.notifier)
-    device.sync = openSyncedRepository(
+    device.sync = startCloudSync(
       { ...device },
       {
         cloud: device.cloud,

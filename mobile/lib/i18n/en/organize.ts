@@ -18,16 +18,6 @@ export const inbox = {
   selectDay: 'Select all from {{day}}',
   selectAll: 'Select all',
   selectNone: 'Select none',
-  group: '{{count}} look like {{board}}',
-  groupTitle: 'These look like {{board}}',
-  fileGroup: 'File {{count}} in {{board}}',
-  search: 'Search',
-  searchPrompt: 'Find any thought',
-  searchHint: 'By its title, note or link, in every Board, done or not.',
-  noResults: 'Nothing matches',
-  noResultsHint: 'Try fewer or different words.',
-  results_one: '{{count, number}} result',
-  results_other: '{{count, number}} results',
 }
 
 export const sort = {

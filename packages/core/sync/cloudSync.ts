@@ -5,7 +5,6 @@ import type { Connectivity } from '../ports/connectivity'
 import type { Context } from '../ports/context'
 import type { CrashLogger } from '../ports/crashLogger'
 import type { KeyValueStore } from '../ports/keyValueStore'
-import type { Repository } from '../ports/repository'
 import { openAccountLink } from './accountLink'
 import { snapshotKey } from './cloudView'
 import { openReplica } from './replica'
@@ -26,17 +25,17 @@ export interface SyncPorts {
   after(delay: number, task: () => void): () => void
 }
 
-/** The local repository, kept in step with the cloud. Writes made straight to it count the same. */
-export interface SyncedRepository extends Repository, SyncControls {
+/** Keeps the repository in step with the cloud. It only observes, so every write counts the same. */
+export interface CloudSync extends SyncControls {
   /** Syncs at once, or after the round that is under way. */
   requestSync(): void
 }
 
-export function openSyncedRepository(
+export function startCloudSync(
   context: Context,
   { cloud, connectivity, settings, crashLogger, after }: SyncPorts,
   onStatus: (status: SyncReport) => void
-): SyncedRepository {
+): CloudSync {
   const { repository } = context
   // A round that is stopped never comes back from its pause.
   const pause = (): Promise<void> => new Promise(resume => after(0, () => stopped || resume()))
@@ -132,7 +131,6 @@ export function openSyncedRepository(
   requestSync()
 
   return {
-    ...repository,
     requestSync,
     setEnabled(enabled) {
       settings.set(ENABLED, String(enabled))

@@ -1,0 +1,26 @@
+import { context } from '@/lib/context'
+import { attempt } from '@/lib/explain'
+import { lightHaptic } from '@/lib/haptics'
+import { blankDraft } from '@thoughts/core/capture/draft'
+import { saveDraft, type SavedDraft } from '@thoughts/core/capture/save'
+import { getDraft, putDraft } from './drafts'
+import { useRecords } from './records'
+
+export function startDraft(key: string, boardId: string | null = null): void {
+  putDraft(key, blankDraft(context.newId(), 'typed', boardId))
+}
+
+/** Saves a draft, and only then lets go of it. */
+export function commitDraft(
+  key: string,
+  onProblem: (message: string) => void
+): SavedDraft | undefined {
+  const draft = getDraft(key)
+  const newest = useRecords.getState().thoughts[0]
+  const saved = draft && attempt(() => saveDraft(context, draft, newest), onProblem)
+  if (saved) {
+    putDraft(key, undefined)
+    lightHaptic()
+  }
+  return saved
+}
