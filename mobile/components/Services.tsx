@@ -1,11 +1,11 @@
 import { openThought } from '@/hooks/navigation'
 import { watchShares } from '@/lib/share/incomingShares'
-import { receiveShare } from '@/stores/incoming'
+import { receiveShare, usePendingShares } from '@/stores/incoming'
 import { startClock } from '@/stores/records'
 import { startServices } from '@/stores/startServices'
-import { useEffect, type ReactNode } from 'react'
-import { IncomingDrafts } from './capture/IncomingDrafts'
-import { closeAllSheets } from './ui/sheetStack'
+import { useEffect } from 'react'
+import { CaptureSheet } from './capture/CaptureSheet'
+import { closeAllSheets, openSheet } from './ui/sheetStack'
 
 function openFromNotification(id: string): void {
   closeAllSheets()
@@ -13,9 +13,15 @@ function openFromNotification(id: string): void {
 }
 
 /** The work that goes on behind the screens. */
-export function Services(): ReactNode {
+export function Services(): null {
   useEffect(startClock, [])
   useEffect(() => watchShares(receiveShare), [])
   useEffect(() => startServices(openFromNotification), [])
-  return <IncomingDrafts />
+
+  // What came from outside is shown one sheet at a time, over whatever screen is open.
+  const next = usePendingShares(({ keys }) => keys[0])
+  useEffect(() => {
+    if (next) openSheet(<CaptureSheet key={next} draftKey={next} />)
+  }, [next])
+  return null
 }

@@ -2,9 +2,11 @@ import Constants from 'expo-constants'
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher'
 import { openSettings } from 'expo-linking'
 import { Platform } from 'react-native'
-import type { OpenSystemSettings } from './systemSettings.types'
 
-export const openSystemSettings: OpenSystemSettings = async page => {
+export type SettingsPage = 'app' | 'notifications' | 'alarms'
+
+/** Opens this app's page in the system settings. Null in the browser, which has none to open. */
+export const openSystemSettings: ((page: SettingsPage) => Promise<void>) | null = async page => {
   // iOS has one page for everything about an app.
   if (Platform.OS !== 'android') return openSettings()
 

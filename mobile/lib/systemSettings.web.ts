@@ -1,3 +1,3 @@
-import type { OpenSystemSettings } from './systemSettings.types'
+import type * as phone from './systemSettings'
 
-export const openSystemSettings: OpenSystemSettings = null
+export const openSystemSettings: typeof phone.openSystemSettings = null

@@ -31,8 +31,9 @@ function readDrafts(keys: string[], known: Drafts = { captures: {}, edits: {} })
       edits[key.slice(EDITS.length)] = readValue(deviceStore, key, unsavedEditSchema)
     } else {
       const draft = readValue(deviceStore, key, draftSchema)
-      if (draft && wasSaved(context.repository, draft)) deviceStore.remove(key)
-      captures[key] = deviceStore.get(key) === undefined ? undefined : draft
+      const isSaved = draft && wasSaved(context.repository, draft)
+      if (isSaved) deviceStore.remove(key)
+      captures[key] = isSaved ? undefined : draft
     }
   }
   return { captures, edits }

@@ -36,6 +36,7 @@ export function keepSlotsFilled(): () => void {
 }
 
 export function noteCardsSeen(cards: readonly (Thought | undefined)[]): void {
+  if (AppState.currentState === 'background') return
   const fresh = cards.flatMap(card => (card && !shown.has(card.id) ? card.id : []))
   fresh.forEach(id => shown.add(id))
   try {

@@ -1,13 +1,11 @@
 import type { startReminders } from '@/lib/reminders/reminderService'
 import type { SyncControls } from '@/lib/sync/syncService'
-import type { offerTime } from '@thoughts/core/capture/times/offeredTime'
 import type { ReminderAccess } from '@thoughts/core/ports/notifier'
 import type { SyncReport } from '@thoughts/core/sync/status'
 import { create } from 'zustand'
 
 /** What starts after the first screen. Each part is absent until it has. */
 interface Services {
-  offerTime?: typeof offerTime
   voiceSupported?: boolean
   reminders?: ReturnType<typeof startReminders>
   reminderAccess?: ReminderAccess

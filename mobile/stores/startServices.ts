@@ -32,11 +32,8 @@ export function startServices(openThought: (id: string) => void): Stop {
       set({ reminders })
       return reminders.stop
     },
-    () => {
-      // The first reading compiles its patterns, which would stall the first keystroke.
-      offerTime('tomorrow at 5', context.now(), deviceLocale)
-      set({ offerTime })
-    },
+    // The first reading compiles its patterns, which would stall the first keystroke.
+    () => void offerTime('tomorrow at 5', context.now(), deviceLocale),
     startSuggesting,
     () => context.repository.purgeTombstones(),
     () => {

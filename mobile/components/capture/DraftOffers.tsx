@@ -4,8 +4,8 @@ import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { deviceLocale } from '@/lib/locale'
 import { useRecords } from '@/stores/records'
-import { useServices } from '@/stores/services'
 import { withoutLinkChip, type Draft } from '@thoughts/core/capture/draft'
+import { offerTime } from '@thoughts/core/capture/times/offeredTime'
 import { domainOf } from '@thoughts/core/model/link'
 import Bell from 'lucide-react-native/icons/bell'
 import Link from 'lucide-react-native/icons/link'
@@ -25,11 +25,10 @@ interface Props {
 
 /** What the app has noticed in the text. Nothing here takes effect on the words themselves. */
 export function DraftOffers({ draft, link, editor, onReminder }: Props): ReactNode {
-  const offerTime = useServices(state => state.offerTime)
   const now = useRecords(state => state.now)
   // The letter is painted first, and the reading of dates follows.
   const title = useDeferredValue(draft.title)
-  const found = title ? offerTime?.(title, now, deviceLocale) : null
+  const found = title ? offerTime(title, now, deviceLocale) : null
   const offered = draft.remindAt === null && draft.title !== '' && found
   const offerText = offered && t('reminder.offer', { time: formatMoment(offered, now) })
   return (

@@ -1,5 +1,4 @@
 import { dockClearance, gutter, space } from '@/constants/scales'
-import { useAppIsActive } from '@/hooks/useAppIsActive'
 import { afterPaint } from '@/lib/afterPaint'
 import { t } from '@/lib/i18n'
 import { noteCardsSeen, useCards, keepSlotsFilled } from '@/stores/forYou'
@@ -18,14 +17,13 @@ import { ForYouCard } from './ForYouCard'
 export function ForYouScreen(): ReactNode {
   const cards = useCards(state => state.cards)
   const inFront = useIsFocused()
-  const appIsActive = useAppIsActive()
   const uncovered = !useSheetIsOpen()
   const isUnfilled = cards === null
 
   useLayoutEffect(() => (inFront ? keepSlotsFilled() : undefined), [inFront, isUnfilled])
   useEffect(() => {
-    if (cards && inFront && appIsActive && uncovered) return afterPaint(() => noteCardsSeen(cards))
-  }, [cards, inFront, appIsActive, uncovered])
+    if (cards && inFront && uncovered) return afterPaint(() => noteCardsSeen(cards))
+  }, [cards, inFront, uncovered])
 
   const shown = cards?.filter(card => card !== undefined)
   return (

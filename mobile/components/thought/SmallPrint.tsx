@@ -1,5 +1,4 @@
 import { space } from '@/constants/scales'
-import { useRingTime } from '@/hooks/useRingTime'
 import { formatMoment, formatReturnDay } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
@@ -7,6 +6,7 @@ import { useServices } from '@/stores/services'
 import { domainOf } from '@thoughts/core/model/link'
 import type { Source, Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
+import { ringsAt } from '@thoughts/core/reminders/reminder'
 import { snoozedAt } from '@thoughts/core/resurface/snooze'
 import type { LucideIcon } from 'lucide-react-native'
 import Bell from 'lucide-react-native/icons/bell'
@@ -61,6 +61,10 @@ function PlaceDetail({ thought }: { thought: Thought }): ReactNode {
       </Text>
     </View>
   )
+}
+
+export function useRingTime(thought: Thought): string | null {
+  return useRecords(({ reminders, now }) => ringsAt(thought, reminders.get(thought.id), now))
 }
 
 export function useReturnLine(thought: Thought): string | null {

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { coveredProps } from './modality'
-import { SheetContext, useSheetStack, type SheetEntry } from './sheetStack'
+import { SheetContext, useSheetStack } from './sheetStack'
 
 /** Draws the open sheets over the app, and keeps the app out of reach meanwhile. */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
@@ -14,21 +14,13 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
       <View style={styles.app} {...coveredProps(covered)}>
         {children}
       </View>
-      {sheets.map(sheet => (
-        <Layer key={sheet.id} sheet={sheet} covered={top !== undefined && top.id > sheet.id} />
+      {sheets.map(({ id, closing, element }) => (
+        <SheetContext key={id} value={{ id, closing, covered: id < (top?.id ?? 0) }}>
+          {element}
+        </SheetContext>
       ))}
     </>
   )
-}
-
-function Layer({
-  sheet: { id, closing, element },
-  covered,
-}: {
-  sheet: SheetEntry
-  covered: boolean
-}): ReactNode {
-  return <SheetContext value={{ id, closing, covered }}>{element}</SheetContext>
 }
 
 const styles = StyleSheet.create({ app: { flex: 1 } })

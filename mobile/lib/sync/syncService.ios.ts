@@ -15,21 +15,18 @@ function after(delay: number, task: () => void): () => void {
 }
 
 export const startSync: StartSync = onStatus => {
-  const { setEnabled, acceptAccount, requestSync, stop } = startCloudSync(
+  const sync = startCloudSync(
     context,
     { cloud: iCloudStore, connectivity, settings: deviceStore, crashLogger, after },
     onStatus
   )
   // On leaving too: iOS soon stops timers, and a thought saved just before would wait for days.
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'active' || state === 'background') requestSync()
+    if (state === 'active' || state === 'background') sync.requestSync()
   })
-  return {
-    setEnabled,
-    acceptAccount,
-    stop() {
-      appState.remove()
-      stop()
-    },
+  const stop = (): void => {
+    appState.remove()
+    sync.stop()
   }
+  return { ...sync, stop }
 }

@@ -34,7 +34,7 @@ export function openRepository(
   const unreadable = new Set<string>()
   const listeners = new Set<(changes: Change[]) => void>()
   let pending: Change[] | null = null
-  let rollbacks: (() => void)[] | null = null
+  const replaced = new WeakMap<Change, Stored<Kind> | undefined>()
 
   function batch<T>(writes: () => T): T {
     if (pending) return writes()
@@ -49,7 +49,8 @@ export function openRepository(
 
   function remember<K extends Kind>(kind: K, id: string, stored: Stored<K> | undefined): void {
     const table = tables[kind]
-    pending?.push({ kind, id, before: visible(table.get(id)), after: visible(stored) } as Change)
+    const change = { kind, id, before: visible(table.get(id)), after: visible(stored) } as Change
+    if (pending?.push(change)) replaced.set(change, table.get(id))
     if (stored) table.set(id, stored)
     else table.delete(id)
   }
@@ -68,33 +69,29 @@ export function openRepository(
   function putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void {
     const key = keyOf(kind, stored.id)
     if (unreadable.has(key)) throw new UserError('recordUnreadable')
-    const previous = tables[kind].get(stored.id)
     store.set(key, encodeRecord(stored))
     batch(() => remember(kind, stored.id, stored))
-    rollbacks?.unshift(() => {
-      if (previous) store.set(key, encodeRecord(previous))
-      else store.remove(key)
-      remember(kind, stored.id, previous)
-    })
   }
 
   function transaction(writes: () => void): Change[] {
-    const outer = rollbacks
-    const own: (() => void)[] = (rollbacks = [])
     return batch(() => {
-      const start = pending!.length
+      const [changes, start] = [pending!, pending!.length]
       try {
         writes()
-        outer?.unshift(...own)
-        return pending!.slice(start)
+        return changes.slice(start)
       } catch (error) {
-        own.forEach(rollBack => rollBack())
-        pending!.length = start
+        for (const change of changes.slice(start).reverse()) rollBack(change)
+        changes.length = start
         throw error
-      } finally {
-        rollbacks = outer
       }
     })
+  }
+
+  function rollBack(change: Change): void {
+    const [{ kind, id }, earlier] = [change, replaced.get(change)]
+    if (earlier) store.set(keyOf(kind, id), encodeRecord(earlier))
+    else store.remove(keyOf(kind, id))
+    remember(kind, id, earlier)
   }
 
   function countEdit(thought: Thought): Thought['edits'] {
