@@ -1,0 +1,99 @@
+export const home = {
+  homeRepair: `
+    home house diy repair fix mend replace install fit hang mount assemble maintenance handyman
+    tradie plumber electrician sparky roofer locksmith glazier joiner carpenter builder leak leaky
+    drip dripping broken loose squeaky wobbly stuck blocked unblock tighten tap faucet sink basin
+    toilet loo cistern flush shower shower_head bath drain pipe plughole u_bend stopcock boiler
+    furnace geyser water_heater hot_water radiator bleed thermostat heating heat_pump hvac aircon
+    air_con ac filter chimney flue gutter downpipe roof roof_tile loft attic basement cellar garage
+    ceiling wall floor floorboard stair banister door door_handle doorbell hinge lock latch key
+    window pane flyscreen draught damp mould mold crack hole patch reseal regrout caulk light
+    light_switch socket outlet fuse fuse_box breaker wiring rewire smoke_alarm smoke_detector
+    carbon_monoxide alarm extractor fan ceiling_fan shelf cupboard cabinet drawer curtain_rail blind
+    fence gate deck porch driveway washing_machine dishwasher fridge dryer appliance pest_control
+    termite exterminator septic water_tank borehole inverter generator solar ro_service
+    electric_fence bathroom kitchen hallway landing repairman technician engineer gas_engineer
+    plumbing electrics electrical roofing guttering fascia soffit downspout eaves skylight velux
+    dormer chimney_sweep fireplace log_burner wood_stove boiler_service boiler_pressure pilot_light
+    immersion oil_tank underfloor_heating valve washer ballcock mixer_tap toilet_seat shower_screen
+    shower_door bathtub vanity towel_rail waste_pipe garbage_disposal sump_pump water_softener
+    water_pressure burst_pipe sewer manhole drainage clog clogged unclog plunger overflow seepage
+    waterproofing damp_proof condensation dehumidifier rot rust woodworm asbestos subsidence
+    pointing repoint replaster rehang refit reattach rewasher seal sealant silicone grout tile
+    weatherstrip draught_excluder double_glazing window_seal sash screen_door sliding_door
+    patio_door front_door back_door garage_door gate_motor deadbolt padlock handle knob letterbox
+    mailbox handrail railing step creaky sticking cracked jammed flickering rattling faulty dimmer
+    power_point plug extension_lead circuit db_board tubelight light_fitting security_light sensor
+    cctv intercom burglar_bar exhaust_fan range_hood cooker_hood vent duct air_filter furnace_filter
+    ac_service oven_door element tumble_dryer freezer water_purifier gas_cylinder lpg mouse_trap rat
+    wasp_nest ant cockroach fumigate childproof tv_bracket coat_hook touch_up odd_job honey_do
+    snag_list urban_company airtasker taskrabbit`,
+  buildingMaterials: `
+    hardware material tool diy site b&q screwfix toolstation wickes homebase travis_perkins jewson
+    selco howdens home_depot lowes ace_hardware bunnings mitre_10 builders_warehouse merchant timber
+    lumber wood plank plywood ply mdf osb batten joist stud 2x4 4x2 decking sleeper skirting
+    baseboard architrave plasterboard drywall gyprock sheetrock plaster render cement concrete
+    mortar sand gravel ballast aggregate brick block slab paver rebar lintel insulation membrane
+    flashing felt slate shingle tile grout adhesive spacer silicone sealant caulk filler polyfilla
+    spackle putty glue epoxy pva expanding_foam screw nail bolt washer rawlplug wall_plug anchor
+    bracket hook fixing hinge copper pvc pipe elbow valve fitting ptfe solder flux cable wire
+    conduit trunking junction_box back_box consumer_unit rcd mcb downlight cable_tie duct_tape
+    masking_tape sandpaper drill drill_bit saw jigsaw blade hammer screwdriver spanner wrench plier
+    chisel trowel sander grinder clamp spirit_level tape_measure ladder scaffold scaffolding skip
+    dumpster wd40 makita dewalt ryobi ppe hard_hat dust_mask hardwood softwood pine oak chipboard
+    hardboard melamine dowel beading moulding molding trim coving cornice rafter truss beam rsj
+    purlin cls fence_post fence_panel postcrete quikrete breeze_block cinder_block hardcore
+    sharp_sand lime screed self_leveller dpc dpm rockwool celotex kingspan vapour_barrier cladding
+    siding weatherboard colorbond corrugated cement_board backer_board joint_compound scrim
+    corner_bead multi_finish bonding wood_glue wood_filler no_more_nails gorilla_glue superglue
+    threaded_rod coach_screw rivet brad joist_hanger coupling reducer compression_fitting pushfit
+    pex twin_and_earth romex back_plate isolator grommet multimeter stud_finder nail_gun
+    impact_driver circular_saw mitre_saw multitool hacksaw stanley_knife allen_key socket_set
+    crowbar mixer toolbox tool_hire milwaukee bosch menards reece cashbuild`,
+  decoratingFurniture: `
+    decorate decorating decor renovation reno remodel makeover extension interior paint repaint
+    painter decorator primer undercoat emulsion gloss varnish stain roller paintbrush dust_sheet
+    white_spirit dulux swatch sample tester colour wallpaper carpet rug laminate vinyl flooring
+    underlay worktop countertop splashback backsplash furniture sofa couch armchair chair table desk
+    bed bunk_bed mattress headboard wardrobe dresser bookcase bookshelf mirror lamp lampshade
+    curtain blind cushion pillow duvet doona comforter bedding throw picture frame doormat vase
+    storage flat_pack ikea wayfair dunelm argos bedroom living_room lounge dining_room spare_room
+    measure architect planning_permission`,
+  cleaningChores: `
+    chore housework clean cleaning home house tidy declutter sort organise organize clear_out
+    spring_clean deep_clean hoover vacuum mop sweep dust polish scrub wipe wash rinse empty unload
+    descale defrost laundry washing ironing iron fold hang_out put_away dish washing_up dishwasher
+    sheet bedding towel change_bed make_bed bin bins_out trash rubbish garbage recycling recycle
+    wheelie_bin compost tip dump tip_run charity_shop op_shop goodwill oven hob stove microwave
+    fridge freezer kettle counter bathroom kitchen bedroom playroom toilet shower floor window
+    cobweb closet airing_cupboard litter cleaner maid housekeeper domestic dhobi window_cleaner
+    broom bucket duster pressure_wash rota housekeeping cleanup tidy_up clean_out wash_up load
+    whites darks delicates washing_line clothesline airer tumble_dry strip_bed linen pillowcase
+    duvet_cover bath_mat tea_towel mattress carpet rug skirting_board blind mirror tile sink bath
+    worktop pantry cupboard drawer junk clutter toy_box understairs mudroom utility_room disinfect
+    sanitise degrease limescale lint steam_clean carpet_cleaning jet_wash dustpan squeegee
+    microfibre dyson roomba bin_day food_waste cardboard hard_rubbish bulky_waste kabadiwala`,
+  garden: `
+    garden gardening yard backyard outdoor allotment lawn grass mow mower lawnmower strim strimmer
+    whipper_snipper weed weeding weedkiller prune trim hedge tree shrub bush branch leaf leaves rake
+    dig plant planting sow seed seedling bulb repot pot planter water watering watering_can hose
+    sprinkler irrigation water_butt compost mulch bark soil topsoil potting_mix manure fertiliser
+    fertilizer lawn_feed turf flower flower_bed border raised_bed veg_patch greenhouse shed patio
+    deck fence trellis pergola pond pool chlorine pool_pump rose tulip daffodil dahlia lavender
+    hydrangea geranium sunflower sweet_pea ivy fern succulent orchid houseplant tulsi herb tomato
+    harvest deadhead cutting slug aphid moss secateur shear spade shovel wheelbarrow bird_feeder
+    bird_seed green_waste garden_centre gardener landscaper mali tree_surgeon arborist trampoline
+    hanging_basket mowing edging aerate scarify reseed grass_seed sod weed_killer roundup
+    miracle_gro seasol perlite hoe fork trowel lopper pruner hedge_trimmer chainsaw leaf_blower
+    stump bramble nettle dandelion perennial annual bedding_plant climber clematis wisteria jasmine
+    hibiscus bougainvillea marigold petunia pansy peony camellia magnolia fuchsia agapanthus
+    monstera cactus bonsai conifer palm fruit_tree apple_tree lemon_tree propagate transplant pot_on
+    stake netting cold_frame polytunnel worm_farm reticulation drip_line bird_bath garden_furniture
+    parasol nursery`,
+  movingProperty: `
+    move moving moving_house removal removalist mover packing box packing_tape bubble_wrap unpack
+    storage_unit u_haul estate_agent realtor letting_agent landlord tenant tenancy lease rental
+    property flat apartment viewing open_house valuation surveyor conveyancer conveyancing
+    stamp_duty completion settlement escrow mortgage broker redirect_mail end_of_tenancy epc
+    gas_safety rightmove zoopla zillow body_corporate`,
+}
