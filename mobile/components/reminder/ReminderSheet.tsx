@@ -27,14 +27,20 @@ export interface ReminderProps {
   onChange(time: string | null): void
 }
 
+interface Props extends ReminderProps {
+  /** Opens on this day and asks only for its time. */
+  day?: string
+}
+
 const GLYPHS = { laterToday: Clock, thisEvening: Sunset, tomorrow: Sunrise, nextWeekend: Coffee }
 
-export function ReminderSheet({ time, onChange }: ReminderProps): ReactNode {
+export function ReminderSheet({ time, day, onChange }: Props): ReactNode {
   const close = useCloseSheet()
   const now = useRecords(state => state.now)
-  const [custom, setCustom] = useState<Date | null>(() =>
-    (time ? dayjs(time) : dayjs(now).add(1, 'hour').startOf('hour')).toDate()
-  )
+  const [custom, setCustom] = useState<Date | null>(() => {
+    const known = dayjs(day ?? time ?? now)
+    return (known.isAfter(now) ? known : dayjs(now).add(1, 'hour').startOf('hour')).toDate()
+  })
   const [problem, setProblem] = useState<string | null>(null)
 
   const choose = (next: string | null): void =>
@@ -47,7 +53,7 @@ export function ReminderSheet({ time, onChange }: ReminderProps): ReactNode {
   return (
     <TitledSheet title={t('reminder.title')}>
       <View>
-        {reminderPresets(now).map(({ name, fireAt }) => (
+        {(day ? [] : reminderPresets(now)).map(({ name, fireAt }) => (
           <MenuRow
             key={name}
             glyph={GLYPHS[name]}

@@ -115,3 +115,24 @@ export function offerTime(text: string, now: number, locale: string): string | n
     readings.find(time => time.isAfter(present) && time.isBefore(horizon))?.toISOString() ?? null
   )
 }
+
+export interface TimeOffer {
+  fireAt: string
+  /** The words repeat, as "every Tuesday" does, and a reminder doesn't. */
+  once?: true
+  /** The day is clear and its time is not, so the user picks one. */
+  needsTime?: true
+}
+
+export interface Reading {
+  now: number
+  locale: string
+  /** When the text was written, if not now: "tomorrow" is counted from then. */
+  writtenAt?: string
+}
+
+/** The future times that a text names, likeliest first. */
+export function offerTimes(text: string, { now, locale, writtenAt }: Reading): TimeOffer[] {
+  const fireAt = offerTime(text, writtenAt ? Date.parse(writtenAt) : now, locale)
+  return fireAt && Date.parse(fireAt) > now ? [{ fireAt }] : []
+}

@@ -1,0 +1,68 @@
+import { formatDate, formatMoment } from '@/lib/formatTime'
+import { t } from '@/lib/i18n'
+import { deviceLocale } from '@/lib/locale'
+import { useRecords } from '@/stores/records'
+import { offerTimes, type TimeOffer } from '@thoughts/core/capture/times/offeredTime'
+import { iso } from '@thoughts/core/model/time'
+import Bell from 'lucide-react-native/icons/bell'
+import { useState, type ReactNode } from 'react'
+import { Chip } from '../ui/Chip'
+import { Icon } from '../ui/Icon'
+import { openSheet } from '../ui/sheetStack'
+import { ReminderSheet } from './ReminderSheet'
+
+interface Props {
+  text: string
+  /** When the text was captured, if not now. */
+  writtenAt?: string
+  /** The reminder that is set. Other times are then offered only once the words name new ones. */
+  current?: string | null
+  /** For a row, which has room for fewer chips. */
+  small?: boolean
+  onPick(fireAt: string): void
+}
+
+const MOST_IN_A_ROW = 2
+
+function wordingOf({ fireAt, once, needsTime }: TimeOffer, now: number): string {
+  if (needsTime) return t('reminder.offerDay', { day: formatDate(fireAt, now) })
+  return t(once ? 'reminder.offerOnce' : 'reminder.offer', { time: formatMoment(fireAt, now) })
+}
+
+/** The dashed "Remind me …" chips for the times that a text names. The parent lays them out. */
+export function OfferedTimes({ text, writtenAt, current = null, small, onPick }: Props): ReactNode {
+  const now = useRecords(state => state.now)
+  const [answered, setAnswered] = useState({ current, text })
+  if (answered.current !== current) setAnswered({ current, text })
+
+  const isSet = current !== null && current > iso(now)
+  if (isSet && text === answered.text) return null
+  const read = (words: string): TimeOffer[] =>
+    offerTimes(words, { now, locale: deviceLocale, writtenAt })
+  const known = isSet ? [current, ...read(answered.text).map(offer => offer.fireAt)] : []
+
+  return read(text)
+    .filter(({ fireAt }) => !known.includes(fireAt))
+    .slice(0, small ? MOST_IN_A_ROW : undefined)
+    .map(offer => (
+      <Chip
+        key={offer.fireAt}
+        outlined
+        small={small}
+        text={wordingOf(offer, now)}
+        label={wordingOf(offer, now)}
+        leading={<Icon glyph={Bell} size="small" tone="accent" />}
+        onPress={() =>
+          offer.needsTime
+            ? openSheet(
+                <ReminderSheet
+                  time={null}
+                  day={offer.fireAt}
+                  onChange={time => time && onPick(time)}
+                />
+              )
+            : onPick(offer.fireAt)
+        }
+      />
+    ))
+}
