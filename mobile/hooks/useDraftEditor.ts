@@ -12,6 +12,7 @@ import {
   withTitleText,
   type Draft,
 } from '@thoughts/core/capture/draft'
+import { restoreDraft } from '@/stores/incoming'
 import { useState } from 'react'
 
 export interface DraftEditor {
@@ -23,8 +24,8 @@ export interface DraftEditor {
   typeTitle(text: string): void
   typeNote(text: string): void
   clear(): void
-  /** False if nothing was saved. */
-  save(): boolean
+  /** False if nothing was saved. Undo puts a list's draft back, in a sheet or through `reopen`. */
+  save(reopen?: () => void): boolean
   saveAndContinue(): void
 }
 
@@ -68,14 +69,16 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
       const undo = { label: t('common.undo'), run: () => update(() => cleared) }
       confirm({ text: t('capture.cleared'), action: undo })
     },
-    save() {
-      const isList = !!getDraft(key)?.rows
+    save(reopen) {
+      const draft = getDraft(key)
       const saved = commitDraft(key, report)
       if (!saved) return false
       const place = placeName(saved.thoughts[0]?.boardId ?? null)
       const what = nameThoughts(saved.thoughts.map(({ id }) => id))
-      if (isList) showUndo(t('notice.savedNamed', { what, place }), saved.undo)
-      else notify(t('notice.saved', { place }))
+      if (draft?.rows) {
+        const restore = (): void => restoreDraft(key, draft, reopen)
+        showUndo(t('notice.savedNamed', { what, place }), saved.undo, restore)
+      } else notify(t('notice.saved', { place }))
       return true
     },
     saveAndContinue() {

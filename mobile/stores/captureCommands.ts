@@ -1,10 +1,17 @@
 import { context } from '@/lib/context'
 import { attempt } from '@/lib/explain'
 import { lightHaptic } from '@/lib/haptics'
+import { deviceLocale } from '@/lib/locale'
+import type { Reader } from '@thoughts/core/capture/reader'
 import { blankDraft } from '@thoughts/core/capture/draft'
 import { saveDraft, type SavedDraft } from '@thoughts/core/capture/save'
 import { getDraft, putDraft } from './drafts'
 import { useRecords } from './records'
+
+export function currentReader(): Reader {
+  const { boards, thoughts } = useRecords.getState()
+  return { newId: context.newId, now: context.now(), locale: deviceLocale, boards, thoughts }
+}
 
 export function startDraft(key: string, boardId: string | null = null): void {
   putDraft(key, blankDraft(context.newId(), 'typed', boardId))

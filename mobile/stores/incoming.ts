@@ -47,7 +47,8 @@ function waitingTwin({ title, note, link }: Draft): string | undefined {
   })
 }
 
-function enqueue(draft: Draft): void {
+/** Shows a draft in a sheet of its own, after any that are waiting. */
+export function receiveDraft(draft: Draft): void {
   const twin = waitingTwin(draft)
   const key =
     twin ?? `${INCOMING_DRAFTS}${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
@@ -64,9 +65,9 @@ export function receiveShare(
   if (received === null && !maybeReplay) notify(t('capture.nothingToSave'), { urgent: true })
   if (!received) return
   if (received.userError) notifyProblem(explain(received.userError))
-  if (!maybeReplay || waitingTwin(received.draft)) return enqueue(received.draft)
+  if (!maybeReplay || waitingTwin(received.draft)) return receiveDraft(received.draft)
   // A replay at launch looks just like sharing the same thing again, so the user has the last word.
-  const action = { label: t('capture.reviewAgain'), run: () => enqueue(received.draft) }
+  const action = { label: t('capture.reviewAgain'), run: () => receiveDraft(received.draft) }
   notify(t('capture.sharedBefore'), { action, urgent: true })
 }
 
@@ -79,7 +80,16 @@ export function receiveText(text: string): void {
   if (received.userError) notifyProblem(explain(received.userError))
   const typed = getDraft(TYPED_DRAFT)
   const inProgress = typed !== undefined && !isBlank(typed)
-  if (inProgress && !isBlank(received.draft)) return enqueue(received.draft)
+  if (inProgress && !isBlank(received.draft)) return receiveDraft(received.draft)
   if (!inProgress) tryWrite(() => putDraft(TYPED_DRAFT, received.draft))
   showPendingShares([TYPED_DRAFT])
+}
+
+/** Undo of a save: the draft is back in its place, or beside one that was begun meanwhile. */
+export function restoreDraft(key: string, draft: Draft, reopen?: () => void): void {
+  const begun = getDraft(key)
+  if (begun && !isBlank(begun)) return receiveDraft(draft)
+  tryWrite(() => putDraft(key, draft))
+  if (reopen) reopen()
+  else usePendingShares.setState(({ keys }) => ({ keys: [key, ...keys.filter(k => k !== key)] }))
 }

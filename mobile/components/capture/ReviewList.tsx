@@ -8,7 +8,7 @@ import type { Dictation } from '@thoughts/core/capture/voice/dictation'
 import type { Draft, ReviewRow } from '@thoughts/core/capture/draft'
 import { addRow, rowsToSave } from '@thoughts/core/capture/review'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState, type ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
@@ -21,6 +21,12 @@ interface Props {
   editor: DraftEditor
   voiceProblem?: Dictation['problem']
   onSave(): void
+  /** Above the first row, and scrolls with the rows. */
+  header?: ReactElement
+  /** Under a row's text. */
+  renderRowExtra?(row: ReviewRow): ReactNode
+  /** The row that is being corrected, or null. */
+  onRowFocus?(id: string | null): void
   /** Beside Save. */
   children?: ReactNode
 }
@@ -33,6 +39,9 @@ export function ReviewList({
   editor,
   voiceProblem = null,
   onSave,
+  header,
+  renderRowExtra,
+  onRowFocus,
   children,
 }: Props): ReactNode {
   const { update, problem } = editor
@@ -63,8 +72,11 @@ export function ReviewList({
             position={index + 1}
             isNew={item.id === addedId}
             changeRows={changeRows}
+            renderExtra={renderRowExtra}
+            onFocus={onRowFocus}
           />
         )}
+        ListHeaderComponent={header}
         ListFooterComponent={
           <Button glyph={Plus} label={t('capture.addRow')} onPress={add} style={styles.add} />
         }

@@ -20,6 +20,8 @@ interface Props {
   position: number
   isNew: boolean
   changeRows: ChangeRows
+  renderExtra?(row: ReviewRow): ReactNode
+  onFocus?(id: string | null): void
 }
 
 export const ReviewRowView = memo(function ReviewRowView({
@@ -27,6 +29,8 @@ export const ReviewRowView = memo(function ReviewRowView({
   position,
   isNew,
   changeRows,
+  renderExtra,
+  onFocus,
 }: Props): ReactNode {
   const styles = useStyles()
   const { id, text, checked } = row
@@ -42,17 +46,22 @@ export const ReviewRowView = memo(function ReviewRowView({
       >
         <CheckMark checked={checked} />
       </Tap>
-      <Field
-        multiline
-        scrollEnabled={false}
-        autoFocus={isNew}
-        label={name}
-        enterKeyHint="done"
-        value={text}
-        onChangeText={next => changeRows(rows => editRow(rows, id, next, newId))}
-        onReturn={() => Keyboard.dismiss()}
-        style={[styles.text, !checked && styles.unchecked]}
-      />
+      <View style={styles.text}>
+        <Field
+          onFocus={() => onFocus?.(id)}
+          onBlur={() => onFocus?.(null)}
+          multiline
+          scrollEnabled={false}
+          autoFocus={isNew}
+          label={name}
+          enterKeyHint="done"
+          value={text}
+          onChangeText={next => changeRows(rows => editRow(rows, id, next, newId))}
+          onReturn={() => Keyboard.dismiss()}
+          style={!checked && styles.unchecked}
+        />
+        {renderExtra?.(row)}
+      </View>
       {position > 1 && (
         <IconButton
           small

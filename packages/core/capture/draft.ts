@@ -7,7 +7,19 @@ import { firstLink, withoutLink } from './text/links'
 import { readListItems, type ListItem } from './text/listItems'
 import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text/plainText'
 
-const reviewRow = v.object({ id: v.string(), text: v.string(), checked: v.boolean() })
+// Fields added since the first release are optional, so that its drafts still open.
+const reviewRow = v.object({
+  id: v.string(),
+  text: v.string(),
+  checked: v.boolean(),
+  // Why it started unticked: it names the rows below it, or came already ticked off.
+  kind: v.optional(v.picklist(['heading', 'done'])),
+  note: v.optional(v.string()),
+  link: v.optional(v.string()),
+  // Its own Board, or null for the Inbox. Without one it goes where the list goes.
+  boardId: v.optional(v.nullable(v.string())),
+  remindAt: v.optional(v.string()),
+})
 const scannedPage = v.object({
   photo: v.string(),
   rowIds: v.array(v.string()),
@@ -28,6 +40,8 @@ export const draftSchema = v.object({
   remindAt: v.nullable(v.string()),
   // While there are rows the draft is under review as a list; title and note are its one-thought form.
   rows: v.nullable(v.array(reviewRow)),
+  // The rows are pieces of running text, such as a message or a dictation, rather than items.
+  isProse: v.optional(v.boolean()),
   pages: v.array(scannedPage),
 })
 
@@ -48,7 +62,7 @@ export function requireWithinInputLimit(text: string): void {
 }
 
 export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
-  return items.map(item => ({ id: newId(), ...item }))
+  return items.map(({ line, ...item }) => ({ id: newId(), ...item }))
 }
 
 /**

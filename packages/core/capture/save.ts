@@ -13,11 +13,16 @@ export interface SavedDraft {
   undo: UndoPatch[]
 }
 
-function textsOf(draft: Draft): (ThoughtText & { id: string })[] {
-  if (!draft.rows) return [{ id: draft.id, ...composeText(draft) }]
-  return rowsToSave(draft.rows).map(({ id, text }) => ({
-    id,
-    ...composeText({ title: text, note: '' }),
+type Entry = ThoughtText & Pick<Draft, 'id' | 'boardId' | 'remindAt'>
+
+function entriesOf(draft: Draft): Entry[] {
+  const { id, boardId, remindAt, rows } = draft
+  if (!rows) return [{ id, boardId, remindAt, ...composeText(draft) }]
+  return rowsToSave(rows).map((row, index) => ({
+    id: row.id,
+    boardId: row.boardId === undefined ? boardId : row.boardId,
+    remindAt: row.remindAt ?? (index === 0 ? remindAt : null),
+    ...composeText({ title: row.text, note: row.note ?? '', link: row.link }),
   }))
 }
 
@@ -37,19 +42,22 @@ function topOfBatch(count: number, now: number, newest: Thought | undefined): nu
 /** The one save of every capture method. A list reads top to bottom in a newest-first Inbox. */
 export function saveDraft(context: Context, draft: Draft, newest?: Thought): SavedDraft {
   const { repository } = context
-  const texts = textsOf(draft)
-  const [first] = texts
-  if (!first?.title) throw new UserError('titleEmpty')
-  const excess = Math.max(...texts.map(noteExcess))
+  const entries = entriesOf(draft)
+  if (!entries[0]?.title) throw new UserError('titleEmpty')
+  const excess = Math.max(...entries.map(noteExcess))
   if (excess > 0) throw new UserError(draft.rows ? 'rowTooLong' : 'noteTooLong', excess)
 
-  const top = topOfBatch(texts.length, context.now(), newest)
-  const boardId = draft.boardId && repository.get('board', draft.boardId) ? draft.boardId : null
-  const thoughts = texts.map((text, index) =>
-    newThought({ ...text, boardId, source: draft.source, createdAt: iso(top - index) })
+  const top = topOfBatch(entries.length, context.now(), newest)
+  const thoughts = entries.map(({ remindAt, boardId, ...text }, index) =>
+    newThought({
+      ...text,
+      boardId: boardId && repository.get('board', boardId) ? boardId : null,
+      source: draft.source,
+      createdAt: iso(top - index),
+    })
   )
   const undo = asOneAction(context, () => {
-    setReminder(context, first.id, draft.remindAt)
+    for (const { id, remindAt } of entries) if (remindAt) setReminder(context, id, remindAt)
     thoughts.forEach(thought => repository.put('thought', thought))
   })
   return { thoughts, undo }

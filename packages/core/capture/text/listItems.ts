@@ -4,6 +4,12 @@ export interface ListItem {
   text: string
   /** Headings and items already ticked off start unchecked. */
   checked: boolean
+  kind?: 'heading' | 'done'
+  note?: string
+  link?: string
+  boardId?: string
+  /** The index of the line that it starts on. */
+  line?: number
 }
 
 const DATE = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{2,4})?`
