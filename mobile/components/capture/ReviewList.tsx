@@ -13,7 +13,7 @@ import { FlatList, StyleSheet, View } from 'react-native'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
 import { DraftBoards } from './DraftBoards'
-import { ReviewRowView, type ChangeRows } from './ReviewRowView'
+import { ReviewRowView, type ChangeRows, type RowExtra } from './ReviewRowView'
 import { VoiceProblem } from './VoicePanel'
 
 interface Props {
@@ -24,9 +24,9 @@ interface Props {
   /** Above the first row, and scrolls with the rows. */
   header?: ReactElement
   /** Under a row's text. */
-  renderRowExtra?(row: ReviewRow): ReactNode
-  /** The row that is being corrected, or null. */
-  onRowFocus?(id: string | null): void
+  rowExtra?: RowExtra
+  /** Leaves the filled button to the footer's other action. */
+  quietSave?: boolean
   /** Beside Save. */
   children?: ReactNode
 }
@@ -40,8 +40,8 @@ export function ReviewList({
   voiceProblem = null,
   onSave,
   header,
-  renderRowExtra,
-  onRowFocus,
+  rowExtra,
+  quietSave,
   children,
 }: Props): ReactNode {
   const { update, problem } = editor
@@ -72,8 +72,7 @@ export function ReviewList({
             position={index + 1}
             isNew={item.id === addedId}
             changeRows={changeRows}
-            renderExtra={renderRowExtra}
-            onFocus={onRowFocus}
+            extra={rowExtra}
           />
         )}
         ListHeaderComponent={header}
@@ -98,7 +97,7 @@ export function ReviewList({
       <View style={styles.footer}>
         {children}
         <Button
-          kind="filled"
+          kind={quietSave ? 'tonal' : 'filled'}
           label={t('capture.saveItems', { count })}
           disabled={count === 0}
           onPress={onSave}

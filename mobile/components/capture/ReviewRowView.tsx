@@ -5,7 +5,7 @@ import type { ReviewRow } from '@thoughts/core/capture/draft'
 import { deleteRow, editRow, joinWithRowAbove, toggleRow } from '@thoughts/core/capture/review'
 import CornerRightUp from 'lucide-react-native/icons/corner-right-up'
 import X from 'lucide-react-native/icons/x'
-import { memo, type ReactNode } from 'react'
+import { memo, useState, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { IconButton } from '../ui/Button'
 import { CheckMark } from '../ui/CheckMark'
@@ -15,13 +15,17 @@ import { themed } from '../ui/theme'
 
 export type ChangeRows = (change: (rows: readonly ReviewRow[]) => ReviewRow[]) => void
 
+export type RowExtra = (
+  row: ReviewRow,
+  state: { focused: boolean; change(change: (row: ReviewRow) => ReviewRow): void }
+) => ReactNode
+
 interface Props {
   row: ReviewRow
   position: number
   isNew: boolean
   changeRows: ChangeRows
-  renderExtra?(row: ReviewRow): ReactNode
-  onFocus?(id: string | null): void
+  extra?: RowExtra
 }
 
 export const ReviewRowView = memo(function ReviewRowView({
@@ -29,11 +33,13 @@ export const ReviewRowView = memo(function ReviewRowView({
   position,
   isNew,
   changeRows,
-  renderExtra,
-  onFocus,
+  extra,
 }: Props): ReactNode {
   const styles = useStyles()
   const { id, text, checked } = row
+  const [focused, setFocused] = useState(false)
+  const change = (edit: (row: ReviewRow) => ReviewRow): void =>
+    changeRows(rows => rows.map(each => (each.id === id ? edit(each) : each)))
   const name = t('capture.row', { position })
   return (
     <View testID="review-row" style={styles.row}>
@@ -48,8 +54,8 @@ export const ReviewRowView = memo(function ReviewRowView({
       </Tap>
       <View style={styles.text}>
         <Field
-          onFocus={() => onFocus?.(id)}
-          onBlur={() => onFocus?.(null)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           multiline
           scrollEnabled={false}
           autoFocus={isNew}
@@ -60,7 +66,7 @@ export const ReviewRowView = memo(function ReviewRowView({
           onReturn={() => Keyboard.dismiss()}
           style={!checked && styles.unchecked}
         />
-        {renderExtra?.(row)}
+        {extra?.(row, { focused, change })}
       </View>
       {position > 1 && (
         <IconButton

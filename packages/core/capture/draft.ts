@@ -3,9 +3,11 @@ import { LIMITS } from '../model/limits'
 import { SOURCES, type Source, type ThoughtText } from '../model/records'
 import { UserError } from '../model/userError'
 import type { NewId } from '../ports/context'
+import { scannedLineSchema, scannedPageSchema } from './scan/scannedLine'
 import { firstLink, withoutLink } from './text/links'
 import { readListItems, type ListItem } from './text/listItems'
 import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text/plainText'
+import { spokenSchema } from './voice/spokenSchema'
 
 // Fields added since the first release are optional, so that its drafts still open.
 const reviewRow = v.object({
@@ -19,11 +21,7 @@ const reviewRow = v.object({
   // Its own Board, or null for the Inbox. Without one it goes where the list goes.
   boardId: v.optional(v.nullable(v.string())),
   remindAt: v.optional(v.string()),
-})
-const scannedPage = v.object({
-  photo: v.string(),
-  rowIds: v.array(v.string()),
-  leftOut: v.number(),
+  scan: v.optional(v.array(scannedLineSchema)),
 })
 
 export const draftSchema = v.object({
@@ -42,7 +40,8 @@ export const draftSchema = v.object({
   rows: v.nullable(v.array(reviewRow)),
   // The rows are pieces of running text, such as a message or a dictation, rather than items.
   isProse: v.optional(v.boolean()),
-  pages: v.array(scannedPage),
+  spoken: v.optional(spokenSchema),
+  pages: v.array(scannedPageSchema),
 })
 
 export type Draft = v.InferOutput<typeof draftSchema>
@@ -62,7 +61,7 @@ export function requireWithinInputLimit(text: string): void {
 }
 
 export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
-  return items.map(({ line, ...item }) => ({ id: newId(), ...item }))
+  return items.map(item => ({ id: newId(), ...item }))
 }
 
 /**

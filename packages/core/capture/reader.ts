@@ -1,6 +1,7 @@
 import type { Board, Thought } from '../model/records'
 import type { NewId } from '../ports/context'
-import { readListItem, type ListItem } from './text/listItems'
+import type { ReviewRow } from './draft'
+import { readListItem } from './text/listItems'
 
 /** What text is read against, however it was captured. */
 export interface Reader {
@@ -12,10 +13,12 @@ export interface Reader {
   thoughts: readonly Thought[]
 }
 
+export type ListLine = Pick<ReviewRow, 'text' | 'scan'> & { checked?: boolean }
+
 /** Lines that are known to be a list, as rows to review. */
-export function readList(lines: readonly string[], _reader: Reader): ListItem[] {
-  return lines.flatMap((text, line) => {
+export function readRows(lines: readonly ListLine[], { newId }: Reader): ReviewRow[] {
+  return lines.flatMap(({ text, checked = true, ...rest }) => {
     const item = readListItem(text)
-    return item ? { ...item, line } : []
+    return item ? { ...rest, ...item, id: newId(), checked: checked && item.checked } : []
   })
 }

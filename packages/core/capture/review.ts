@@ -41,7 +41,8 @@ export function joinWithRowAbove(rows: Rows, id: string): ReviewRow[] {
   const [above, row] = [rows[index - 1], rows[index]]
   if (!above || !row) return [...rows]
   const text = oneLine(`${above.text} ${row.text}`)
-  const joined = { id: above.id, text, checked: above.checked || row.checked }
+  const scan = (above.scan ?? row.scan) && [...(above.scan ?? []), ...(row.scan ?? [])]
+  const joined = { ...row, ...above, text, scan, checked: above.checked || row.checked }
   return [...rows.slice(0, index - 1), joined, ...rows.slice(index + 1)]
 }
 

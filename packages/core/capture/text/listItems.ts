@@ -8,8 +8,6 @@ export interface ListItem {
   note?: string
   link?: string
   boardId?: string
-  /** The index of the line that it starts on. */
-  line?: number
 }
 
 const DATE = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{2,4})?`
