@@ -2,7 +2,14 @@ const { defineConfig } = require('eslint/config')
 const expo = require('eslint-config-expo/flat')
 const globals = require('globals')
 
-const TESTS = ['**/*.test.*', '**/testing/**', 'mobile/e2e/**', 'mobile/bench/**', '**/bench/**']
+const TESTS = [
+  '**/*.test.*',
+  '**/testing/**',
+  'mobile/integration/**',
+  'mobile/e2e/**',
+  'mobile/bench/**',
+  '**/bench/**',
+]
 
 // Each layer may import only the layers after it.
 const LAYERS = ['app', 'components', 'hooks', 'stores', 'lib', 'constants']
@@ -53,7 +60,14 @@ const missingInHermes = [
 ].map(entry => ({ ...entry, message: "The phone's JavaScript engine lacks this." }))
 
 module.exports = defineConfig([
-  { ignores: ['mobile/{dist,ios,android,.expo,public/ocr}/', 'test-results/', '**/expo-env.d.ts'] },
+  {
+    ignores: [
+      'mobile/{dist,ios,android,.expo,public/ocr}/',
+      'mobile/public/service-worker.js',
+      'test-results/',
+      '**/expo-env.d.ts',
+    ],
+  },
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },

@@ -13,7 +13,13 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'dot',
-  use: { ...PHONE, baseURL: `http://localhost:${PORT}`, launchOptions: { executablePath } },
+  use: {
+    ...PHONE,
+    // Tests that need the service worker allow it. The others would only wait for it to fill its cache.
+    serviceWorkers: 'block',
+    baseURL: `http://localhost:${PORT}`,
+    launchOptions: { executablePath },
+  },
   webServer: {
     command: 'npm run serve',
     cwd: '..',

@@ -7,7 +7,7 @@ const port = Number(process.env.PORT || 8081)
 // A share arrives in the address, and can hold 100,000 characters of any script.
 const LONGEST_REQUEST = 2 * 1024 * 1024
 
-const files = sirv(path.resolve(__dirname, '../mobile/dist'), {
+const files = sirv(process.env.BUILD_FOLDER ?? path.resolve(__dirname, '../mobile/dist'), {
   // Looks at the disk for each request, so a new build is served without a restart.
   dev: true,
   etag: true,

@@ -1,20 +1,26 @@
 import { MINUTE } from '@thoughts/core/model/time'
 import { expect, test, type App } from './support/app'
 
-/** Lists the real notifications that the page makes: a test can't reach the system's tray. */
-function watchNotifications() {
-  window.rung = []
-  window.Notification = class extends Notification {
-    constructor(title, options) {
-      super(title, options)
-      window.rung.push(this)
-    }
-  }
-}
-const rung = (app: App) => app.page.evaluate(() => window.rung.map(({ title }) => title))
+test.use({ serviceWorkers: 'allow' })
+
+/** The titles of the notifications that are on show. */
+const rung = (app: App) =>
+  app.page.evaluate(async () =>
+    (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title)
+  )
+
+/** A test can't reach the system's tray, so the worker is handed the event that a click sends. */
+const clickNotification = (app: App) =>
+  app.page
+    .context()
+    .serviceWorkers()[0]
+    .evaluate(async () => {
+      const [notification] = await self.registration.getNotifications()
+      const click = new self.NotificationEvent('notificationclick', { notification })
+      self.dispatchEvent(Object.assign(click, { waitUntil: work => work.catch(() => {}) }))
+    })
 
 async function remindInTwoMinutes(app: App) {
-  await app.page.addInitScript(watchNotifications)
   await app.open('/inbox', { thoughts: ['Call the vet'] })
   await app.tap(app.row('Call the vet'))
   await app.tap('Add reminder')
@@ -38,7 +44,7 @@ test.describe('with notifications allowed', () => {
     await page.clock.fastForward(2 * MINUTE)
     await expect.poll(() => rung(app)).toEqual(['Call the vet'])
 
-    await page.evaluate(() => window.rung[0].dispatchEvent(new Event('click')))
+    await clickNotification(app)
     await app.sheetIsGone()
     await expect(app.field('Title')).toHaveValue('Call the vet')
     await app.tap('Back')

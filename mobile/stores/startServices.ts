@@ -2,6 +2,7 @@ import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import { crashLogger } from '@/lib/crash/crashLogger'
 import { deviceLocale } from '@/lib/locale'
+import { keepOffline } from '@/lib/offline/keepOffline'
 import { startReminders } from '@/lib/reminders/reminderService'
 import { startSync } from '@/lib/sync/syncService'
 import { speech } from '@/lib/voice/speech'
@@ -20,6 +21,7 @@ type Stop = () => void
 export function startServices(openThought: (id: string) => void): Stop {
   const set = useServices.setState
   const parts: (() => Promise<Stop | void> | Stop | void)[] = [
+    keepOffline,
     async () => set({ voiceSupported: await speech.isSupported(deviceLocale) }),
     () => {
       const reminders = startReminders({

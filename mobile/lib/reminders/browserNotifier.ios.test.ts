@@ -2,27 +2,39 @@
 import { DAY, iso, MINUTE } from '@thoughts/core/model/time'
 import { TEST_NOW } from '@thoughts/core/testing/device'
 
-let shown: FakeNotification[]
+jest.mock('../crash/crashLogger', () => require('../crash/crashLogger.web'))
 
-class FakeNotification {
-  static permission = 'granted'
-  onclick: () => void
-  closed = false
-  constructor(readonly title: string) {
-    shown.push(this)
-  }
-  close() {
-    this.closed = true
-  }
+let shown
+
+/** The browser's side of a registered service worker. */
+const registration = {
+  async showNotification(title, options) {
+    const notification = {
+      title,
+      ...options,
+      closed: false,
+      close: () => (notification.closed = true),
+    }
+    shown.push(notification)
+  },
+  getNotifications: async ({ tag }) =>
+    shown.filter(each => !each.closed && (tag ?? each.tag) === each.tag),
 }
 
 function openTab() {
   jest.resetModules()
+  const messages = []
+  navigator.serviceWorker.addEventListener = (_, listener) => messages.push(listener)
   const { deviceNotifier } = require('./deviceNotifier.web')
   const onTap = jest.fn()
   deviceNotifier.listen({ onTap, onChange() {} })
   const remind = (delay: number) => deviceNotifier.schedule('id', iso(TEST_NOW + delay), 'Bins')
-  return { notifier: deviceNotifier, onTap, remind }
+  return {
+    notifier: deviceNotifier,
+    onTap,
+    remind,
+    hear: data => messages.forEach(listener => listener({ data })),
+  }
 }
 
 beforeEach(() => {
@@ -37,7 +49,14 @@ beforeEach(() => {
       held.delete(name)
     },
   }
-  Object.assign(globalThis, { Notification: FakeNotification, navigator: { locks }, focus() {} })
+  const serviceWorker = {
+    ready: Promise.resolve(registration),
+    getRegistration: async () => registration,
+  }
+  Object.assign(globalThis, {
+    Notification: { permission: 'granted' },
+    navigator: { locks, serviceWorker },
+  })
 })
 
 test('two tabs show one notification, and a click opens its thought', async () => {
@@ -45,7 +64,7 @@ test('two tabs show one notification, and a click opens its thought', async () =
   for (const tab of tabs) await tab.remind(2 * MINUTE)
   await jest.advanceTimersByTimeAsync(2 * MINUTE)
   expect(shown.map(({ title }) => title)).toEqual(['Bins'])
-  shown[0].onclick()
+  tabs[0].hear(shown[0].data.thoughtId)
   expect(tabs.flatMap(({ onTap }) => onTap.mock.calls)).toEqual([['id']])
 })
 
@@ -68,17 +87,13 @@ test('a cancelled reminder never shows, and a dismissed one is closed', async ()
   expect(shown).toMatchObject([{ closed: true }])
 })
 
-test('a browser that refuses to construct a notification counts as denied', async () => {
-  globalThis.Notification = class {
-    static permission = 'granted'
-    constructor() {
-      throw new TypeError('Illegal constructor')
-    }
-  } as never
-  const { notifier, remind } = openTab()
-  await remind(MINUTE)
-  await jest.advanceTimersByTimeAsync(MINUTE)
-  expect(await notifier.permission()).toBe('denied')
+test('a page that can have no service worker counts as denied', async () => {
+  const { serviceWorker, ...withoutWorker } = navigator
+  globalThis.navigator = withoutWorker as never
+  jest.resetModules()
+  const { deviceNotifier } = require('./deviceNotifier.web')
+  expect(await deviceNotifier.permission()).toBe('denied')
+  expect(await deviceNotifier.showing()).toEqual([])
 })
 
 test('a browser without notifications counts as denied, and is not asked', async () => {

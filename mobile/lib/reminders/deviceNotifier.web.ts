@@ -1,6 +1,7 @@
 import { MINUTE } from '@thoughts/core/model/time'
 import type { Alarm } from '@thoughts/core/ports/notifier'
 import { t } from '@/lib/i18n'
+import { crashLogger } from '../crash/crashLogger'
 import type { DeviceNotifier } from './deviceNotifier.types'
 
 // A timer overflows after 24 days and stands still while the computer sleeps, so waits are short.
@@ -9,27 +10,19 @@ const LONGEST_WAIT = MINUTE
 const CLAIM_LIFE = 10 * MINUTE
 
 const waiting = new Map<string, { alarm: Alarm; timer: number }>()
-const shown = new Map<string, { alarm: Alarm; notification: Notification }>()
 let listeners: Parameters<DeviceNotifier['listen']>[0] | undefined
-let canShow = 'Notification' in window
+const canShow = 'Notification' in window && 'serviceWorker' in navigator
 
-function show(alarm: Alarm): void {
-  const { notificationId, thoughtId, title } = alarm
-  try {
-    const body = t('system.reminderBody')
-    const notification = new Notification(title, { body, tag: notificationId })
-    notification.onclick = () => {
-      window.focus()
-      notification.close()
-      listeners?.onTap(thoughtId)
-    }
-    notification.onclose = () => shown.delete(notificationId)
-    shown.set(notificationId, { alarm, notification })
-  } catch {
-    // Chrome on Android grants the permission but lets only a service worker use it.
-    canShow = false
-  }
-  listeners?.onChange()
+/** Through the service worker, which is the only way that Chrome on Android allows. */
+async function show(alarm: Alarm): Promise<void> {
+  const options = { body: t('system.reminderBody'), tag: alarm.notificationId, data: alarm }
+  const worker = await navigator.serviceWorker.ready
+  await worker.showNotification(alarm.title, options)
+}
+
+async function shown(tag?: string): Promise<Notification[]> {
+  const worker = canShow ? await navigator.serviceWorker.getRegistration() : undefined
+  return (await worker?.getNotifications({ tag })) ?? []
 }
 
 function wait(alarm: Alarm): void {
@@ -44,7 +37,8 @@ function wait(alarm: Alarm): void {
   // Every open tab gets here, and the one that takes the lock rings.
   void navigator.locks.request(notificationId, { ifAvailable: true }, async claim => {
     if (!claim) return listeners?.onChange()
-    show(alarm)
+    await show(alarm).catch(crashLogger.record)
+    listeners?.onChange()
     await new Promise(release => window.setTimeout(release, CLAIM_LIFE))
   })
 }
@@ -69,15 +63,17 @@ export const deviceNotifier: DeviceNotifier = {
     waiting.delete(notificationId)
   },
   async dismiss(notificationId) {
-    shown.get(notificationId)?.notification.close()
-    shown.delete(notificationId)
+    for (const notification of await shown(notificationId)) notification.close()
   },
   pending: async () => [...waiting.values()].map(({ alarm }) => alarm),
-  showing: async () => [...shown.values()].map(({ alarm }) => alarm),
+  showing: async () => (await shown()).map(({ data }) => data),
   listen(added) {
     listeners = added
     const subscription = new AbortController()
     const { signal } = subscription
+    navigator.serviceWorker?.addEventListener('message', ({ data }) => added.onTap(data), {
+      signal,
+    })
     // The site's settings can be changed without the page ever being hidden.
     navigator.permissions
       ?.query({ name: 'notifications' })

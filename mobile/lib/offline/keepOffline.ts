@@ -1,0 +1,2 @@
+/** A phone has the app installed, and keeps its storage. Only the browser's twin has work to do. */
+export async function keepOffline(): Promise<void> {}
