@@ -1,7 +1,12 @@
-import { duration, PRESSED_SCALE } from '@/constants/motion'
+import { PRESSED_SCALE } from '@/constants/motion'
 import { createContext, use, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
-import { PressSurface } from './PressSurface'
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native'
 import { useTapRest } from './useTapRest'
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -53,7 +58,7 @@ export function Tap({
     onPress()
   }
   return (
-    <PressSurface
+    <Pressable
       role="button"
       aria-label={label ?? undefined}
       aria-pressed={on}
@@ -72,7 +77,6 @@ export function Tap({
       }}
       onPressOut={() => setPressed(false)}
       style={[
-        styles.base,
         style,
         pressed && !held && (pressedStyle ?? styles.pressed),
         props.disabled && styles.disabled,
@@ -83,7 +87,6 @@ export function Tap({
 }
 
 const styles = StyleSheet.create({
-  base: { transitionProperty: 'transform', transitionDuration: `${duration.press}ms` },
   pressed: { transform: [{ scale: PRESSED_SCALE }], opacity: 0.8 },
   disabled: { opacity: 0.45 },
   resting: { pointerEvents: 'none' },

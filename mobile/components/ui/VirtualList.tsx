@@ -1,42 +1,63 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { FlatList } from 'react-native'
 
 interface Props<T> {
   items: readonly T[]
-  renderItem(item: T): ReactElement
-  /** Rows of one kind may reuse each other's views. */
-  kindOf(item: T): string
+  /** Return a memoized row: an insertion calls this again for every row below it. */
+  renderItem(item: T, index: number): ReactElement
+  /** @deprecated Rows no longer share views. */
+  kindOf?(item: T): string
+  /** Its rows are text fields, which keep the keyboard when anything else is tapped. */
+  editable?: boolean
+  header?: ReactElement
+  footer?: ReactElement
   /** The list goes back to its top when this changes. */
   scrollResetKey?: string
-  onNearEnd(): void
-  paddingBottom: number
+  onNearEnd?(): void
+  paddingBottom?: number
 }
 
 const idOf = ({ id }: { id: string }): string => id
-// With it on, a row added while the list is at its top would land out of sight above it.
-const FREE_POSITION = { disabled: true }
 
+const FIRST_ROWS = 12
+const SCREENS_MOUNTED = 4
+// Few enough that drawing them never holds up a tap.
+const ROWS_PER_BATCH = 6
+
+/** Each row has views of its own, in order, so no swipe or focus passes to another row. */
 export function VirtualList<T extends { id: string }>({
   items,
   renderItem,
-  kindOf,
+  editable,
+  header,
+  footer,
   scrollResetKey,
   onNearEnd,
   paddingBottom,
 }: Props<T>): ReactNode {
-  const list = useRef<FlashListRef<T>>(null)
-  useLayoutEffect(() => list.current?.scrollToTop(), [scrollResetKey])
+  const list = useRef<FlatList<T>>(null)
+  const shownKey = useRef(scrollResetKey)
+  useLayoutEffect(() => {
+    if (shownKey.current !== scrollResetKey)
+      list.current?.scrollToOffset({ offset: 0, animated: false })
+    shownKey.current = scrollResetKey
+  }, [scrollResetKey])
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={items}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={idOf}
-      getItemType={kindOf}
-      maintainVisibleContentPosition={FREE_POSITION}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={SCREENS_MOUNTED}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      // Android would detach a field that scrolls out of sight, and its keyboard would close.
+      removeClippedSubviews={false}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       onEndReached={onNearEnd}
-      onEndReachedThreshold={3}
-      keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={SCREENS_MOUNTED}
+      keyboardShouldPersistTaps={editable ? 'always' : 'handled'}
       contentContainerStyle={{ paddingBottom }}
     />
   )

@@ -14,6 +14,14 @@ document.addEventListener(
   true
 )
 
+// react-native-web gives Space to buttons alone, but checkboxes, radios and tabs expect it too.
+document.addEventListener('keydown', event => {
+  const control = event.target as HTMLElement
+  if (event.key !== ' ' || !/^(checkbox|radio|tab)$/.test(control.role ?? '')) return
+  event.preventDefault()
+  if (!event.repeat) control.click()
+})
+
 // The app's own steps back, as from a share's address, are not the user's and leave a sheet open.
 window.navigation?.addEventListener('navigate', event => {
   const dismiss = dismissers.at(-1)
