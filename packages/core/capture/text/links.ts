@@ -1,4 +1,4 @@
-import { find } from 'linkifyjs'
+import { find, test } from 'linkifyjs'
 import { isWebLink } from '../../model/link'
 import type { Thought } from '../../model/records'
 
@@ -11,6 +11,7 @@ export interface FoundLink {
 // linkify alone would link `notes.md`, and run on into quotes, markdown and full-width punctuation.
 const CANDIDATE =
   /(?<![\w@./-])(?:https?:\/\/|www\.(?=[^\s.]+\.[^\s.]))(?:(?!\]\()[^\s<>"“”‘’«»…。、，！？；：（）「」『』【】])+/gi
+const ABBREVIATED = /(?:[._][A-Z]|_(?:Jr|Sr|Inc|Ltd|Co))$/
 const CLOSER: Record<string, string> = {
   '(': ')',
   '[': ']',
@@ -20,22 +21,46 @@ const CLOSER: Record<string, string> = {
   '（': '）',
 }
 
-/** The first http(s) or www link in a text, without the sentence's punctuation. */
-export function firstLink(text: string): FoundLink | null {
+const LABEL = String.raw`[\p{L}\p{N}\p{M}_-]+`
+const HOST = new RegExp(
+  String.raw`^https?://(?:[^/?#]*@)?(${LABEL}(?:\.${LABEL})*|\[[\da-f:.]+\])\.?(?::(\d+))?([/?#]|$)`,
+  'iu'
+)
+const LAST_PORT = 65_535
+
+/** Stricter than what may be stored: half an address, as in `https://exa mple.com`, is none. */
+function leadsSomewhere(address: string): boolean {
+  const [, host, port, path] = (isWebLink(address) && HOST.exec(address)) || []
+  return !!host && !!(/[.:]/.test(host) || port || path) && Number(port ?? 0) <= LAST_PORT
+}
+
+function* linksIn(text: string): Generator<FoundLink> {
   for (const { 0: candidate, index } of text.matchAll(CANDIDATE)) {
     const [match] = find(candidate, 'url', { defaultProtocol: 'https' })
-    if (match?.start === 0 && isWebLink(match.href)) {
-      return { href: match.href, start: index, end: index + match.end }
-    }
+    if (match?.start !== 0 || !leadsSomewhere(match.href)) continue
+    // A last stop is the sentence's, unless it ends an abbreviation.
+    const stop = candidate[match.end] === '.' && ABBREVIATED.test(match.href.slice(-5)) ? '.' : ''
+    yield { href: match.href + stop, start: index, end: index + match.end + stop.length }
   }
-  return null
+}
+
+/** The http(s) and www links in a text, without the sentence's punctuation. */
+export function findLinks(text: string): FoundLink[] {
+  return [...linksIn(text)]
+}
+
+export function firstLink(text: string): FoundLink | null {
+  const [first = null] = linksIn(text)
+  return first
 }
 
 /** The words around a link, without the brackets and stops that only framed it. */
 export function withoutLink(text: string, { start, end }: FoundLink): string {
   const closer = CLOSER[text[start - 1] ?? '']
   const frame = closer !== undefined && text[end] === closer ? 1 : 0
-  const before = text.slice(0, start - frame)
+  const opening = text.slice(0, start - frame)
+  // Markdown puts a link's words in brackets before it.
+  const before = frame ? opening.replace(/\[([^[\]\n]*)\]$/, '$1') : opening
   const after = text.slice(end + frame).replace(/^[.,;:!?。、，]+/, '')
   const lineStart = before.lastIndexOf('\n') + 1
   const left = before.slice(lineStart).trimEnd()
@@ -50,11 +75,18 @@ export function withoutLink(text: string, { start, end }: FoundLink): string {
 }
 
 /** The link, if the text is one link and nothing else. */
-export function asLink(text: string): string | null {
+export function wholeLink(text: string): string | null {
   const trimmed = text.trim()
-  if (isWebLink(trimmed)) return trimmed
+  if (leadsSomewhere(trimmed)) return trimmed
   const found = firstLink(trimmed)
   return found?.start === 0 && found.end === trimmed.length ? found.href : null
+}
+
+/** For a field that is meant to hold a link, where `example.com/trip` is one too. */
+export function asLink(text: string): string | null {
+  const trimmed = text.trim()
+  const isBare = /^[^:/@]+(?::\d+)?(?:\/|$)/.test(trimmed) && test(trimmed, 'url')
+  return wholeLink(trimmed) ?? (isBare ? wholeLink(`https://${trimmed}`) : null)
 }
 
 /** Equal for addresses that differ only in scheme, `www.`, a last slash or campaign tags. */

@@ -1,6 +1,6 @@
 import type { NewId } from '../../ports/context'
 import { blankDraft, requireWithinInputLimit, titleForLink, withTitleText } from '../draft'
-import { asLink, firstLink, withoutLink } from './links'
+import { wholeLink, firstLink, withoutLink } from './links'
 import { joinLines, oneLine, splitFirstLine, tidy } from './plainText'
 
 /** What another app handed over. Senders fill these in every combination. */
@@ -21,11 +21,11 @@ export function draftFromShare(
   requireWithinInputLimit(pageTitle + text + url)
   if (!pageTitle && !text && !url) return null
 
-  const givenLink = asLink(url)
+  const givenLink = wholeLink(url)
   const found = firstLink(text)
-  const link = givenLink ?? found?.href ?? asLink(pageTitle)
+  const link = givenLink ?? found?.href ?? wholeLink(pageTitle)
   const words = found && found.href === link ? withoutLink(text, found) : text
-  const heading = asLink(pageTitle) === link && link ? '' : oneLine(pageTitle)
+  const heading = wholeLink(pageTitle) === link && link ? '' : oneLine(pageTitle)
   const spareHeading = words && !words.includes(heading) ? heading : ''
   const invalidUrl = givenLink || words.includes(url) ? '' : url
   const draft = {
