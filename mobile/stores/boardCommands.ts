@@ -6,10 +6,20 @@ import {
   createBoard,
   deleteBoard,
   editBoard,
+  unusedStarters,
   type BoardFields,
 } from '@thoughts/core/organize/boards'
 import { notifyProblem, showUndo, tryWrite } from './notice'
 import { quote } from './thoughtCommands'
+
+export const STARTER_NAMES = (['school', 'home', 'plans', 'personal'] as const).map(key =>
+  t(`boards.starters.${key}`)
+)
+
+/** The names of the starter Boards that a tap would create. */
+export function offeredStarters(boards: ReadonlyMap<string, Board>): string[] {
+  return unusedStarters([...boards.values()], STARTER_NAMES)
+}
 
 /** Changes a Board, or makes one where there is no id. Returns its id, unless that failed. */
 export function saveBoard(

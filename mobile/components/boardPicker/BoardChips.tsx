@@ -1,9 +1,9 @@
 import { gutter, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
-import { saveBoard } from '@/stores/boardCommands'
+import { offeredStarters, saveBoard, STARTER_NAMES } from '@/stores/boardCommands'
 import { useRecords } from '@/stores/records'
 import type { Board } from '@thoughts/core/model/records'
-import { freshColor } from '@thoughts/core/organize/boards'
+import { boardNamed, freshColor } from '@thoughts/core/organize/boards'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import { useRef, useState, type ReactNode } from 'react'
@@ -14,22 +14,18 @@ import { Icon } from '../ui/Icon'
 import { openSheet } from '../ui/sheetStack'
 import { BoardFormSheet } from './BoardFormSheet'
 
-const STARTERS = (['school', 'home', 'plans', 'personal'] as const).map(key =>
-  t(`boards.starters.${key}`)
-)
-
 /** A Board, or the name of a starter Board that a tap would create. */
 export type BoardChoice = Board | string
 
-/** Starters are offered while there are no Boards, and each keeps its place once it is created. */
+/** A starter keeps its place once it is created, so that no chip moves under the finger. */
 export function useBoardChoices(): BoardChoice[] {
   const boards = useRecords(state => state.boards)
-  const [starters] = useState(boards.size === 0 ? STARTERS : [])
+  const [starters] = useState(() => (offeredStarters(boards).length > 0 ? STARTER_NAMES : []))
   return arrange([...boards.values()], starters)
 }
 
 function arrange(boards: Board[], starters: readonly string[]): BoardChoice[] {
-  const first = starters.map(name => boards.find(board => board.name === name) ?? name)
+  const first = starters.map(name => boardNamed(boards, name) ?? name)
   return [...first, ...boards.filter(board => !first.includes(board))]
 }
 

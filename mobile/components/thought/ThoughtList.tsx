@@ -6,15 +6,14 @@ import { EmptyState } from '../ui/EmptyState'
 import { useTapRest } from '../ui/useTapRest'
 import { VirtualList } from '../ui/VirtualList'
 import { DayHeading, SectionHeading } from './ListHeadings'
-import { ThoughtRow } from './ThoughtRow'
+import { ThoughtRow, type RowExtras } from './ThoughtRow'
 
 export type EmptyLook = ComponentProps<typeof EmptyState>
 
-interface Props {
+interface Props extends RowExtras {
   /** The first rows. More are asked for as the user nears their end. */
   entriesUpTo(limit: number): readonly ListEntry[]
   empty: EmptyLook
-  withPlace?: boolean
   /** The list goes back to its top when this changes. */
   scrollResetKey?: string
   onToggleSection?(section: ListSection): void
@@ -27,15 +26,15 @@ const typeOf = (entry: ListEntry): string => ('type' in entry ? entry.type : 'th
 export function ThoughtList({
   entriesUpTo,
   empty,
-  withPlace,
   scrollResetKey,
   onToggleSection,
+  ...extras
 }: Props): ReactNode {
   const [resting, rest] = useTapRest()
   const [limit, setLimit] = useState(FIRST_ROWS)
   const entries = entriesUpTo(limit)
   const renderEntry = (item: ListEntry): ReactElement => {
-    if (!('type' in item)) return <ThoughtRow thought={item} withPlace={withPlace} onLeave={rest} />
+    if (!('type' in item)) return <ThoughtRow thought={item} {...extras} onLeave={rest} />
     if (item.type === 'day') return <DayHeading start={item.id} thoughts={item.thoughts} />
     if (item.type === 'clear') return <EmptyState inline {...empty} />
     return (

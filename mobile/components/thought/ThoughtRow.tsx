@@ -24,10 +24,17 @@ import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
 
-interface Props {
-  thought: Thought
+export interface RowExtras {
   /** Among search results, where a row must say where it is. */
   withPlace?: boolean
+  /** What to show of the note, where its start is not what matters. */
+  excerptOf?(thought: Thought): string
+  /** The buttons of a deleted thought, which can't be opened or swiped. */
+  actionsOf?(thought: Thought): ReactNode
+}
+
+interface Props extends RowExtras {
+  thought: Thought
   /** Called when a tap makes this row leave, and another slides under the finger. */
   onLeave(): void
 }
@@ -51,6 +58,8 @@ const ACTION_LABELS = ACTIONS.map(({ name, label }) => ({ name, label }))
 export const ThoughtRow = memo(function ThoughtRow({
   thought,
   withPlace,
+  excerptOf,
+  actionsOf,
   onLeave,
 }: Props): ReactNode {
   const styles = useStyles()
@@ -80,7 +89,7 @@ export const ThoughtRow = memo(function ThoughtRow({
             <Text tone={isActive ? 'text' : 'soft'} numberOfLines={3}>
               {title}
             </Text>
-            <Excerpt note={thought.note} lines={1} />
+            <Excerpt note={excerptOf?.(thought) ?? thought.note} lines={1} />
             <SmallPrint thought={thought} withPlace={withPlace} />
           </View>
         </Tap>
@@ -97,6 +106,7 @@ export const ThoughtRow = memo(function ThoughtRow({
             style={styles.reopen}
           />
         )}
+        {thought.deletedAt !== null && actionsOf?.(thought)}
         <View style={styles.rule} />
       </View>
     </Swipeable>

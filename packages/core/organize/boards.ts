@@ -20,17 +20,37 @@ function checked({ name, color }: BoardFields): BoardFields {
   return { name: tidy, color }
 }
 
+const nameKey = (name: string): string => oneLine(name).normalize('NFKC').toLowerCase()
+
+/** The Board of that name, whatever its capitals and spaces. */
+export function boardNamed(boards: Iterable<Board>, name: string): Board | undefined {
+  return [...boards].find(board => nameKey(board.name) === nameKey(name))
+}
+
+/**
+ * The starter names that are not Boards yet. They are offered until the user has as many Boards as
+ * there are starters, or has only Boards of their own.
+ */
+export function unusedStarters(boards: readonly Board[], starters: readonly string[]): string[] {
+  const unused = starters.filter(name => !boardNamed(boards, name))
+  const wentOwnWay = boards.length > 0 && unused.length === starters.length
+  return wentOwnWay || boards.length >= starters.length ? [] : unused
+}
+
 /** The least used swatch, so that new Boards differ without the user choosing. */
 export function freshColor(boards: readonly Board[]): BoardColor {
   const uses = (color: BoardColor): number => boards.filter(board => board.color === color).length
   return BOARD_COLORS.reduce((best, color) => (uses(color) < uses(best) ? color : best))
 }
 
+/** Where a Board has that name already, it is the answer and nothing is written. */
 export function createBoard(
   context: Context,
   fields: BoardFields
 ): { id: string; undo: UndoPatch[] } {
   const { repository, now, newId } = context
+  const existing = boardNamed(repository.list('board'), fields.name)
+  if (existing) return { id: existing.id, undo: [] }
   const sortOrder = 1 + Math.max(-1, ...repository.list('board').map(board => board.sortOrder))
   const createdAt = iso(now())
   const board = { id: newId(), ...checked(fields), sortOrder, createdAt, updatedAt: createdAt }
