@@ -13,7 +13,12 @@ const transformFor = platform => ({
 })
 
 // Jest's resolver doesn't follow this package's pattern of exports.
-const chrono = { '^chrono-node/en$': require.resolve('chrono-node/en') }
+const chrono = Object.fromEntries(
+  ['en', 'de', 'fr', 'es'].map(language => [
+    `^chrono-node/${language}$`,
+    require.resolve(`chrono-node/${language}`),
+  ])
+)
 
 /** Screens and adapters run once as each phone platform, with only native modules mocked. */
 const phone = platform => ({

@@ -7,3 +7,12 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 )
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }))
+jest.mock('expo-clipboard/build/ExpoClipboard', () => {
+  let text = ''
+  const clipboard = {
+    hasStringAsync: async () => text !== '',
+    getStringAsync: async () => text,
+    setStringAsync: async copied => ((text = copied), true),
+  }
+  return { __esModule: true, default: clipboard, clipboardEventName: 'onClipboardChanged' }
+})
