@@ -2,6 +2,7 @@ import { gutter, roomForText, size, space } from '@/constants/scales'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AboveKeyboard } from './keyboard'
 import { Text } from './Text'
 import { themed } from './theme'
 
@@ -11,6 +12,7 @@ interface ScreenProps {
   children?: ReactNode
 }
 
+/** A centred column, clear of the system's bars and of the keyboard. */
 export function Screen({ inTabs, children }: ScreenProps): ReactNode {
   const styles = useStyles()
   const { top, bottom, left, right } = useSafeAreaInsets()
@@ -20,13 +22,14 @@ export function Screen({ inTabs, children }: ScreenProps): ReactNode {
     paddingLeft: left,
     paddingRight: right,
   }
-  return (
+  const page = (
     <View style={[styles.page, insets]}>
       <View role="main" style={styles.column}>
         {children}
       </View>
     </View>
   )
+  return inTabs ? page : <AboveKeyboard style={styles.page}>{page}</AboveKeyboard>
 }
 
 interface HeaderProps {

@@ -1,3 +1,4 @@
+import { ScrollView, View } from 'react-native'
 import { create } from 'zustand'
 import type * as phone from './keyboard'
 
@@ -11,3 +12,16 @@ visualViewport?.addEventListener('resize', function () {
 })
 
 export const useKeyboardHeight: typeof phone.useKeyboardHeight = () => useCovered()
+
+export const AboveKeyboard: typeof phone.AboveKeyboard = ({ style, ...props }) => (
+  <View {...props} style={[style, { paddingBottom: useCovered() }]} />
+)
+
+export const OnKeyboard: typeof phone.OnKeyboard = ({ style, ...props }) => (
+  <View {...props} style={[style, { transform: [{ translateY: -useCovered() }] }]} />
+)
+
+// A browser keeps the cursor in sight by itself.
+export const FieldScroll: typeof phone.FieldScroll = props => (
+  <ScrollView keyboardShouldPersistTaps="handled" {...props} />
+)
