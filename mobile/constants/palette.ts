@@ -13,6 +13,7 @@ const light = {
   caution: '#8A5A00',
   outline: '#74867F',
   hairline: '#DCE6E2',
+  sheetEdge: '#DCE6E2',
   snackbar: '#10201A',
   onSnackbar: '#FFFFFF',
   scrim: '#10201A59',
@@ -31,7 +32,7 @@ export type Scheme = 'light' | 'dark'
 
 const dark: Palette = {
   page: '#000000',
-  sheet: '#101614',
+  sheet: '#000000',
   card: '#101614',
   well: '#1B2421',
   wash: '#0E2E24',
@@ -44,6 +45,7 @@ const dark: Palette = {
   caution: '#EBC069',
   outline: '#70827B',
   hairline: '#26312D',
+  sheetEdge: '#46544F',
   snackbar: '#26312D',
   onSnackbar: '#FFFFFF',
   scrim: '#000000B3',

@@ -5,6 +5,7 @@ export const radius = { sm: 8, md: 12, lg: 16, sheet: 20, pill: 999 } as const
 export const iconSize = { small: 14, medium: 18, large: 24, huge: 48 } as const
 export const size = {
   target: 44,
+  largeChip: 48,
   chip: 36,
   dot: 10,
   tabDot: 4,
@@ -54,6 +55,8 @@ export const typeScale = {
   action: face(15, 20, '600'),
   detail: face(15, 22, '400'),
   chip: face(15, 20, '500'),
+  largeChip: face(17, 24, '500'),
+  notice: face(14, 18, '400'),
   label: face(13, 18, '600'),
   meta: face(13, 18, '400'),
   caption: face(12, 17, '500', CAPTION_GROWTH),

@@ -17,14 +17,7 @@ export function ActionBar({ actions, disabled }: Props): ReactNode {
   return (
     <View style={styles.bar}>
       {actions.map(({ label, glyph, run }) => (
-        <Tap
-          key={label}
-          single
-          label={label}
-          disabled={disabled}
-          onPress={run}
-          style={styles.action}
-        >
+        <Tap key={label} label={label} disabled={disabled} onPress={run} style={styles.action}>
           <Icon glyph={glyph} size="large" tone="text" stroke={1.75} />
           <Text variant="caption" style={styles.label}>
             {label}

@@ -4,9 +4,10 @@ import { useAppearance } from '@/stores/appearance'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from '../ui/keyboard'
+import { noteTouch } from '../ui/tapRule'
 import { SchemeContext } from '../ui/theme'
 
 /** What every screen stands on, the error screen included. */
@@ -19,7 +20,11 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
     <SchemeContext value={scheme}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page, card: page } }}>
         <GestureHandlerRootView style={styles.root}>
-          <KeyboardProvider>{children}</KeyboardProvider>
+          <KeyboardProvider>
+            <View onStartShouldSetResponderCapture={noteTouch} style={styles.root}>
+              {children}
+            </View>
+          </KeyboardProvider>
         </GestureHandlerRootView>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       </ThemeProvider>

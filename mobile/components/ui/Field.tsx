@@ -1,7 +1,7 @@
 import { radius, size, space, type TypeVariant } from '@/constants/scales'
 import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
-import { focusAtEnd, growingProps, returnKeyProps } from './fieldBehavior'
+import { focusAtEnd, focusOnMount, focusProps, growingProps, returnKeyProps } from './fieldBehavior'
 import { typeStyles } from './Text'
 import { themed, usePalette } from './theme'
 
@@ -35,9 +35,8 @@ export function Field({
   useImperativeHandle(ref, () => ({
     focus: () => void (input.current && focusAtEnd(input.current)),
   }))
-  // Within the tap that showed the field, so that no early keystroke is lost.
   useLayoutEffect(() => {
-    if (autoFocus && input.current) focusAtEnd(input.current)
+    if (autoFocus && input.current) focusOnMount(input.current)
   }, [autoFocus])
 
   return (
@@ -47,6 +46,7 @@ export function Field({
       placeholderTextColor={palette.soft}
       cursorColor={palette.accent}
       autoComplete="off"
+      {...focusProps(autoFocus)}
       {...(multiline && growingProps)}
       {...(onReturn && returnKeyProps(onReturn))}
       {...props}

@@ -4,23 +4,16 @@ import { t } from '@/lib/i18n'
 import BottomSheet, { BottomSheetView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import { use, useEffect, useRef, type ReactNode } from 'react'
-import {
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './Button'
-import { useKeyboardHeight } from './keyboard'
+import { FieldScroll, OnKeyboard, useKeyboardHeight } from './keyboard'
 import { coveredProps, useDismissKey, useSheetFocus } from './modality'
 import { SheetContext, useCloseSheet } from './sheetStack'
+import { Tap } from './Tap'
 import { Text } from './Text'
 import { themed } from './theme'
-import { useTapRest } from './useTapRest'
 
 const SLIDE = { duration: duration.sheet, easing: Easing.out(Easing.cubic) }
 const HANDLE_HEIGHT = space.xl
@@ -32,11 +25,13 @@ export function Sheet({ label, children }: { label: string; children: ReactNode 
   const close = useCloseSheet()
   const sheet = useRef<BottomSheet>(null)
   const panel = useRef<View>(null)
-  const [opening] = useTapRest(true)
-  const { height } = useWindowDimensions()
+  const { width, height } = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const keyboard = useKeyboardHeight()
   const onTop = !closing && !covered
+  const risen = Math.max(0, keyboard - insets.bottom)
+  // On a tablet the sheet is a column, and a tap beside it reaches the scrim.
+  const marginHorizontal = Math.max((width - size.column) / 2, insets.left, insets.right)
 
   useDismissKey(onTop, close)
   useSheetFocus(panel, onTop, covered)
@@ -45,47 +40,48 @@ export function Sheet({ label, children }: { label: string; children: ReactNode 
   }, [closing])
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <BottomSheet
-        ref={sheet}
-        // Leaves clipping to the layer, which a focused field can't scroll.
-        detached
-        enablePanDownToClose
-        enableOverDrag={false}
-        enableContentPanningGesture={false}
-        animationConfigs={SLIDE}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backdropComponent={Scrim}
-        backgroundComponent={null}
-        handleComponent={Handle}
-        onClose={close}
-      >
-        <BottomSheetView>
-          <View
-            ref={panel}
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            tabIndex={-1}
-            onAccessibilityEscape={close}
-            {...coveredProps(!onTop)}
-            style={[
-              styles.column,
-              styles.panel,
-              {
-                maxHeight: height - insets.top - HANDLE_HEIGHT - space.sm,
-                paddingBottom: Math.max(keyboard, insets.bottom) + space.sm,
-              },
-            ]}
-          >
-            {children}
-            <View style={[styles.skirt, { height }]} />
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
-      {(opening || closing) && <View style={StyleSheet.absoluteFill} />}
+    <View
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.layer, closing && styles.closing]}
+    >
+      <OnKeyboard style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          ref={sheet}
+          // Leaves clipping to the layer, which a focused field can't scroll.
+          detached
+          enablePanDownToClose
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
+          animationConfigs={SLIDE}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backdropComponent={Scrim}
+          backgroundComponent={Surface}
+          handleComponent={Handle}
+          onClose={close}
+          style={{ marginHorizontal }}
+        >
+          <BottomSheetView>
+            <View
+              ref={panel}
+              collapsable={false}
+              role="dialog"
+              aria-modal
+              aria-label={label}
+              tabIndex={-1}
+              onAccessibilityEscape={close}
+              {...coveredProps(!onTop)}
+              style={{
+                maxHeight: height - risen - insets.top - HANDLE_HEIGHT - space.sm,
+                paddingBottom: insets.bottom + space.sm,
+              }}
+            >
+              {children}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </OnKeyboard>
     </View>
   )
 }
@@ -102,9 +98,7 @@ export function TitledSheet({ title, footer, children }: TitledSheetProps): Reac
   return (
     <Sheet label={title}>
       <SheetHeading title={title} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
+      <FieldScroll contentContainerStyle={styles.body}>{children}</FieldScroll>
       {footer && <View style={styles.body}>{footer}</View>}
     </Sheet>
   )
@@ -138,41 +132,60 @@ export function CloseSheetButton(): ReactNode {
 function Handle(): ReactNode {
   const styles = useStyles()
   return (
-    <View style={[styles.column, styles.handle]}>
+    <View style={styles.handle}>
       <View style={styles.grip} />
     </View>
   )
 }
 
+function Surface(): ReactNode {
+  return <View style={useStyles().surface} />
+}
+
 function Scrim({ animatedIndex, style }: BottomSheetBackdropProps): ReactNode {
+  const styles = useStyles()
   const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }))
   return (
-    <Animated.View aria-hidden style={[style, useStyles().scrim, fade]}>
-      <Pressable tabIndex={-1} onPress={useCloseSheet()} style={StyleSheet.absoluteFill} />
+    <Animated.View aria-hidden style={[style, styles.scrim, fade]}>
+      <Tap
+        label={null}
+        role="none"
+        tabIndex={-1}
+        android_disableSound
+        onPress={useCloseSheet()}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={null}
+      />
     </Animated.View>
   )
 }
 
+// Reaches under the keyboard, and under a sheet whose content has just become shorter.
+const OVERHANG = -1000
+
 const useStyles = themed(palette => ({
   layer: { overflow: Platform.OS === 'web' ? ('clip' as 'hidden') : 'hidden' },
-  scrim: { backgroundColor: palette.scrim },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
-  panel: { backgroundColor: palette.sheet },
-  // Fills the gap under a sheet whose content has just become shorter.
-  skirt: { position: 'absolute', top: '100%', width: '100%', backgroundColor: palette.sheet },
-  handle: {
-    height: HANDLE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+  closing: { pointerEvents: 'box-only' },
+  scrim: { bottom: OVERHANG, backgroundColor: palette.scrim },
+  surface: {
+    position: 'absolute',
+    top: 0,
+    bottom: OVERHANG,
+    // On a phone the edge shows only along the top.
+    left: -StyleSheet.hairlineWidth,
+    right: -StyleSheet.hairlineWidth,
+    borderRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.sheetEdge,
     backgroundColor: palette.sheet,
+    pointerEvents: 'none',
   },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: {
     width: size.chip,
     height: space.xs,
     borderRadius: radius.pill,
-    backgroundColor: palette.hairline,
+    backgroundColor: palette.sheetEdge,
   },
   heading: {
     minHeight: size.target,

@@ -11,7 +11,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const covered = useDeferredValue(top !== undefined)
   return (
     <>
-      <View style={styles.app} {...coveredProps(covered)}>
+      {/* Never flattened: hiding it would then move the navigator to a new native parent. */}
+      <View collapsable={false} style={styles.app} {...coveredProps(covered)}>
         {children}
       </View>
       {sheets.map(({ id, closing, element }) => (

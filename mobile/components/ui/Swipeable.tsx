@@ -1,17 +1,13 @@
-import { duration } from '@/constants/motion'
 import { space } from '@/constants/scales'
-import { lightHaptic } from '@/lib/haptics'
 import type { LucideIcon } from 'lucide-react-native'
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import { use, useLayoutEffect, useState, type ReactNode } from 'react'
+import { Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import Animated from 'react-native-reanimated'
 import { Icon } from './Icon'
-import { TapsHeld } from './Tap'
+import { SwipeArea, SwipeAreaContext } from './SwipeArea'
+import type { Side, SwipePhase } from './swipeTracker'
 import { Text } from './Text'
 import { themed } from './theme'
-import { useNoFling } from './useNoFling'
 
 export interface SwipeAction {
   label: string
@@ -25,117 +21,81 @@ interface Props {
   toRight: SwipeAction
   toLeft: SwipeAction
   enabled?: boolean
+  /** Its corners also shape the action that shows beneath. */
   style?: StyleProp<ViewStyle>
+  /** Opaque, since it slides over the action. */
   children: ReactNode
 }
 
-type Phase = { direction: 1 | -1; armed: boolean } | null
+const takeTouch = (): true => true
 
-const THRESHOLD = 88
-const SLOP = 12
-// A flick counts for the distance it would cover in this many seconds.
-const FLICK_REACH = 0.06
-const OFF_SCREEN = 480
+export function Swipeable(props: Props): ReactNode {
+  const row = <Row {...props} />
+  return use(SwipeAreaContext) ? row : <SwipeArea>{row}</SwipeArea>
+}
 
-export function Swipeable({
-  subject,
-  toRight,
-  toLeft,
-  enabled = true,
-  style,
-  children,
-}: Props): ReactNode {
-  const offset = useSharedValue(0)
-  const zone = useSharedValue(0)
-  const grabbed = useSharedValue<string | null>(null)
-  const [phase, setPhase] = useState<Phase>(null)
+/** A row or card in a `SwipeArea`. */
+function Row({ subject, toRight, toLeft, enabled = true, style, children }: Props): ReactNode {
+  const { tracker, slide } = use(SwipeAreaContext)!
+  const [phase, setPhase] = useState<SwipePhase | null>(null)
+  // An animation leaves its last values on a view, so each swipe ends with a new one.
+  const [swipes, setSwipes] = useState(0)
+  useLayoutEffect(() => () => tracker.forget(subject), [tracker, subject])
 
-  const frame = useRef<View>(null)
-  useNoFling(frame)
-
-  // Lists reuse this view for another row.
-  useLayoutEffect(() => {
-    grabbed.set(null)
-    offset.set(0)
-  }, [subject, grabbed, offset])
-
-  const enterZone = (next: number): void => {
-    const armed = Math.abs(next) === 2
-    if (armed) lightHaptic()
-    setPhase({ direction: next > 0 ? 1 : -1, armed })
+  const actionTo = (side: Side): SwipeAction => (side > 0 ? toRight : toLeft)
+  const show = (next: SwipePhase | null): void => {
+    setPhase(next)
+    if (!next) setSwipes(count => count + 1)
   }
-  const settle = (direction: number, swiped: string | null): void => {
-    if (direction !== 0 && swiped !== null) (direction > 0 ? toRight : toLeft).run(swiped)
-    setPhase(null)
+  const offer = (): false => {
+    if (enabled) tracker.touch({ subject, show, act: side => actionTo(side).run(subject) })
+    return false
   }
-  useLayoutEffect(() => {
-    if (!phase) offset.set(0)
-  }, [phase, offset])
-
-  const pan = Gesture.Pan()
-    .enabled(enabled)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(() => {
-      grabbed.set(subject)
-      zone.set(0)
-    })
-    .onUpdate(({ translationX }) => {
-      if (grabbed.get() === null) return
-      offset.set(translationX)
-      // React hears only when the side or the threshold is crossed.
-      const next = (translationX < 0 ? -1 : 1) * (Math.abs(translationX) >= THRESHOLD ? 2 : 1)
-      if (next !== zone.get()) scheduleOnRN(enterZone, next)
-      zone.set(next)
-    })
-    .onEnd(({ translationX, velocityX }, finished) => {
-      const swiped = grabbed.get()
-      const side = translationX < 0 ? -1 : 1
-      const reach = side * (translationX + velocityX * FLICK_REACH)
-      const meant = Math.abs(translationX) >= THRESHOLD / 2 && reach >= THRESHOLD
-      const direction = finished && meant && swiped !== null ? side : 0
-      offset.set(
-        withTiming(direction * OFF_SCREEN, { duration: duration.quick }, () =>
-          scheduleOnRN(settle, direction, swiped)
-        )
-      )
-    })
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }))
-
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View ref={frame} collapsable={false} style={[styles.frame, style]}>
-        {phase && <Underlay action={phase.direction > 0 ? toRight : toLeft} {...phase} />}
-        <Animated.View style={slide}>
-          <TapsHeld value={phase !== null}>{children}</TapsHeld>
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <Animated.View
+      key={swipes}
+      onStartShouldSetResponderCapture={offer}
+      // So that no button inside goes on looking pressed.
+      onMoveShouldSetResponderCapture={phase ? takeTouch : undefined}
+      style={[styles.row, style, phase && slide]}
+    >
+      {phase && (
+        <Underlay
+          {...phase}
+          action={actionTo(phase.side)}
+          borderRadius={StyleSheet.flatten(style)?.borderRadius}
+        />
+      )}
+      {children}
+    </Animated.View>
   )
 }
 
-function Underlay({
-  action,
-  direction,
-  armed,
-}: { action: SwipeAction } & NonNullable<Phase>): ReactNode {
+type UnderlayProps = SwipePhase & Pick<ViewStyle, 'borderRadius'> & { action: SwipeAction }
+
+function Underlay({ action, side, armed, borderRadius }: UnderlayProps): ReactNode {
+  const { stay } = use(SwipeAreaContext)!
   const looks = useUnderlayStyles()
-  const tone = direction > 0 ? (armed ? 'onFill' : 'accent') : armed ? 'onSnackbar' : 'soft'
+  const tone = side > 0 ? (armed ? 'onFill' : 'accent') : armed ? 'onSnackbar' : 'soft'
   const ground =
-    direction > 0
-      ? [looks.right, armed && looks.rightArmed]
-      : [looks.left, armed && looks.leftArmed]
+    side > 0 ? [looks.right, armed && looks.rightArmed] : [looks.left, armed && looks.leftArmed]
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, looks.underlay, ground]}>
+    <Animated.View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, looks.underlay, ground, { borderRadius }, stay]}
+    >
       <Icon glyph={action.glyph} tone={tone} />
       <Text variant="action" tone={tone}>
         {action.label}
       </Text>
-    </View>
+    </Animated.View>
   )
 }
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden' } })
+const styles = StyleSheet.create({
+  // A browser's scroller would take sideways drags too, whatever the area around it says.
+  row: Platform.select({ web: { touchAction: 'pan-y' } as ViewStyle, default: {} }),
+})
 
 const useUnderlayStyles = themed(palette => ({
   underlay: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },

@@ -1,19 +1,20 @@
 import { PRESSED_SCALE } from '@/constants/motion'
-import { createContext, use, useRef, useState, type ReactNode } from 'react'
+import { createContext, use, useLayoutEffect, useRef, type ReactNode } from 'react'
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
-import { useTapRest } from './useTapRest'
+import { acceptTap, isTouchSpent, spendTouch } from './tapRule'
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Null lets the visible text speak. */
   label: string | null
   onPress(): void
-  /** Counts a double tap as one. For controls that act on whatever comes next. */
+  /** @deprecated Every control counts a double tap as one. */
   single?: boolean
   /** For a button that stays on, such as the chosen chip. */
   on?: boolean
@@ -22,41 +23,41 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   children?: ReactNode
 }
 
-/** True during a swipe: with a mouse, letting go would otherwise count as a tap. */
-export const TapsHeld = createContext(false)
+const Subject = createContext<string | undefined>(undefined)
 
-/** What the controls inside act on. If it changes under the finger, the tap is dropped. */
-export const TapSubject = createContext<string | undefined>(undefined)
+/**
+ * Around controls that stay put while what they act on moves on, as in Sort. Quick taps on them
+ * all count, and one whose subject changes under the finger doesn't.
+ */
+export function TapSubject({
+  value,
+  children,
+}: {
+  value?: string
+  children: ReactNode
+}): ReactNode {
+  useLayoutEffect(() => void spendTouch(), [value])
+  return <Subject value={value}>{children}</Subject>
+}
+
+/** A browser would click whatever the long press has just put under the finger. */
+function preventClick(event: GestureResponderEvent): void {
+  if (isTouchSpent() && event.cancelable) event.preventDefault()
+}
 
 /** The base of everything that can be pressed. */
 export function Tap({
   label,
   onPress,
   onLongPress,
-  single,
+  single: _,
   on,
   style,
-  pressedStyle,
+  pressedStyle = styles.pressed,
   ...props
 }: TapProps): ReactNode {
-  const held = use(TapsHeld)
-  const subject = use(TapSubject)
-  const aimedAt = useRef<string | undefined>(undefined)
-  const [pressed, setPressed] = useState(false)
-  const [resting, rest] = useTapRest()
-  const heldLong = useRef(false)
-  const longPress: TapProps['onLongPress'] = event => {
-    if (held) return
-    heldLong.current = true
-    onLongPress?.(event)
-  }
-  const press = (): void => {
-    const missed = (aimedAt.current ?? subject) !== subject
-    aimedAt.current = undefined
-    if (held || missed) return
-    if (single) rest()
-    onPress()
-  }
+  const control = useRef(null)
+  const showing = use(Subject) ?? props['aria-checked'] ?? props['aria-expanded'] ?? on
   return (
     <Pressable
       role="button"
@@ -64,24 +65,10 @@ export function Tap({
       aria-pressed={on}
       accessibilityState={{ selected: on }}
       {...props}
-      onPress={press}
-      onLongPress={onLongPress && longPress}
-      onTouchEnd={event => {
-        // A browser would click whatever the long press has just put under the finger.
-        if (heldLong.current && event.cancelable) event.preventDefault()
-        heldLong.current = false
-      }}
-      onPressIn={() => {
-        aimedAt.current = subject
-        setPressed(true)
-      }}
-      onPressOut={() => setPressed(false)}
-      style={[
-        style,
-        pressed && !held && (pressedStyle ?? styles.pressed),
-        props.disabled && styles.disabled,
-        resting && styles.resting,
-      ]}
+      onPress={event => acceptTap(event, { control, showing }) && onPress()}
+      onLongPress={onLongPress && (event => spendTouch() && onLongPress(event))}
+      onTouchEnd={onLongPress ? preventClick : undefined}
+      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
     />
   )
 }
@@ -89,5 +76,4 @@ export function Tap({
 const styles = StyleSheet.create({
   pressed: { transform: [{ scale: PRESSED_SCALE }], opacity: 0.8 },
   disabled: { opacity: 0.45 },
-  resting: { pointerEvents: 'none' },
 })

@@ -1,5 +1,7 @@
 import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
-import { FlatList } from 'react-native'
+import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native'
+import { FieldScroll } from './keyboard'
+import { SwipeArea } from './SwipeArea'
 
 interface Props<T> {
   items: readonly T[]
@@ -7,7 +9,7 @@ interface Props<T> {
   renderItem(item: T, index: number): ReactElement
   /** @deprecated Rows no longer share views. */
   kindOf?(item: T): string
-  /** Its rows are text fields, which keep the keyboard when anything else is tapped. */
+  /** Its rows are text fields, and it is only as tall as they are. Otherwise they can be swiped. */
   editable?: boolean
   header?: ReactElement
   footer?: ReactElement
@@ -18,9 +20,12 @@ interface Props<T> {
 }
 
 const idOf = ({ id }: { id: string }): string => id
+const scrollFields = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
+  <FieldScroll {...props} />
+)
 
 const FIRST_ROWS = 12
-const SCREENS_MOUNTED = 4
+const SCREENS_MOUNTED = 3
 // Few enough that drawing them never holds up a tap.
 const ROWS_PER_BATCH = 6
 
@@ -42,7 +47,7 @@ export function VirtualList<T extends { id: string }>({
       list.current?.scrollToOffset({ offset: 0, animated: false })
     shownKey.current = scrollResetKey
   }, [scrollResetKey])
-  return (
+  const rows = (
     <FlatList
       ref={list}
       data={items}
@@ -58,7 +63,11 @@ export function VirtualList<T extends { id: string }>({
       onEndReached={onNearEnd}
       onEndReachedThreshold={SCREENS_MOUNTED}
       keyboardShouldPersistTaps={editable ? 'always' : 'handled'}
+      renderScrollComponent={editable ? scrollFields : undefined}
       contentContainerStyle={{ paddingBottom }}
     />
   )
+  return editable ? rows : <SwipeArea style={styles.fill}>{rows}</SwipeArea>
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -9,5 +9,12 @@ export function focusAtEnd(input: TextInput): void {
   input.focus()
 }
 
+/** Android ignores `focus()` until the view is attached, so a new field must focus itself. */
+export function focusProps(autoFocus: boolean | undefined): TextInputProps {
+  return { autoFocus }
+}
+
+export function focusOnMount(_input: TextInput): void {}
+
 /** A field that wraps starts one line high and grows. */
 export const growingProps: TextInputProps = { multiline: true }

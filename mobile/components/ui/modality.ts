@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, type RefObject } from 'react'
 import { BackHandler, Keyboard, type View, type ViewProps } from 'react-native'
 
 /** Takes a view out of reach of screen readers and the keyboard while a sheet covers it. */
@@ -25,8 +25,8 @@ export function useSheetFocus(
   onTop: boolean,
   covered: boolean
 ): void {
-  useEffect(() => {
-    // A sheet that covers this one may have just focused a field of its own.
+  // Before the sheet that it uncovers takes the cursor back.
+  useLayoutEffect(() => {
     if (!onTop && !covered) Keyboard.dismiss()
   }, [onTop, covered])
 }

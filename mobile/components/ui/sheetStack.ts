@@ -1,5 +1,6 @@
 import { duration } from '@/constants/motion'
 import { createContext, use, type ReactElement } from 'react'
+import { Keyboard } from 'react-native'
 import { create } from 'zustand'
 
 export interface SheetEntry {
@@ -17,24 +18,25 @@ let lastId = 0
 
 /** Shows an element that renders a `Sheet`, above any that are open. Asking twice opens one. */
 export function openSheet(element: ReactElement): void {
-  useSheetStack.setState(({ sheets }) => {
-    const isOpen = sheets.some(
-      sheet =>
-        !sheet.closing && sheet.element.type === element.type && sheet.element.key === element.key
-    )
-    return { sheets: isOpen ? sheets : [...sheets, { id: ++lastId, element, closing: false }] }
-  })
+  const { sheets } = useSheetStack.getState()
+  const isOpen = sheets.some(
+    sheet =>
+      !sheet.closing && sheet.element.type === element.type && sheet.element.key === element.key
+  )
+  if (isOpen) return
+  // Typing must not go on in a field that the sheet covers.
+  Keyboard.dismiss()
+  useSheetStack.setState({ sheets: [...sheets, { id: ++lastId, element, closing: false }] })
 }
 
 function closeSheet(id: number): void {
   useSheetStack.setState(({ sheets }) => ({
     sheets: sheets.map(sheet => (sheet.id === id ? { ...sheet, closing: true } : sheet)),
   }))
-  // It outlasts its slide, to catch the second half of a double tap.
   setTimeout(
     () =>
       useSheetStack.setState(({ sheets }) => ({ sheets: sheets.filter(sheet => sheet.id !== id) })),
-    duration.doubleTap
+    duration.sheet
   )
 }
 

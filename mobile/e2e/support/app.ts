@@ -1,4 +1,5 @@
 import { expect, test as base, type Locator, type Page } from '@playwright/test'
+import { duration, SAME_SPOT } from '../../constants/motion'
 import { NOW, seed, storedRecords } from './records'
 
 export { expect }
@@ -6,6 +7,7 @@ export { expect }
 /** The app as a user meets it: by its labels, with a finger. */
 export class App {
   taps = 0
+  private lastTap = { x: 0, y: 0, time: 0 }
   constructor(readonly page: Page) {}
 
   async open(address = '/', data?) {
@@ -35,11 +37,22 @@ export class App {
   }
   row = (title: string) => this.rows.filter({ has: this.page.getByText(title, { exact: true }) })
 
-  async tap(target: string | RegExp | Locator) {
+  /** A tap of its own, late enough not to be the second half of a double tap. */
+  async tap(given: string | RegExp | Locator) {
     this.taps++
-    await (
-      typeof target === 'string' || target instanceof RegExp ? this.button(target) : target
-    ).tap()
+    const target = typeof given === 'string' || given instanceof RegExp ? this.button(given) : given
+    await this.aim(target)
+    await target.tap()
+    this.lastTap.time = Date.now()
+  }
+
+  private async aim(target: Locator) {
+    const { x, y } = await this.centre(target)
+    const isNear = Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 2 * SAME_SPOT
+    const left = this.lastTap.time + duration.doubleTap + 10 - Date.now()
+    if (isNear && left > 0) await this.page.waitForTimeout(left)
+    this.lastTap = { x, y, time: Date.now() }
+    return { x, y }
   }
 
   async pressReturn() {
@@ -92,10 +105,25 @@ export class App {
     this.touch(target, { by: [side === 'left' ? -160 : 160, 0] })
   longPress = (target: Locator) => this.touch(target, { hold: 800 })
 
-  async doubleTap(target: Locator) {
-    const { x, y } = await this.centre(target)
-    await this.page.mouse.dblclick(x, y, { delay: 30 })
+  /** Touches at one spot, `gap` ms from each lift to the next, however busy the machine is. */
+  async tapQuickly(target: Locator, { times = 2, gap = 150 }) {
+    const { x, y } = await this.aim(target)
+    const cdp = await this.page.context().newCDPSession(this.page)
+    let time = Date.now()
+    const send = async (type, touchPoints, after) => {
+      time += after
+      await this.page.waitForTimeout(Math.max(0, time - Date.now()))
+      await cdp.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: time / 1000 })
+    }
+    for (let tap = 0; tap < times; tap++) {
+      await send('touchStart', [{ x, y }], tap && gap)
+      await send('touchEnd', [], 30)
+    }
+    await cdp.detach()
+    this.lastTap.time = Date.now()
   }
+
+  doubleTap = (target: Locator) => this.tapQuickly(target, { gap: 30 })
 
   /** The first line of each row, from the top of the list down. */
   titles = () =>
@@ -142,7 +170,14 @@ export const test = base.extend<{ app: App }>({
       if (/^http/.test(request.url()) && !request.url().startsWith(baseURL))
         faults.push(request.url())
     })
+    // The test's clock would stamp an event when it is first read, rather than when it happened.
+    await context.addInitScript(() => {
+      window.eventTime = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp')
+    })
     await context.clock.install({ time: NOW })
+    await context.addInitScript(() => {
+      Object.defineProperty(Event.prototype, 'timeStamp', window.eventTime)
+    })
     await run(new App(page))
     expect(faults).toEqual([])
   },
