@@ -8,7 +8,9 @@ import Leaf from 'lucide-react-native/icons/leaf'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import Animated from 'react-native-reanimated'
 import { Icon } from '../ui/Icon'
+import { useEasing } from '../ui/motion'
 import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
@@ -23,8 +25,15 @@ const TABS: { name: string; glyph: LucideIcon; label: string }[] = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles()
   const current = state.routes[state.index]?.name
+  const place = TABS.findIndex(({ name }) => name === current)
+  const glide = useEasing('transform')
+  const clear = {
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  }
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, clear]}>
       <View role="tablist" aria-label={t('common.tabs')} style={styles.tabs}>
         {TABS.map(({ name, glyph, label }) => {
           const selected = name === current
@@ -42,10 +51,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text variant="caption" tone={tone} style={styles.label}>
                 {label}
               </Text>
-              <View style={[styles.dot, selected && styles.dotOn]} />
             </Tap>
           )
         })}
+        <Animated.View
+          aria-hidden
+          style={[styles.dotLane, { transform: [{ translateX: `${place * 100}%` }] }, glide]}
+        >
+          <View style={styles.dot} />
+        </Animated.View>
       </View>
     </View>
   )
@@ -63,10 +77,23 @@ const useStyles = themed(palette => ({
     minHeight: size.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.xs + size.tabDot,
     borderRadius: radius.md,
   },
   label: { maxWidth: '100%', textAlign: 'center' },
-  dot: { width: size.tabDot, height: size.tabDot, borderRadius: radius.pill },
-  dotOn: { backgroundColor: palette.accent },
+  dotLane: {
+    position: 'absolute',
+    left: 0,
+    bottom: space.xs,
+    width: `${100 / TABS.length}%`,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  dot: {
+    width: size.tabDot,
+    height: size.tabDot,
+    borderRadius: radius.pill,
+    backgroundColor: palette.accent,
+  },
 }))

@@ -5,11 +5,11 @@ import { View } from 'react-native'
 import { Icon } from './Icon'
 import { themed } from './theme'
 
-/** The picture of a checkbox. The row or button around it carries the role. */
-export function CheckMark({ checked }: { checked: boolean }): ReactNode {
+/** The picture of a checkbox, round for Done. The row or button around it carries the role. */
+export function CheckMark({ checked, round }: { checked: boolean; round?: boolean }): ReactNode {
   const styles = useStyles()
   return (
-    <View style={[styles.box, checked && styles.checked]}>
+    <View style={[styles.box, round && styles.round, checked && styles.checked]}>
       {checked && <Icon glyph={Check} size="small" tone="onFill" stroke={3} />}
     </View>
   )
@@ -25,5 +25,6 @@ const useStyles = themed(palette => ({
     borderWidth: size.border,
     borderColor: palette.outline,
   },
+  round: { borderRadius: radius.pill },
   checked: { backgroundColor: palette.fill, borderColor: palette.fill },
 }))

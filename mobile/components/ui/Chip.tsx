@@ -12,6 +12,8 @@ interface Props extends Omit<TapProps, 'children'> {
   /** An outline marks a suggestion. It never changes the chip's size, so neighbours stay put. */
   outlined?: boolean
   small?: boolean
+  /** For a screen's main action, as in Sort. */
+  large?: boolean
 }
 
 const MAX_WIDTH = 260
@@ -22,6 +24,7 @@ export function Chip({
   trailing,
   outlined,
   small,
+  large,
   style,
   ...props
 }: Props): ReactNode {
@@ -32,13 +35,14 @@ export function Chip({
         style={[
           styles.chip,
           small && styles.small,
+          large && styles.large,
           outlined && styles.outlined,
           props.on && styles.on,
         ]}
       >
         {leading}
         <Text
-          variant={small ? 'label' : 'chip'}
+          variant={small ? 'label' : large ? 'largeChip' : 'chip'}
           tone={props.on || outlined ? 'accent' : 'text'}
           numberOfLines={small ? 2 : undefined}
           style={styles.text}
@@ -74,6 +78,12 @@ const useStyles = themed(palette => ({
     backgroundColor: palette.well,
   },
   small: { minHeight: size.chip - space.xs },
+  large: {
+    minHeight: size.largeChip,
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderRadius: size.largeChip / 2,
+  },
   outlined: { borderColor: palette.accent, borderStyle: 'dashed', backgroundColor: 'transparent' },
   on: { backgroundColor: palette.wash, borderColor: palette.accent, borderStyle: 'solid' },
   text: { flexShrink: 1 },

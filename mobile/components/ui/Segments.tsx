@@ -1,6 +1,8 @@
 import { radius, size, space } from '@/constants/scales'
-import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useState, type ReactNode } from 'react'
+import { View, type LayoutRectangle } from 'react-native'
+import Animated from 'react-native-reanimated'
+import { useEasing } from './motion'
 import { Tap } from './Tap'
 import { Text } from './Text'
 import { themed } from './theme'
@@ -19,8 +21,22 @@ export function Segments<T extends string>({
   onChange,
 }: Props<T>): ReactNode {
   const styles = useStyles()
+  // Measured, since large text wraps the segments onto more lines.
+  const [places, setPlaces] = useState<Partial<Record<T, LayoutRectangle>>>({})
+  const place = places[value]
+  const glide = useEasing(['left', 'top', 'width'])
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
+      {place && (
+        <Animated.View
+          style={[
+            styles.thumb,
+            styles.chosen,
+            { left: place.x, top: place.y, width: place.width, height: place.height },
+            glide,
+          ]}
+        />
+      )}
       {options.map(option => (
         <Tap
           key={option.value}
@@ -28,7 +44,10 @@ export function Segments<T extends string>({
           aria-checked={option.value === value}
           label={option.label}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, option.value === value && styles.chosen]}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setPlaces(known => ({ ...known, [option.value]: layout }))
+          }
+          style={[styles.segment, !place && option.value === value && styles.chosen]}
         >
           <Text variant="action" tone={option.value === value ? 'accent' : 'soft'}>
             {option.label}
@@ -57,5 +76,6 @@ const useStyles = themed(palette => ({
     borderWidth: size.border,
     borderColor: 'transparent',
   },
+  thumb: { position: 'absolute', borderRadius: radius.md, borderWidth: size.border },
   chosen: { backgroundColor: palette.wash, borderColor: palette.accent },
 }))
