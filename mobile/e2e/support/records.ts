@@ -62,3 +62,16 @@ export async function seed(page, entries) {
     entries
   )
 }
+
+/** Records that are stored and not deleted, finished ones included, newest first. */
+export function readStored(page, kind = 'thought') {
+  return page.evaluate(
+    prefix =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(prefix))
+        .map(key => JSON.parse(localStorage[key]))
+        .filter(record => record.deletedAt === null)
+        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    `thoughts\\${kind}/`
+  )
+}

@@ -1,6 +1,6 @@
 import type { Reminder, Thought } from '../model/records'
 import { iso } from '../model/time'
-import { boardOf, readCatalog } from '../organize/catalog'
+import { boardOf, newestFirst, readCatalog } from '../organize/catalog'
 import type { Context } from '../ports/context'
 import { BACKUP_VERSION } from './format'
 
@@ -12,7 +12,8 @@ function stateOf(reminder: Reminder, thought: Thought, now: string): Reminder['s
 
 /** Fields are named one by one, so that an internal field can never slip into the file. */
 export function exportBackup({ repository, now }: Context): string {
-  const { boards, thoughts, reminders } = readCatalog(repository)
+  const { boards, reminders } = readCatalog(repository)
+  const thoughts = repository.list('thought').sort(newestFirst)
   const exportedAt = iso(now())
   const file = {
     version: BACKUP_VERSION,

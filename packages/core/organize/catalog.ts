@@ -4,8 +4,11 @@ import type { Change, Repository } from '../ports/repository'
 
 /** An immutable view of everything not deleted. Parts that a write didn't touch keep identity. */
 export interface Catalog {
-  /** Newest first. */
+  /** The open ones, newest first. The others are in `History`. */
   thoughts: readonly Thought[]
+  /** How many thoughts are finished, by Board. Null is the Inbox. */
+  finishedCounts: ReadonlyMap<string | null, number>
+  /** Finds finished ones too. */
   findThought(id: string): Thought | undefined
   /** By id, iterating in the user's order. */
   boards: ReadonlyMap<string, Board>
@@ -13,7 +16,7 @@ export interface Catalog {
   reminders: ReadonlyMap<string, Reminder>
 }
 
-function newestFirst(a: Thought, b: Thought): number {
+export function newestFirst(a: Thought, b: Thought): number {
   return compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id)
 }
 
@@ -28,9 +31,21 @@ function readReminders(repository: Repository): Catalog['reminders'] {
   return new Map(repository.list('reminder').map(reminder => [reminder.thoughtId, reminder]))
 }
 
+const isOpen = (thought: Thought): boolean => thought.status === 'active'
+
+function countFinished(repository: Repository): Catalog['finishedCounts'] {
+  const counts = new Map<string | null, number>()
+  for (const { boardId, status } of repository.list('thought')) {
+    const place = boardId && repository.get('board', boardId) ? boardId : null
+    if (status === 'done') counts.set(place, (counts.get(place) ?? 0) + 1)
+  }
+  return counts
+}
+
 export function readCatalog(repository: Repository): Catalog {
   return {
-    thoughts: repository.list('thought').sort(newestFirst),
+    thoughts: repository.list('thought').filter(isOpen).sort(newestFirst),
+    finishedCounts: countFinished(repository),
     findThought: id => repository.get('thought', id),
     boards: readBoards(repository),
     reminders: readReminders(repository),
@@ -42,7 +57,10 @@ function mergeThoughts(
   changedIds: Set<string>,
   repository: Repository
 ): Thought[] {
-  const fresh = [...changedIds].flatMap(id => repository.get('thought', id) ?? []).sort(newestFirst)
+  const fresh = [...changedIds]
+    .flatMap(id => repository.get('thought', id) ?? [])
+    .filter(isOpen)
+    .sort(newestFirst)
   const merged: Thought[] = []
   let next = 0
   for (const thought of sorted) {
@@ -66,6 +84,7 @@ export function updateCatalog(
     thoughts: touched('thought')
       ? mergeThoughts(catalog.thoughts, thoughtIds, repository)
       : catalog.thoughts,
+    finishedCounts: countFinished(repository),
     boards: touched('board') ? readBoards(repository) : catalog.boards,
     reminders: touched('reminder') ? readReminders(repository) : catalog.reminders,
   }

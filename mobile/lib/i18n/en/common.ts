@@ -33,7 +33,7 @@ export const userError = {
   rowTooLong_one: 'One row is {{count, number}} character too long. Shorten it to save.',
   rowTooLong_other: 'One row is {{count, number}} characters too long. Shorten it to save.',
   inputTooLong:
-    'That text has {{count, number}} characters, and the limit is {{input, number}}, so it wasn’t added.',
+    'That text is too long: the limit is {{input, number}} characters, so it wasn’t added.',
   tooManyRows: 'That makes {{count, number}} rows, and a list can have up to {{listRows, number}}.',
   boardNameEmpty: 'Give the Board a name.',
   boardNameTooLong: 'A name can have {{boardName}} characters. This is {{count, number}} over.',
