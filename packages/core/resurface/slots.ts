@@ -1,8 +1,8 @@
 import type { Thought } from '../model/records'
-import { DAY, iso } from '../model/time'
+import { iso } from '../model/time'
 import type { Catalog } from '../organize/catalog'
 import type { Context } from '../ports/context'
-import { ringsAt } from '../reminders/reminder'
+import { dueAt } from './due'
 import { snoozedAt } from './snooze'
 
 /**
@@ -22,14 +22,13 @@ function eligibleAt(now: number): (thought: Thought) => boolean {
 function nextUp(catalog: Catalog, now: number, count: number, taken: Set<string>): Thought[] {
   const isEligible = eligibleAt(now)
   const present = iso(now)
-  const soon = iso(now + DAY)
+  const isDue = dueAt(now)
   const best: { thought: Thought; due: boolean; shown: string }[] = []
   // Oldest first, so that a tie is settled by the order of arrival.
   for (let index = catalog.thoughts.length - 1; index >= 0; index--) {
     const thought = catalog.thoughts[index]!
     if (!isEligible(thought) || taken.has(thought.id)) continue
-    const reminder = catalog.reminders.get(thought.id)
-    const due = !!reminder && reminder.fireAt <= soon && ringsAt(thought, reminder, now) !== null
+    const due = isDue(thought, catalog.reminders.get(thought.id))
     const last = thought.lastSurfacedAt
     const shown = last !== null && last <= present ? last : ''
     let place = best.length

@@ -6,9 +6,17 @@ const DAYS_AWAY = [1, 3, 7, 14]
 // No Not now reaches this far, so anything later was written under a wrong clock.
 const LONGEST_SNOOZE = 15 * DAY
 
+function daysAway(notNowCount: number): number {
+  return DAYS_AWAY[Math.min(notNowCount, DAYS_AWAY.length) - 1] ?? 1
+}
+
 export function returnTime(notNowCount: number, now: number): string {
-  const days = DAYS_AWAY[Math.min(notNowCount, DAYS_AWAY.length) - 1] ?? 1
-  return dayjs(now).add(days, 'day').toISOString()
+  return dayjs(now).add(daysAway(notNowCount), 'day').toISOString()
+}
+
+/** When Not now was last chosen, worked back from the time of the return. */
+export function deferredAt({ snoozeUntil, notNowCount }: Thought): string | null {
+  return snoozeUntil && dayjs(snoozeUntil).subtract(daysAway(notNowCount), 'day').toISOString()
 }
 
 /** Returns a test, so that a pass over many thoughts formats the time once. */
