@@ -1,6 +1,7 @@
+import { graphemeSegments } from 'unicode-segmenter/grapheme'
 import { oneLine } from '../capture/text/plainText'
 import { LIMITS } from '../model/limits'
-import { BOARD_COLORS, type Board, type BoardColor } from '../model/records'
+import { BOARD_COLORS, type Board, type BoardColor, type Thought } from '../model/records'
 import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
@@ -35,6 +36,27 @@ export function unusedStarters(boards: readonly Board[], starters: readonly stri
   const unused = starters.filter(name => !boardNamed(boards, name))
   const wentOwnWay = boards.length > 0 && unused.length === starters.length
   return wentOwnWay || boards.length >= starters.length ? [] : unused
+}
+
+/** The first whole character of a name, which may be an emoji. */
+export function initialOf(name: string): string {
+  const [first] = graphemeSegments(name)
+  return first?.segment.toUpperCase() ?? ''
+}
+
+const NEWEST_SHOWN = 3
+
+/** By Board, how many of these thoughts it holds and the first few of them. */
+export function summarizeBoards(
+  thoughts: readonly Thought[]
+): Map<string | null, { count: number; newest: Thought[] }> {
+  const summaries: ReturnType<typeof summarizeBoards> = new Map()
+  for (const thought of thoughts) {
+    let summary = summaries.get(thought.boardId)
+    if (!summary) summaries.set(thought.boardId, (summary = { count: 0, newest: [] }))
+    if (summary.count++ < NEWEST_SHOWN) summary.newest.push(thought)
+  }
+  return summaries
 }
 
 /** The least used swatch, so that new Boards differ without the user choosing. */

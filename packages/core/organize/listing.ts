@@ -4,14 +4,16 @@ import { compareText } from '../model/time'
 import { snoozedAt } from '../resurface/snooze'
 import { boardOf, type Catalog } from './catalog'
 
-/** The thoughts of the Inbox or of one Board, newest first. */
+/** The open thoughts of the Inbox or of one Board, newest first. */
 export interface ThoughtGroups {
   current: Thought[]
   later: Thought[]
-  done: Thought[]
+  /** Finished thoughts are only counted until their section is opened. */
+  doneCount: number
 }
 
 export type ListSection = 'later' | 'done'
+export type OpenSections = Record<ListSection, boolean>
 
 export type ListEntry =
   | Thought
@@ -19,54 +21,105 @@ export type ListEntry =
   | { type: 'section'; id: ListSection; count: number; open: boolean }
   | { type: 'clear'; id: 'clear' }
 
+/** Those that are in one Board, or with null in the Inbox. */
+export function thoughtsIn(
+  thoughts: readonly Thought[],
+  boards: Catalog['boards'],
+  boardId: string | null
+): Thought[] {
+  return thoughts.filter(thought => (boardOf(boards, thought)?.id ?? null) === boardId)
+}
+
 export function groupThoughts(
-  catalog: Catalog,
+  { thoughts, boards, finishedCounts }: Catalog,
   boardId: string | null,
   now: number
 ): ThoughtGroups {
   const isSnoozed = snoozedAt(now)
-  const groups: ThoughtGroups = { current: [], later: [], done: [] }
-  for (const thought of catalog.thoughts) {
-    if ((boardOf(catalog.boards, thought)?.id ?? null) !== boardId) continue
-    groups[thought.status === 'done' ? 'done' : isSnoozed(thought) ? 'later' : 'current'].push(
-      thought
-    )
+  const [current, later]: [Thought[], Thought[]] = [[], []]
+  for (const thought of thoughtsIn(thoughts, boards, boardId)) {
+    if (isSnoozed(thought)) later.push(thought)
+    else current.push(thought)
   }
-  return groups
+  return { current, later, doneCount: finishedCounts.get(boardId) ?? 0 }
 }
 
-const SECTION_ORDER: Record<ListSection, (a: Thought, b: Thought) => number> = {
-  later: (a, b) => compareText(a.snoozeUntil ?? '', b.snoozeUntil ?? ''),
-  done: (a, b) => compareText(b.completedAt ?? '', a.completedAt ?? ''),
+export function hasThoughts({ current, later, doneCount }: ThoughtGroups): boolean {
+  return current.length + later.length + doneCount > 0
 }
 
-/**
- * The first rows of a list: thoughts under their day, then Later and Done. Stopping at `limit`
- * keeps a change to a long list as quick as one to a short list.
- */
-export function listEntries(
+/** The groups as they were before some thoughts were ticked, so that no row has to move yet. */
+export function beforeTicking(
   groups: ThoughtGroups,
-  open: Record<ListSection, boolean>,
-  limit: number
-): ListEntry[] {
-  let entries: ListEntry[] = []
+  ticked: readonly Thought[],
+  now: number
+): ThoughtGroups {
+  if (ticked.length === 0) return groups
+  const ids = new Set(ticked.map(({ id }) => id))
+  const isSnoozed = snoozedAt(now)
+  const refilled = (thoughts: Thought[], snoozed: boolean): Thought[] =>
+    thoughts
+      .filter(({ id }) => !ids.has(id))
+      .concat(ticked.filter(thought => isSnoozed(thought) === snoozed))
+      .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
+  return {
+    current: refilled(groups.current, false),
+    later: refilled(groups.later, true),
+    doneCount: groups.doneCount - ticked.length,
+  }
+}
+
+const soonestBackFirst = (a: Thought, b: Thought): number =>
+  compareText(a.snoozeUntil ?? '', b.snoozeUntil ?? '')
+
+/** Every thought of the list that no folded section hides, from the top down. */
+export function shownThoughts(
+  { current, later }: ThoughtGroups,
+  open: OpenSections,
+  finished: readonly Thought[]
+): Thought[] {
+  return current.concat(
+    open.later ? [...later].sort(soonestBackFirst) : [],
+    open.done ? finished : []
+  )
+}
+
+function underTheirDays(thoughts: readonly Thought[], limit: number): ListEntry[] {
+  const entries: ListEntry[] = []
   let day: { type: 'day'; id: string; thoughts: Thought[] } | undefined
-  for (const thought of groups.current) {
+  for (const thought of thoughts) {
     if (!day || thought.createdAt < day.id) {
-      if (entries.length >= limit) return entries
+      if (entries.length >= limit) break
       day = { type: 'day', id: dayjs(thought.createdAt).startOf('day').toISOString(), thoughts: [] }
       entries.push(day)
     }
     day.thoughts.push(thought)
     if (entries.length < limit) entries.push(thought)
   }
-  if (groups.current.length + groups.later.length === 0)
-    entries.push({ type: 'clear', id: 'clear' })
-  for (const id of ['later', 'done'] as const) {
-    const thoughts = groups[id]
-    if (thoughts.length > 0)
-      entries.push({ type: 'section', id, count: thoughts.length, open: open[id] })
-    if (open[id]) entries = entries.concat([...thoughts].sort(SECTION_ORDER[id]))
+  return entries
+}
+
+/**
+ * The first rows of a list: current thoughts, then Later and Done. Stopping at `limit` keeps a
+ * change to a long list as quick as one to a short list.
+ */
+export function listEntries(
+  { current, later, doneCount }: ThoughtGroups,
+  open: OpenSections,
+  limit: number,
+  { finished = [], byDay = true }: { finished?: readonly Thought[]; byDay?: boolean } = {}
+): ListEntry[] {
+  const entries = byDay ? underTheirDays(current, limit) : current.slice(0, limit)
+  if (entries.length >= limit) return entries
+  const section = (id: ListSection, count: number, thoughts: readonly Thought[]): ListEntry[] => {
+    if (count <= 0) return []
+    const heading = { type: 'section', id, count, open: open[id] } as const
+    return open[id] ? [heading, ...thoughts.slice(0, limit)] : [heading]
   }
-  return entries.slice(0, limit)
+  return [
+    ...entries,
+    ...(current.length + later.length === 0 ? [{ type: 'clear', id: 'clear' } as const] : []),
+    ...section('later', later.length, [...later].sort(soonestBackFirst)),
+    ...section('done', doneCount, finished),
+  ].slice(0, limit)
 }

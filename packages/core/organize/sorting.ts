@@ -1,8 +1,11 @@
 import type { Thought } from '../model/records'
 import type { UndoPatch } from './undo'
 
+export type SortOutcome = 'move' | 'done' | 'notNow' | 'delete' | 'skip'
+
 interface SortStep {
   id: string
+  outcome: SortOutcome
   /** Empty for a skip. */
   undo: readonly UndoPatch[]
 }
@@ -24,7 +27,8 @@ export interface SortProgress {
   thought: Thought | undefined
   position: number
   total: number
-  skipped: number
+  /** How many thoughts went each way. Skipped ones count only while they are still unsorted. */
+  outcomes: Record<SortOutcome, number>
   /** Thoughts that have no turn yet. */
   arrivals: Thought[]
 }
@@ -52,12 +56,14 @@ export function sortProgress(
     if (turn === undefined) arrivals.push(candidate)
     else if (turn < earliest) [thought, earliest] = [candidate, turn]
   }
-  const skipped = unsorted.length - waiting.length
+  const outcomes = { move: 0, done: 0, notNow: 0, delete: 0, skip: 0 }
+  for (const { outcome } of steps) outcomes[outcome]++
+  outcomes.skip = unsorted.length - waiting.length
   return {
     thought,
     position: steps.length + 1,
     total: steps.length + waiting.length,
-    skipped,
+    outcomes,
     arrivals,
   }
 }

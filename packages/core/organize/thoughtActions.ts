@@ -1,7 +1,9 @@
 import type { Thought } from '../model/records'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
-import { returnTime } from '../resurface/snooze'
+import { reminderIdFor } from '../reminders/reminder'
+import { lastRing } from '../resurface/due'
+import { returnTime, snoozedAt } from '../resurface/snooze'
 import { asOneAction, revise, type UndoPatch } from './undo'
 
 type Ids = readonly string[]
@@ -22,11 +24,20 @@ export function markDone(context: Context, ids: Ids): UndoPatch[] {
 }
 
 export function reopen(context: Context, ids: Ids): UndoPatch[] {
-  return reviseAll(context, ids, ({ status }) =>
-    status === 'done'
-      ? { status: 'active', completedAt: null, notNowCount: 0, snoozeUntil: null }
-      : {}
-  )
+  const now = context.now()
+  return reviseAll(context, ids, thought => {
+    if (thought.status !== 'done') return {}
+    const fresh = {
+      status: 'active',
+      completedAt: null,
+      notNowCount: 0,
+      snoozeUntil: null,
+    } as const
+    // Done answered a reminder that had rung, so it must not come back as a missed one.
+    const reminder = context.repository.get('reminder', reminderIdFor(thought.id))
+    const hasRung = lastRing({ ...thought, ...fresh }, reminder, now) !== null
+    return hasRung ? { ...fresh, lastSurfacedAt: iso(now) } : fresh
+  })
 }
 
 export function snooze(context: Context, ids: Ids): UndoPatch[] {
@@ -37,6 +48,14 @@ export function snooze(context: Context, ids: Ids): UndoPatch[] {
       ? { notNowCount, snoozeUntil: returnTime(notNowCount, now) }
       : {}
   })
+}
+
+/** Ends a Not now early. The count stays, so the next Not now is still the longer one. */
+export function bringBack(context: Context, ids: Ids): UndoPatch[] {
+  const isSnoozed = snoozedAt(context.now())
+  return reviseAll(context, ids, thought =>
+    thought.status === 'active' && isSnoozed(thought) ? { snoozeUntil: null } : {}
+  )
 }
 
 export function moveTo(context: Context, ids: Ids, boardId: string | null): UndoPatch[] {

@@ -1,0 +1,82 @@
+import { find } from 'linkifyjs'
+import { findLinks } from '../capture/text/links'
+import type { ThoughtText } from '../model/records'
+
+/** Something in a thought's words that another app can open. */
+export interface Contact {
+  kind: 'phone' | 'email' | 'link'
+  /** As it was written. */
+  text: string
+  href: string
+}
+
+type Found = Contact & { start: number }
+
+// Numbers are known by their shape, not by a country's plan, since the country isn't known.
+const GAP = String.raw`(?:[ \u00a0.\-‐‑–]| ?[()][ -]?| ?[-/] ?)?`
+// The last group is the one that completes the number, so a figure after it is left out.
+const digits = (least: number, most: number): string =>
+  String.raw`(?:${GAP}\d){${least},${most}}\d{0,4}`
+const INTERNATIONAL = String.raw`\(?(?:\+ ?|00)[1-9]\d{0,2}(?: ?\(0\))?${digits(7, 9)}`
+const NATIONAL = String.raw`\(?0[1-9]${digits(7, 8)}`
+const NORTH_AMERICAN = String.raw`(?:1[ .-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[ .-])\d{3}[ .-]\d{4}`
+const PHONE_WORD = String.raw`\b(?:call|ring|text|phone|tel|telephone|mobile|cell|whatsapp)\b`
+const AFTER_PHONE_WORD = String.raw`(?<=${PHONE_WORD}[^\d\n,;]{0,24})[2-9]${digits(6, 8)}`
+const DATE_OR_TIME = [
+  String.raw`\d\d?([./-])\d\d?\1(?:\d{4}|\d\d(?!\1?\d))`,
+  String.raw`\d\d? \d\d? (?:19|20)\d\d\b`,
+  String.raw`(?:19|20)\d\d[./-]\d`,
+  String.raw`\d\d?[.:/]\d\d?(?![.\d])`,
+  String.raw`[0-2]\d[0-5]\d ?[-–] ?[0-2]\d[0-5]\d(?![ -]?\d{3})`,
+].join('|')
+const PHONE = new RegExp(
+  String.raw`(?<![\p{L}\d#+_]|\p{Sc} ?|\d[.,:/-])(?=[(+\d])(?!${DATE_OR_TIME})` +
+    `(?:${INTERNATIONAL}|${NATIONAL}|${NORTH_AMERICAN}|${AFTER_PHONE_WORD})` +
+    String.raw`(?![\p{L}\d%]|[.,:]\d\d?\b| ?(?:\p{Sc}|(?:eur|euros?|gbp|usd|pounds|dollars)\b))`,
+  'giu'
+)
+const NAMES_A_REFERENCE =
+  /\b(?:order|ref|reference|account|acct|invoice|iban|isbn|tracking|parcel|policy|booking|passport|nhs|membership|serial|code|id|pin|meter)\b(?:\W+(?:number|no|nr|is))*\W*$/i
+const ACCOUNT_NUMBER = /\b[A-Z]{2}\d\d(?: ?[A-Z\d]{4}){3,7}(?: ?\d{1,3})?\b/g
+
+function findPhones(text: string): Found[] {
+  return [...text.matchAll(PHONE)]
+    .filter(({ index }) => !NAMES_A_REFERENCE.test(text.slice(Math.max(0, index - 40), index)))
+    .map(({ 0: written, index }) => ({
+      kind: 'phone',
+      text: written.includes(')') ? written : written.replace(/^\(/, ''),
+      href: `tel:${written.replace(/\(0\)|[^\d+]/g, '')}`,
+      start: index,
+    }))
+}
+
+function blankOut(text: string, found: readonly Found[]): string {
+  return found.reduce(
+    (rest, { text: { length }, start }) =>
+      rest.slice(0, start) + '\n'.repeat(length) + rest.slice(start + length),
+    text
+  )
+}
+
+/** Each phone number, email address and further link once, in the order written. */
+export function findContacts({ title, note, link }: ThoughtText): Contact[] {
+  const text = `${title}\n${note}`
+  const links = findLinks(text).map(({ href, start, end }): Found => ({
+    kind: 'link',
+    text: text.slice(start, end),
+    href,
+    start,
+  }))
+  const unlinked = blankOut(text, links)
+  const emails = (unlinked.includes('@') ? find(unlinked, 'email') : []).map(
+    ({ value, href, start }): Found => ({ kind: 'email', text: value, href, start })
+  )
+  const phones = findPhones(
+    blankOut(unlinked, emails).replace(ACCOUNT_NUMBER, account => '\n'.repeat(account.length))
+  )
+  const seen = new Set([link])
+  return [...links, ...emails, ...phones]
+    .sort((a, b) => a.start - b.start)
+    .filter(({ href }) => !seen.has(href) && seen.add(href))
+    .map(({ kind, text: written, href }) => ({ kind, text: written, href }))
+}
