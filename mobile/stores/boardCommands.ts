@@ -3,6 +3,7 @@ import { attempt } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import type { Board } from '@thoughts/core/model/records'
 import {
+  boardNamed,
   createBoard,
   deleteBoard,
   editBoard,
@@ -10,6 +11,7 @@ import {
   type BoardFields,
 } from '@thoughts/core/organize/boards'
 import { notifyProblem, showUndo, tryWrite } from './notice'
+import { useRecords } from './records'
 import { quote } from './thoughtCommands'
 
 export const STARTER_NAMES = (['school', 'home', 'plans', 'personal'] as const).map(key =>
@@ -26,15 +28,30 @@ export function saveBoard(
   { id, ...fields }: BoardFields & { id?: string },
   onProblem = notifyProblem
 ): string | undefined {
+  const namesake = id && boardNamed(useRecords.getState().boards.values(), fields.name)
+  const isRenamed = id && context.repository.get('board', id)?.name !== fields.name
+  if (namesake && namesake.id !== id && isRenamed) {
+    onProblem(t('boards.nameTaken', { board: namesake.name }))
+    return undefined
+  }
   return attempt(() => {
     if (id) editBoard(context, id, fields)
     return id ?? createBoard(context, fields).id
   }, onProblem)
 }
 
+/** How many thoughts a Board holds, counting those that are done. */
+export function countInBoard(id: string): number {
+  const { thoughts, finishedCounts } = useRecords.getState()
+  return thoughts.filter(({ boardId }) => boardId === id).length + (finishedCounts.get(id) ?? 0)
+}
+
 /** False if the write failed. */
 export function removeBoard({ id, name }: Board, thoughts: 'keep' | 'delete'): boolean {
+  const [what, count] = [quote(name), countInBoard(id)]
   const undo = tryWrite(() => deleteBoard(context, id, thoughts))
-  if (undo) showUndo(t('notice.deleted', { what: quote(name) }), undo)
+  const text =
+    count > 0 ? t(`boards.deleted.${thoughts}`, { what, count }) : t('notice.deleted', { what })
+  if (undo) showUndo(text, undo)
   return undo !== undefined
 }

@@ -1,7 +1,6 @@
 import { goBack } from '@/hooks/navigation'
 import { t } from '@/lib/i18n'
-import { removeBoard } from '@/stores/boardCommands'
-import { useRecords } from '@/stores/records'
+import { countInBoard, removeBoard } from '@/stores/boardCommands'
 import type { Board } from '@thoughts/core/model/records'
 import Palette from 'lucide-react-native/icons/palette'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -14,7 +13,7 @@ import { openSheet, useCloseSheet } from '../ui/sheetStack'
 import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
 
 function askToDelete(board: Board): ReactElement {
-  const count = useRecords.getState().thoughts.filter(({ boardId }) => boardId === board.id).length
+  const count = countInBoard(board.id)
   const remove = (thoughts: 'keep' | 'delete'): void => {
     if (removeBoard(board, thoughts)) goBack()
   }

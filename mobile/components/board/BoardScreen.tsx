@@ -1,7 +1,7 @@
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
-import { groupThoughts } from '@thoughts/core/organize/listing'
+import { groupThoughts, hasThoughts } from '@thoughts/core/organize/listing'
 import { useIsFocused } from 'expo-router'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Leaf from 'lucide-react-native/icons/leaf'
@@ -30,7 +30,7 @@ export function BoardScreen({ id }: { id: string }): ReactNode {
     <Screen>
       <GroupedThoughts groups={groups} boardId={id} empty={EMPTY}>
         <Header title={board.name} leading={<BackButton />} mark={<Dot tone={board.color} />}>
-          {groups.current.length + groups.later.length > 0 && <SelectButton />}
+          {hasThoughts(groups) && <SelectButton />}
           <IconButton
             glyph={Ellipsis}
             label={t('boards.menu')}

@@ -1,28 +1,24 @@
-import { dockClearance, gutter, radius, roomForText, size, space } from '@/constants/scales'
+import { dockClearance, gutter, space } from '@/constants/scales'
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
-import type { Board } from '@thoughts/core/model/records'
-import { countActiveByBoard } from '@thoughts/core/organize/catalog'
+import { summarizeBoards } from '@thoughts/core/organize/boards'
 import { router } from 'expo-router'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Plus from 'lucide-react-native/icons/plus'
+import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { Dock } from '../capture/Dock'
-import { Button } from '../ui/Button'
-import { Dot } from '../ui/Dot'
+import { Button, IconButton } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Header, Screen } from '../ui/Screen'
 import { openSheet } from '../ui/sheetStack'
-import { Tap } from '../ui/Tap'
-import { Text } from '../ui/Text'
-import { themed } from '../ui/theme'
 import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
+import { BoardTile, TILE_GAP } from './BoardTile'
 
 export function BoardsScreen(): ReactNode {
-  const styles = useStyles()
   const records = useVisibleRecords()
-  const counts = countActiveByBoard(records)
+  const summaries = summarizeBoards(records.thoughts)
   const boards = [...records.boards.values()]
   const newBoard = (
     <Button
@@ -34,7 +30,14 @@ export function BoardsScreen(): ReactNode {
   )
   return (
     <Screen inTabs>
-      <Header title={t('boards.title')}>{boards.length > 0 && newBoard}</Header>
+      <Header title={t('boards.title')}>
+        <IconButton
+          glyph={Search}
+          label={t('search.title')}
+          onPress={() => router.navigate('/search')}
+        />
+        {boards.length > 0 && newBoard}
+      </Header>
       {boards.length === 0 ? (
         <EmptyState glyph={LayoutGrid} title={t('boards.empty')} hint={t('boards.emptyHint')}>
           {newBoard}
@@ -42,7 +45,7 @@ export function BoardsScreen(): ReactNode {
       ) : (
         <ScrollView contentContainerStyle={styles.grid}>
           {boards.map(board => (
-            <BoardTile key={board.id} board={board} count={counts.get(board.id) ?? 0} />
+            <BoardTile key={board.id} board={board} {...summaries.get(board.id)} />
           ))}
         </ScrollView>
       )}
@@ -51,52 +54,12 @@ export function BoardsScreen(): ReactNode {
   )
 }
 
-function BoardTile({
-  board: { id, name, color },
-  count,
-}: {
-  board: Board
-  count: number
-}): ReactNode {
-  const styles = useStyles()
-  const thoughts = t('common.thoughts', { count })
-  return (
-    <View style={styles.cell}>
-      <Tap
-        label={t('boards.tile', { board: name, thoughts })}
-        onPress={() => router.navigate({ pathname: '/board/[id]', params: { id } })}
-        style={styles.tile}
-      >
-        <Dot tone={color} />
-        <View>
-          <Text variant="title">{name}</Text>
-          <Text variant="meta" tone="soft">
-            {thoughts}
-          </Text>
-        </View>
-      </Tap>
-    </View>
-  )
-}
-
-const GAP = space.md
-
-const useStyles = themed(palette => ({
+const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    paddingHorizontal: gutter - GAP / 2,
+    paddingHorizontal: gutter - TILE_GAP / 2,
     paddingTop: space.xs,
     paddingBottom: dockClearance,
   },
-  cell: { width: '50%', minWidth: roomForText(140), padding: GAP / 2 },
-  tile: {
-    flexGrow: 1,
-    minHeight: 2 * size.plus,
-    justifyContent: 'space-between',
-    gap: space.lg,
-    padding: space.lg,
-    borderRadius: radius.lg,
-    backgroundColor: palette.card,
-  },
-}))
+})

@@ -46,6 +46,8 @@ interface Props {
   withoutInbox?: boolean
   /** One scrolling line, rather than as many lines as it takes. */
   line?: boolean
+  /** Where choosing a Board is the screen's main action. */
+  large?: boolean
   onPick(boardId: string | null): void
   onProblem?(message: string): void
 }
@@ -56,6 +58,7 @@ export function BoardChips({
   suggested,
   withoutInbox,
   line,
+  large,
   onPick,
   onProblem,
 }: Props): ReactNode {
@@ -90,10 +93,10 @@ export function BoardChips({
             leading={<Dot tone={board?.color ?? 'outline'} hollow={!board} />}
             on={on}
             outlined={isSuggested}
-            single={!chooses}
+            large={large}
             onPress={() => pick(choice)}
             onLayout={
-              line && on
+              line && (on || (isSuggested && !value))
                 ? ({ nativeEvent }) =>
                     scroller.current?.scrollTo({
                       x: nativeEvent.layout.x - LEAD_IN,
@@ -105,6 +108,7 @@ export function BoardChips({
         )
       })}
       <Chip
+        large={large}
         text={t('boards.new')}
         label={t('boards.new')}
         leading={<Icon glyph={Plus} size="small" />}
@@ -127,7 +131,7 @@ export function BoardChips({
   )
 }
 
-// The chosen chip is scrolled into view with its neighbours to the left still showing.
+// The chosen or suggested chip is scrolled into view with its neighbours to the left still showing.
 const LEAD_IN = 220
 
 const styles = StyleSheet.create({

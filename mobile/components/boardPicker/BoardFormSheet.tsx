@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n'
 import { saveBoard } from '@/stores/boardCommands'
 import { useRecords } from '@/stores/records'
 import { BOARD_COLORS, type Board } from '@thoughts/core/model/records'
-import { freshColor } from '@thoughts/core/organize/boards'
+import { boardNamed, freshColor } from '@thoughts/core/organize/boards'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from '../ui/Button'
@@ -29,6 +29,7 @@ export function BoardFormSheet({ editing, onCreated }: Props): ReactNode {
     () => editing?.board.color ?? freshColor([...useRecords.getState().boards.values()])
   )
   const [problem, setProblem] = useState<string | null>(null)
+  const existing = useRecords(({ boards }) => !editing && boardNamed(boards.values(), name))
 
   const save = (): void => {
     const id = saveBoard({ id: editing?.board.id, name, color }, setProblem)
@@ -58,6 +59,7 @@ export function BoardFormSheet({ editing, onCreated }: Props): ReactNode {
         onReturn={save}
       />
       {problem && <Message kind="problem" text={problem} />}
+      {existing && <Message text={t('boards.alreadyThere', { board: existing.name })} />}
       <View role="radiogroup" aria-label={t('boards.color')} style={styles.swatches}>
         {BOARD_COLORS.map(swatch => (
           <Tap

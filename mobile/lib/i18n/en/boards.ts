@@ -4,6 +4,8 @@ export const boards = {
   emptyHint: 'Boards keep school, home and plans apart.',
   new: 'New Board',
   name: 'Name',
+  nameTaken: 'Another Board is called “{{board}}”.',
+  alreadyThere: 'You already have “{{board}}”, so Save picks that one.',
   color: 'Colour',
   colors: {
     mint: 'Mint',
@@ -24,6 +26,12 @@ export const boards = {
   confirmDeleteHint: 'It holds {{thoughts}}, counting those that are done.',
   keepThoughts: 'Move thoughts to Inbox',
   deleteThoughts: 'Delete thoughts too',
+  deleted: {
+    keep_one: 'Deleted {{what}}. Its thought is in the Inbox',
+    keep_other: 'Deleted {{what}}. Its {{count, number}} thoughts are in the Inbox',
+    delete_one: 'Deleted {{what}} and its thought',
+    delete_other: 'Deleted {{what}} and its {{count, number}} thoughts',
+  },
   clear: 'Nothing here right now',
   clearHint: 'Tap + to add a thought to this Board.',
   missing: 'This Board isn’t here',
