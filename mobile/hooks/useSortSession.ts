@@ -10,8 +10,11 @@ import {
 } from '@thoughts/core/organize/sorting'
 import { useReducer } from 'react'
 
+type Decision =
+  { type: 'skip' } | { type: 'done' | 'notNow' | 'delete' } | (Command & { type: 'move' })
+
 export interface SortControls {
-  step(command: Command | 'skip'): void
+  step(decision: Decision): void
   back(): void
 }
 
@@ -22,12 +25,12 @@ export function useSortSession(): [SortProgress, SortControls] {
   if (progress.arrivals.length > 0) dispatch({ type: 'arrived', thoughts: progress.arrivals })
 
   const wentBack = (): void => dispatch({ type: 'wentBack' })
-  const step: SortControls['step'] = command => {
+  const step: SortControls['step'] = decision => {
     const id = progress.thought?.id
     if (id === undefined) return
     dismissNotice()
-    const undo = command === 'skip' ? [] : runCommand(command, [id], wentBack)
-    if (undo) dispatch({ type: 'handled', step: { id, undo } })
+    const undo = decision.type === 'skip' ? [] : runCommand(decision, [id], wentBack)
+    if (undo) dispatch({ type: 'handled', step: { id, outcome: decision.type, undo } })
   }
   const back = (): void => {
     dismissNotice()

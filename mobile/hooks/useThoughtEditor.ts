@@ -3,6 +3,7 @@ import { attempt, explain } from '@/lib/explain'
 import { useDrafts } from '@/stores/drafts'
 import { editThought } from '@/stores/editCommands'
 import { noteExcess } from '@thoughts/core/capture/draft'
+import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import { cutAt } from '@thoughts/core/capture/text/plainText'
 import { LIMITS } from '@thoughts/core/model/limits'
 import { sameText, type Thought } from '@thoughts/core/model/records'
@@ -12,6 +13,8 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 export interface ThoughtEditor {
   fields: EditFields
+  /** The title to show. A bare address reads as its words until it is edited. */
+  title: string
   problem: string | null
   change(patch: Partial<EditFields>): void
   /** Present while the note is over its limit. */
@@ -42,6 +45,7 @@ export function useThoughtEditor(thought: Thought): ThoughtEditor {
   const excess = noteExcess(kept)
   return {
     fields,
+    title: fields.title === opened.title ? shownTitle(opened) : fields.title,
     problem: problem ?? (excess > 0 ? explain(new UserError('noteTooLong', excess)) : null),
     change,
     trim: excess > 0 ? () => change({ ...kept, note: cutAt(kept.note, LIMITS.note)[0] }) : null,

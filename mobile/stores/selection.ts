@@ -1,9 +1,11 @@
 import { create } from 'zustand'
+import { releaseTicked } from './ticking'
 
 /** Null outside Select mode. */
 export const useSelection = create<{ ids: ReadonlySet<string> | null }>(() => ({ ids: null }))
 
 export function startSelecting(): void {
+  releaseTicked()
   useSelection.setState({ ids: new Set() })
 }
 

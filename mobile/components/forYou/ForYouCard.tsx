@@ -1,9 +1,11 @@
 import { radius, space } from '@/constants/scales'
 import { openThought } from '@/hooks/navigation'
+import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Thought } from '@thoughts/core/model/records'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Excerpt, SmallPrint } from '../thought/SmallPrint'
+import { Excerpt, noteExcerpt } from '../thought/Excerpt'
+import { SmallPrint, useReminder } from '../thought/SmallPrint'
 import { DONE, NOT_NOW } from '../thought/swipeActions'
 import { Button } from '../ui/Button'
 import { Swipeable } from '../ui/Swipeable'
@@ -13,21 +15,21 @@ import { themed } from '../ui/theme'
 
 export function ForYouCard({ thought }: { thought: Thought }): ReactNode {
   const styles = useStyles()
+  const reminder = useReminder(thought)
   return (
     <Swipeable subject={thought.id} toRight={DONE} toLeft={NOT_NOW} style={styles.frame}>
       <View testID="for-you-card" style={styles.card}>
         <Tap label={null} onPress={() => openThought(thought.id)} style={styles.words}>
           <Text variant="entry" numberOfLines={4}>
-            {thought.title}
+            {shownTitle(thought)}
           </Text>
-          <Excerpt note={thought.note} lines={2} />
-          <SmallPrint thought={thought} withPlace />
+          {thought.note !== '' && <Excerpt text={noteExcerpt(thought.note)} lines={2} />}
+          <SmallPrint thought={thought} reminder={reminder} withPlace onCard />
         </Tap>
         <View style={styles.buttons}>
           {[NOT_NOW, DONE].map(action => (
             <Button
               key={action.label}
-              single
               kind={action === DONE ? 'washed' : 'tonal'}
               glyph={action.glyph}
               label={action.label}

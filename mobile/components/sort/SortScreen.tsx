@@ -1,19 +1,16 @@
-import { gutter, radius, size, space } from '@/constants/scales'
+import { gutter, space } from '@/constants/scales'
 import { useNumberKeys } from '@/hooks/useNumberKeys'
 import { useSortSession, type SortControls } from '@/hooks/useSortSession'
-import { useThoughtEditor } from '@/hooks/useThoughtEditor'
 import { t } from '@/lib/i18n'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import type { Thought } from '@thoughts/core/model/records'
 import { router, useIsFocused } from 'expo-router'
 import Check from 'lucide-react-native/icons/check'
-import Leaf from 'lucide-react-native/icons/leaf'
 import Moon from 'lucide-react-native/icons/moon'
 import SkipForward from 'lucide-react-native/icons/skip-forward'
 import Trash from 'lucide-react-native/icons/trash'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import {
   BoardChips,
   boardIdFor,
@@ -23,69 +20,51 @@ import {
 import { ActionBar } from '../shell/ActionBar'
 import { CloseButton } from '../shell/BackButton'
 import { FloatingSnackbar } from '../shell/Snackbar'
-import { SmallPrint } from '../thought/SmallPrint'
-import { TextFields } from '../thought/TextFields'
 import { Button } from '../ui/Button'
-import { EmptyState } from '../ui/EmptyState'
-import { KeyboardSpace } from '../ui/KeyboardSpace'
+import { EaseIn } from '../ui/EaseIn'
 import { Header, Screen } from '../ui/Screen'
 import { useSheetIsOpen } from '../ui/sheetStack'
 import { TapSubject } from '../ui/Tap'
 import { Text } from '../ui/Text'
-import { themed } from '../ui/theme'
+import { SortCard } from './SortCard'
+import { SortEnding } from './SortEnding'
 
 const toInbox = (): void => router.dismissTo('/inbox')
 
 export function SortScreen(): ReactNode {
-  const styles = useStyles()
-  const [{ thought, position, total, skipped }, controls] = useSortSession()
+  const [{ thought, position, total, outcomes }, controls] = useSortSession()
   const choices = useBoardChoices()
   const suggested = useSuggestedBoardId(thought ?? null)
   return (
     <Screen>
-      <Header
-        quiet
-        title={thought ? t('sort.progress', { position, total }) : t('sort.title')}
-        leading={<CloseButton onPress={toInbox} />}
-      >
-        <Button
-          glyph={Undo2}
-          label={t('common.back')}
-          disabled={position === 1}
-          onPress={controls.back}
-        />
-      </Header>
+      <TapSubject value={thought?.id}>
+        <Header
+          quiet
+          title={thought ? t('sort.progress', { position, total }) : t('sort.title')}
+          leading={<CloseButton onPress={toInbox} />}
+        >
+          <Button
+            glyph={Undo2}
+            label={t('common.back')}
+            disabled={position === 1}
+            onPress={controls.back}
+          />
+        </Header>
+      </TapSubject>
       <View style={styles.stage}>
-        {thought ? (
-          <SortCard key={thought.id} thought={thought} />
-        ) : (
-          <EmptyState
-            glyph={Leaf}
-            title={t(skipped > 0 ? 'sort.finishedWithSkips' : 'sort.finished')}
-            hint={skipped > 0 ? t('sort.skipped', { count: skipped }) : t('sort.finishedHint')}
-          >
-            <Button kind="washed" label={t('sort.leave')} onPress={toInbox} />
-          </EmptyState>
-        )}
-        <FloatingSnackbar />
+        <EaseIn subject={thought?.id} style={styles.stage}>
+          {thought ? (
+            <SortCard key={thought.id} thought={thought} />
+          ) : (
+            <SortEnding outcomes={outcomes} onLeave={toInbox} />
+          )}
+        </EaseIn>
+        <FloatingSnackbar quiet />
       </View>
       <TapSubject value={thought?.id}>
         {thought && <SortButtons choices={choices} suggested={suggested} controls={controls} />}
       </TapSubject>
-      <KeyboardSpace />
     </Screen>
-  )
-}
-
-function SortCard({ thought }: { thought: Thought }): ReactNode {
-  const styles = useStyles()
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.cardArea}>
-      <View testID="sort-card" role="group" aria-label={thought.title} style={styles.card}>
-        <TextFields editor={useThoughtEditor(thought)} />
-        <SmallPrint thought={thought} />
-      </View>
-    </ScrollView>
   )
 }
 
@@ -96,7 +75,6 @@ interface ButtonsProps {
 }
 
 function SortButtons({ choices, suggested, controls: { step } }: ButtonsProps): ReactNode {
-  const styles = useStyles()
   const fileByNumber = (number: number): void => {
     const choice = choices[number - 1]
     const boardId = choice && boardIdFor(choice)
@@ -109,6 +87,7 @@ function SortButtons({ choices, suggested, controls: { step } }: ButtonsProps): 
     <View style={styles.controls}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
         <BoardChips
+          large
           withoutInbox
           choices={choices}
           suggested={suggested}
@@ -124,7 +103,7 @@ function SortButtons({ choices, suggested, controls: { step } }: ButtonsProps): 
         actions={[
           { label: t('thought.done'), glyph: Check, run: () => step({ type: 'done' }) },
           { label: t('thought.notNow'), glyph: Moon, run: () => step({ type: 'notNow' }) },
-          { label: t('sort.skip'), glyph: SkipForward, run: () => step('skip') },
+          { label: t('sort.skip'), glyph: SkipForward, run: () => step({ type: 'skip' }) },
           { label: t('common.delete'), glyph: Trash, run: () => step({ type: 'delete' }) },
         ]}
       />
@@ -132,21 +111,8 @@ function SortButtons({ choices, suggested, controls: { step } }: ButtonsProps): 
   )
 }
 
-const useStyles = themed(palette => ({
+const styles = StyleSheet.create({
   stage: { flex: 1 },
-  cardArea: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: gutter,
-    paddingTop: space.sm,
-    paddingBottom: size.plus + space.xxl,
-  },
-  card: {
-    paddingHorizontal: space.xl,
-    paddingVertical: space.lg,
-    borderRadius: radius.lg,
-    backgroundColor: palette.card,
-  },
   controls: { maxHeight: '50%' },
   chips: {
     gap: space.xs,
@@ -154,4 +120,4 @@ const useStyles = themed(palette => ({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
-}))
+})

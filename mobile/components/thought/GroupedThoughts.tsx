@@ -1,6 +1,16 @@
 import { t } from '@/lib/i18n'
+import { useHistory } from '@/stores/history'
+import { useRecords } from '@/stores/records'
 import { startSelecting, stopSelecting, useSelection } from '@/stores/selection'
-import { listEntries, type ListSection, type ThoughtGroups } from '@thoughts/core/organize/listing'
+import { useTicks } from '@/stores/ticking'
+import {
+  beforeTicking,
+  listEntries,
+  shownThoughts,
+  thoughtsIn,
+  type ListSection,
+  type ThoughtGroups,
+} from '@thoughts/core/organize/listing'
 import { useFocusEffect } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -29,19 +39,37 @@ export function GroupedThoughts({ groups, boardId, empty, strip, children }: Pro
   useFocusEffect(stopSelectingOnLeave)
   const toggleSection = (section: ListSection): void =>
     setOpen(sections => ({ ...sections, [section]: !sections[section] }))
+
+  const boards = useRecords(state => state.boards)
+  const ticks = useTicks(state => state.ticks)
+  const ticked = thoughtsIn(
+    Array.from(ticks.values(), ({ thought }) => thought),
+    boards,
+    boardId
+  )
+  const now = useRecords(state => (ticked.length > 0 ? state.now : 0))
+  const listed = beforeTicking(groups, ticked, now)
+  const history = useHistory(open.done)
+  const finished = thoughtsIn(history?.finished ?? [], boards, boardId).filter(
+    ({ id }) => !ticks.has(id)
+  )
+  const selectable = selecting ? shownThoughts(listed, open, finished) : []
+  // In a Board, the day of capture would read as a deadline.
+  const inInbox = boardId === null
   return (
     <>
-      {selecting ? <SelectionHeader groups={groups} /> : children}
+      {selecting ? <SelectionHeader shown={selectable} /> : children}
       {strip}
       <View style={styles.fill}>
         <ThoughtList
-          entriesUpTo={limit => listEntries(groups, open, limit)}
+          withOffers={inInbox}
+          entriesUpTo={limit => listEntries(listed, open, limit, { finished, byDay: inInbox })}
           empty={empty}
           onToggleSection={toggleSection}
         />
         {selecting ? <FloatingSnackbar /> : <Dock boardId={boardId} />}
       </View>
-      {selecting && <SelectionActions groups={groups} boardId={boardId} />}
+      {selecting && <SelectionActions shown={selectable} boardId={boardId} />}
     </>
   )
 }

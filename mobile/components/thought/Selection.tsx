@@ -1,12 +1,20 @@
+import { space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
+import { useRecords } from '@/stores/records'
 import { stopSelecting, toggleSelected, useSelection } from '@/stores/selection'
-import { runCommand } from '@/stores/thoughtCommands'
-import type { ThoughtGroups } from '@thoughts/core/organize/listing'
+import { copyThoughts, runCommand, type Command } from '@/stores/thoughtCommands'
+import type { Thought } from '@thoughts/core/model/records'
+import { snoozedAt } from '@thoughts/core/resurface/snooze'
 import Check from 'lucide-react-native/icons/check'
+import Copy from 'lucide-react-native/icons/copy'
 import FolderInput from 'lucide-react-native/icons/folder-input'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Moon from 'lucide-react-native/icons/moon'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import Sunrise from 'lucide-react-native/icons/sunrise'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
 import { MoveSheet } from '../boardPicker/MoveSheet'
 import { ActionBar } from '../shell/ActionBar'
 import { CloseButton } from '../shell/BackButton'
@@ -14,20 +22,21 @@ import { Button } from '../ui/Button'
 import { useDismissKey } from '../ui/modality'
 import { Header } from '../ui/Screen'
 import { openSheet } from '../ui/sheetStack'
+import { themed } from '../ui/theme'
+import { MergeSheet } from './MergeSheet'
 
-/** Leaves out thoughts that have left the list since they were ticked. */
-function useSelectedIds({ current, later, done }: ThoughtGroups): string[] {
-  const ids = useSelection(state => state.ids)
-  return current
-    .concat(later, done)
-    .filter(({ id }) => ids?.has(id))
-    .map(({ id }) => id)
+interface Props {
+  /** The list's thoughts. One that has left it, or is folded away, counts as not selected. */
+  shown: readonly Thought[]
 }
 
-export function SelectionHeader({ groups }: { groups: ThoughtGroups }): ReactNode {
-  const count = useSelectedIds(groups).length
-  const active = groups.current.concat(groups.later).map(({ id }) => id)
-  const hasAll = useSelection(({ ids }) => active.every(id => ids?.has(id)))
+function useSelected(shown: Props['shown']): Thought[] {
+  const ids = useSelection(state => state.ids)
+  return shown.filter(({ id }) => ids?.has(id))
+}
+
+export function SelectionHeader({ shown }: Props): ReactNode {
+  const count = useSelected(shown).length
   useDismissKey(true, stopSelecting)
   return (
     <Header
@@ -35,34 +44,79 @@ export function SelectionHeader({ groups }: { groups: ThoughtGroups }): ReactNod
       leading={<CloseButton onPress={stopSelecting} />}
     >
       <Button
-        label={t(hasAll ? 'inbox.selectNone' : 'inbox.selectAll')}
-        onPress={() => toggleSelected(active)}
+        label={t(count > 0 && count === shown.length ? 'inbox.selectNone' : 'inbox.selectAll')}
+        onPress={() => toggleSelected(shown.map(({ id }) => id))}
       />
     </Header>
   )
 }
 
 export function SelectionActions({
-  groups,
+  shown,
   boardId,
-}: {
-  groups: ThoughtGroups
-  boardId: string | null
-}): ReactNode {
-  const ids = useSelectedIds(groups)
-  const finish = (type: 'done' | 'notNow' | 'delete'): void => {
+}: Props & { boardId: string | null }): ReactNode {
+  const styles = useStyles()
+  const selected = useSelected(shown)
+  const now = useRecords(state => state.now)
+  const ids = selected.map(({ id }) => id)
+  const active = selected.filter(({ status }) => status === 'active')
+  const hasDone = active.length < selected.length
+
+  const action = (type: Exclude<Command['type'], 'move'>) => (): void => {
     if (runCommand({ type }, ids)) stopSelecting()
   }
-  const move = (): void => openSheet(<MoveSheet ids={ids} from={boardId} onMoved={stopSelecting} />)
+  const move = {
+    label: t('thought.move'),
+    glyph: FolderInput,
+    run: () => openSheet(<MoveSheet ids={ids} from={boardId} onMoved={stopSelecting} />),
+  }
+  const done = { label: t('thought.done'), glyph: Check, run: action('done') }
+  const notNow = { label: t('thought.notNow'), glyph: Moon, run: action('notNow') }
+  const reopen = { label: t('thought.reopen'), glyph: RotateCcw, run: action('reopen') }
+  const remove = { label: t('common.delete'), glyph: Trash, run: action('delete') }
+  const onlyDone = hasDone && active.length === 0
+
   return (
-    <ActionBar
-      disabled={ids.length === 0}
-      actions={[
-        { label: t('thought.move'), glyph: FolderInput, run: move },
-        { label: t('thought.done'), glyph: Check, run: () => finish('done') },
-        { label: t('thought.notNow'), glyph: Moon, run: () => finish('notNow') },
-        { label: t('common.delete'), glyph: Trash, run: () => finish('delete') },
-      ]}
-    />
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.more}
+        contentContainerStyle={styles.moreContent}
+      >
+        {hasDone && !onlyDone && (
+          <Button glyph={reopen.glyph} label={reopen.label} onPress={reopen.run} />
+        )}
+        {active.some(snoozedAt(now)) && (
+          <Button glyph={Sunrise} label={t('thought.bringBack')} onPress={action('bringBack')} />
+        )}
+        <Button
+          glyph={Copy}
+          label={t('inbox.copy')}
+          disabled={ids.length === 0}
+          onPress={() => void copyThoughts(selected).then(copied => copied && stopSelecting())}
+        />
+        <Button
+          glyph={ListChecks}
+          label={t('inbox.merge')}
+          disabled={ids.length < 2}
+          onPress={() => openSheet(<MergeSheet thoughts={selected} boardId={boardId} />)}
+        />
+      </ScrollView>
+      <ActionBar
+        disabled={ids.length === 0}
+        actions={onlyDone ? [move, reopen, remove] : [move, done, notNow, remove]}
+      />
+    </>
   )
 }
+
+const useStyles = themed(palette => ({
+  more: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
+  },
+  moreContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
+}))

@@ -4,9 +4,11 @@ import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { useServices } from '@/stores/services'
 import { domainOf } from '@thoughts/core/model/link'
-import type { Source, Thought } from '@thoughts/core/model/records'
+import type { Reminder, Source, Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
+import { countChecklist } from '@thoughts/core/organize/checklist'
 import { ringsAt } from '@thoughts/core/reminders/reminder'
+import { dueAt, lastRing } from '@thoughts/core/resurface/due'
 import { snoozedAt } from '@thoughts/core/resurface/snooze'
 import type { LucideIcon } from 'lucide-react-native'
 import Bell from 'lucide-react-native/icons/bell'
@@ -14,6 +16,7 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import Check from 'lucide-react-native/icons/check'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Link from 'lucide-react-native/icons/link'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Mic from 'lucide-react-native/icons/mic'
 import Moon from 'lucide-react-native/icons/moon'
 import ScanLine from 'lucide-react-native/icons/scan-line'
@@ -30,19 +33,19 @@ const SOURCE_MARKS: Partial<Record<Source, LucideIcon>> = {
   voice: Mic,
 }
 
-function Detail({
-  glyph,
-  text,
-  accent,
-}: {
-  glyph: LucideIcon
+interface DetailProps {
+  /** An icon, or a mark that is drawn already. */
+  glyph?: LucideIcon
+  mark?: ReactNode
   text: string
   accent?: boolean
-}): ReactNode {
+}
+
+function Detail({ glyph, mark, text, accent }: DetailProps): ReactNode {
   const tone = accent ? 'accent' : 'soft'
   return (
     <View style={styles.detail}>
-      <Icon glyph={glyph} size="small" tone={tone} />
+      {glyph ? <Icon glyph={glyph} size="small" tone={tone} /> : mark}
       <Text variant="meta" tone={tone} numberOfLines={1} style={styles.text}>
         {text}
       </Text>
@@ -53,46 +56,37 @@ function Detail({
 function PlaceDetail({ thought }: { thought: Thought }): ReactNode {
   const board = useRecords(({ boards }) => boardOf(boards, thought))
   if (!board) return <Detail glyph={Inbox} text={t('common.inbox')} />
-  return (
-    <View style={styles.detail}>
-      <Dot tone={board.color} />
-      <Text variant="meta" tone="soft" numberOfLines={1} style={styles.text}>
-        {board.name}
-      </Text>
-    </View>
-  )
+  return <Detail mark={<Dot tone={board.color} />} text={board.name} />
 }
 
-export function useRingTime(thought: Thought): string | null {
-  return useRecords(({ reminders, now }) => ringsAt(thought, reminders.get(thought.id), now))
+export function useReminder({ id }: Thought): Reminder | undefined {
+  return useRecords(({ reminders }) => reminders.get(id))
 }
 
-export function useReturnLine(thought: Thought): string | null {
-  const now = useRecords(state => state.now)
+export function returnLine(thought: Thought, now: number): string | null {
   const { snoozeUntil, status } = thought
   const isAway = snoozeUntil && status === 'active' && snoozedAt(now)(thought)
   return isAway ? t('thought.returns', { day: formatReturnDay(snoozeUntil, now) }) : null
 }
 
-/** The small print under a thought. Nothing is drawn if there is none. */
-export function SmallPrint({
-  thought,
-  withPlace,
-}: {
+interface Props {
   thought: Thought
+  reminder: Reminder | undefined
   withPlace?: boolean
-}): ReactNode {
+  /** A card says that its reminder rang however long ago; a row stops once that has been seen. */
+  onCard?: boolean
+}
+
+/** The only part that follows the clock, so most rows have nothing to do when a minute passes. */
+function Times({ thought, reminder, onCard }: Props): ReactNode {
   const now = useRecords(state => state.now)
-  const ringTime = useRingTime(thought)
-  const rings = ringTime && formatMoment(ringTime, now)
   const muted = useServices(state => state.reminderAccess?.permission === 'denied')
-  const returns = useReturnLine(thought)
-  const mark = SOURCE_MARKS[thought.source]
-  if (!withPlace && !rings && !returns && !thought.link && !mark) return null
+  const ringTime = ringsAt(thought, reminder, now)
+  const rings = ringTime && formatMoment(ringTime, now)
+  const rang = (onCard || dueAt(now)(thought, reminder)) && lastRing(thought, reminder, now)
+  const returns = returnLine(thought, now)
   return (
-    <View style={styles.details}>
-      {withPlace && <PlaceDetail thought={thought} />}
-      {withPlace && thought.status === 'done' && <Detail glyph={Check} text={t('thought.done')} />}
+    <>
       {rings && (
         <Detail
           accent={!muted}
@@ -100,37 +94,39 @@ export function SmallPrint({
           text={muted ? `${rings} · ${t('reminder.off')}` : rings}
         />
       )}
+      {rang && <Detail glyph={Bell} text={t('thought.rang', { time: formatMoment(rang, now) })} />}
       {returns && <Detail glyph={Moon} text={returns} />}
+    </>
+  )
+}
+
+/** The small print under a thought. Nothing is drawn if there is none. */
+export function SmallPrint({ thought, reminder, withPlace, onCard }: Props): ReactNode {
+  const progress = countChecklist(thought.note)
+  const hasTimes = reminder !== undefined || thought.snoozeUntil !== null
+  const mark = SOURCE_MARKS[thought.source]
+  if (!withPlace && !progress && !hasTimes && !thought.link && !mark) return null
+  return (
+    <View style={styles.details}>
+      {withPlace && <PlaceDetail thought={thought} />}
+      {withPlace && thought.status === 'done' && <Detail glyph={Check} text={t('thought.done')} />}
+      {progress && <Detail glyph={ListChecks} text={t('thought.progress', progress)} />}
+      {hasTimes && <Times thought={thought} reminder={reminder} onCard={onCard} />}
       {thought.link && <Detail glyph={Link} text={domainOf(thought.link)} />}
       {mark && <Detail glyph={mark} text={t(`thought.source.${thought.source}`)} />}
     </View>
   )
 }
 
-const EXCERPT_LENGTH = 240
-
-export function Excerpt({ note, lines }: { note: string; lines: number }): ReactNode {
-  if (!note) return null
-  return (
-    <Text variant="detail" tone="soft" numberOfLines={lines}>
-      {note.slice(0, EXCERPT_LENGTH).replace(/\s*\n\s*/g, ' · ')}
-    </Text>
-  )
-}
-
 const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: space.md,
-    paddingTop: space.xs / 2,
-  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   detail: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
     maxWidth: '100%',
     flexShrink: 1,
+    paddingTop: space.xs / 2,
   },
   text: { flexShrink: 1 },
 })

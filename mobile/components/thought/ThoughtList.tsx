@@ -1,9 +1,9 @@
 import { dockClearance } from '@/constants/scales'
-import type { ListSection, ListEntry } from '@thoughts/core/organize/listing'
+import { releaseTicked, useTicks } from '@/stores/ticking'
+import type { ListEntry, ListSection } from '@thoughts/core/organize/listing'
+import { useFocusEffect } from 'expo-router'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
 import { EmptyState } from '../ui/EmptyState'
-import { useTapRest } from '../ui/useTapRest'
 import { VirtualList } from '../ui/VirtualList'
 import { DayHeading, SectionHeading } from './ListHeadings'
 import { ThoughtRow, type RowExtras } from './ThoughtRow'
@@ -21,7 +21,7 @@ interface Props extends RowExtras {
 
 const FIRST_ROWS = 200
 
-const typeOf = (entry: ListEntry): string => ('type' in entry ? entry.type : 'thought')
+const releaseTickedOnLeave = (): (() => void) => releaseTicked
 
 export function ThoughtList({
   entriesUpTo,
@@ -30,11 +30,13 @@ export function ThoughtList({
   onToggleSection,
   ...extras
 }: Props): ReactNode {
-  const [resting, rest] = useTapRest()
   const [limit, setLimit] = useState(FIRST_ROWS)
+  const ticks = useTicks(state => state.ticks)
+  useFocusEffect(releaseTickedOnLeave)
   const entries = entriesUpTo(limit)
   const renderEntry = (item: ListEntry): ReactElement => {
-    if (!('type' in item)) return <ThoughtRow thought={item} {...extras} onLeave={rest} />
+    if (!('type' in item))
+      return <ThoughtRow thought={item} ticked={ticks.has(item.id)} {...extras} />
     if (item.type === 'day') return <DayHeading start={item.id} thoughts={item.thoughts} />
     if (item.type === 'clear') return <EmptyState inline {...empty} />
     return (
@@ -48,20 +50,12 @@ export function ThoughtList({
   }
   if (entries.every(entry => entry.id === 'clear')) return <EmptyState {...empty} />
   return (
-    <View style={styles.frame}>
-      <VirtualList
-        items={entries}
-        renderItem={renderEntry}
-        kindOf={typeOf}
-        scrollResetKey={scrollResetKey}
-        onNearEnd={() => entries.length >= limit && setLimit(2 * limit)}
-        paddingBottom={dockClearance}
-      />
-      {resting && <View style={StyleSheet.absoluteFill} />}
-    </View>
+    <VirtualList
+      items={entries}
+      renderItem={renderEntry}
+      scrollResetKey={scrollResetKey}
+      onNearEnd={() => entries.length >= limit && setLimit(2 * limit)}
+      paddingBottom={dockClearance}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-})

@@ -4,27 +4,27 @@ import { lightHaptic } from '@/lib/haptics'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { toggleSelected, useSelection } from '@/stores/selection'
-import { useSuggestedBoardId } from '@/stores/suggestions'
-import { runCommand } from '@/stores/thoughtCommands'
+import { toggleDone } from '@/stores/ticking'
+import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MoveSheet } from '../boardPicker/MoveSheet'
-import { Excerpt, SmallPrint } from './SmallPrint'
-import { DONE, NOT_NOW } from './swipeActions'
-import { IconButton } from '../ui/Button'
 import { CheckMark } from '../ui/CheckMark'
-import { Chip } from '../ui/Chip'
-import { Dot } from '../ui/Dot'
 import { openSheet } from '../ui/sheetStack'
 import { Swipeable } from '../ui/Swipeable'
 import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
+import { Excerpt, noteExcerpt } from './Excerpt'
+import { SuggestedBoard, SuggestedTimes } from './RowOffers'
+import { SmallPrint, useReminder } from './SmallPrint'
+import { DONE, NOT_NOW } from './swipeActions'
 
 export interface RowExtras {
+  /** In the Inbox, where a row offers a Board and the time that it names. */
+  withOffers?: boolean
   /** Among search results, where a row must say where it is. */
   withPlace?: boolean
   /** What to show of the note, where its start is not what matters. */
@@ -35,8 +35,8 @@ export interface RowExtras {
 
 interface Props extends RowExtras {
   thought: Thought
-  /** Called when a tap makes this row leave, and another slides under the finger. */
-  onLeave(): void
+  /** Done a moment ago, and still drawn as it was so that no row moves. */
+  ticked: boolean
 }
 
 const LONG_PRESS = 350
@@ -57,80 +57,84 @@ const ACTION_LABELS = ACTIONS.map(({ name, label }) => ({ name, label }))
 
 export const ThoughtRow = memo(function ThoughtRow({
   thought,
+  ticked,
+  withOffers,
   withPlace,
   excerptOf,
   actionsOf,
-  onLeave,
 }: Props): ReactNode {
   const styles = useStyles()
-  const { id, title } = thought
+  const { id, note } = thought
   const selected = useSelection(({ ids }) => ids?.has(id))
+  const reminder = useReminder(thought)
   const selecting = selected !== undefined
-  const isActive = thought.status === 'active'
+  const isDone = ticked || thought.status === 'done'
+  const title = shownTitle(thought)
+  const words = (
+    <>
+      <Text tone={isDone ? 'soft' : 'text'} numberOfLines={3} style={ticked && styles.struck}>
+        {title}
+      </Text>
+      {note !== '' && <Excerpt text={excerptOf?.(thought) ?? noteExcerpt(note)} lines={1} />}
+      <SmallPrint thought={thought} reminder={reminder} withPlace={withPlace} />
+    </>
+  )
+  if (thought.deletedAt !== null) {
+    return (
+      <View testID="thought-row" style={styles.row}>
+        <View style={[styles.main, styles.deleted]}>{words}</View>
+        {actionsOf?.(thought)}
+        <View style={styles.rule} />
+      </View>
+    )
+  }
+  const canSwipe = !isDone && !selecting
+  const offers = withOffers && !selecting && thought.status === 'active'
   return (
-    <Swipeable subject={id} toRight={DONE} toLeft={NOT_NOW} enabled={isActive && !selecting}>
+    <Swipeable subject={id} toRight={DONE} toLeft={NOT_NOW} enabled={canSwipe}>
       <View testID="thought-row" style={[styles.row, selected && styles.selected]}>
         <Tap
           label={null}
           role={selecting ? 'checkbox' : 'button'}
           aria-checked={selected}
           onPress={() => (selecting ? toggleSelected([id]) : openThought(id))}
-          onLongPress={selecting ? undefined : () => askWhereTo(thought)}
+          onLongPress={selecting || ticked ? undefined : () => askWhereTo(thought)}
           delayLongPress={LONG_PRESS}
-          accessibilityActions={isActive && !selecting ? ACTION_LABELS : undefined}
+          accessibilityActions={canSwipe ? ACTION_LABELS : undefined}
           onAccessibilityAction={({ nativeEvent }) =>
             ACTIONS.find(({ name }) => name === nativeEvent.actionName)?.run(thought)
           }
           style={styles.main}
           pressedStyle={styles.pressed}
         >
-          {selecting && <CheckMark checked={selected} />}
-          <View style={styles.words}>
-            <Text tone={isActive ? 'text' : 'soft'} numberOfLines={3}>
-              {title}
-            </Text>
-            <Excerpt note={excerptOf?.(thought) ?? thought.note} lines={1} />
-            <SmallPrint thought={thought} withPlace={withPlace} />
-          </View>
+          {words}
+          {selecting && (
+            <View style={styles.mark}>
+              <CheckMark checked={selected} />
+            </View>
+          )}
         </Tap>
-        {!selecting && isActive && !withPlace && (
-          <SuggestionChip thought={thought} onLeave={onLeave} />
+        {!selecting && (
+          <Tap
+            label={t(isDone ? 'thought.untick' : 'thought.tick', { title })}
+            onPress={() => toggleDone(thought)}
+            style={styles.mark}
+          >
+            <CheckMark round checked={isDone} />
+          </Tap>
         )}
-        {!selecting && !isActive && (
-          <IconButton
-            small
-            glyph={RotateCcw}
-            tone="accent"
-            label={t('thought.reopen')}
-            onPress={() => runCommand({ type: 'reopen' }, [id]) && onLeave()}
-            style={styles.reopen}
-          />
+        {offers && <SuggestedBoard thought={thought} ticked={ticked} />}
+        {offers && !reminder && (
+          <SuggestedTimes thought={thought} ticked={ticked} style={styles.times} />
         )}
-        {thought.deletedAt !== null && actionsOf?.(thought)}
         <View style={styles.rule} />
       </View>
     </Swipeable>
   )
 })
 
-function SuggestionChip({ thought, onLeave }: Props): ReactNode {
-  const styles = useStyles()
-  const inInbox = useRecords(({ boards }) => boardOf(boards, thought) === null)
-  const boardId = useSuggestedBoardId(inInbox ? thought : null)
-  const board = useRecords(({ boards }) => boardOf(boards, { boardId }))
-  if (!board) return null
-  return (
-    <Chip
-      small
-      outlined
-      text={board.name}
-      label={t('boards.fileInSuggested', { board: board.name })}
-      leading={<Dot tone={board.color} />}
-      onPress={() => runCommand({ type: 'move', boardId }, [thought.id]) && onLeave()}
-      style={styles.suggestion}
-    />
-  )
-}
+const INDENT = gutter + size.check + space.md
+const PADDING = space.md + space.xs / 2
 
 const useStyles = themed(palette => ({
   row: {
@@ -144,18 +148,29 @@ const useStyles = themed(palette => ({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: roomForText(180),
-    minHeight: size.target + space.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: gutter,
-    paddingVertical: space.md,
+    flexBasis: roomForText(200),
+    paddingLeft: INDENT,
+    paddingRight: gutter,
+    paddingVertical: PADDING,
   },
+  deleted: { paddingLeft: gutter },
   pressed: { backgroundColor: palette.card },
-  words: { flex: 1 },
-  suggestion: { maxWidth: roomForText(128), marginLeft: -space.sm, marginRight: gutter },
-  reopen: { marginRight: space.sm },
+  struck: { textDecorationLine: 'line-through' },
+  // Out of the flow, so that large text wraps the chip and never the circle onto a line of its own.
+  mark: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: INDENT,
+    paddingLeft: gutter,
+    paddingVertical: PADDING,
+  },
+  times: {
+    paddingLeft: INDENT,
+    paddingRight: gutter,
+    marginTop: -PADDING,
+    paddingBottom: space.xs,
+  },
   rule: {
     position: 'absolute',
     left: gutter,

@@ -6,7 +6,8 @@ import { formatPastDay } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import { changeReminder, runCommand } from '@/stores/thoughtCommands'
+import { runCommand } from '@/stores/thoughtCommands'
+import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
 import { useIsFocused } from 'expo-router'
@@ -15,22 +16,22 @@ import Moon from 'lucide-react-native/icons/moon'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { BoardChips, useBoardChoices } from '../boardPicker/BoardChips'
-import { ReminderChip } from '../reminder/ReminderChip'
-import { ReminderNotice } from '../reminder/ReminderNotice'
 import { BackButton } from '../shell/BackButton'
 import { MissingScreen } from '../shell/MissingScreen'
 import { FloatingSnackbar } from '../shell/Snackbar'
+import { ReminderChips } from '../thought/ReminderChips'
+import { returnLine } from '../thought/SmallPrint'
+import { EditProblem, TextFields } from '../thought/TextFields'
 import { Button, IconButton } from '../ui/Button'
 import { ChoiceSheet } from '../ui/ChoiceSheet'
-import { KeyboardSpace } from '../ui/KeyboardSpace'
+import { FieldScroll } from '../ui/keyboard'
+import { Message } from '../ui/Message'
 import { Header, Screen } from '../ui/Screen'
-import { Section } from '../ui/Section'
 import { openSheet } from '../ui/sheetStack'
-import { useReturnLine, useRingTime } from '../thought/SmallPrint'
-import { LinkField } from './LinkField'
-import { TextFields } from '../thought/TextFields'
+import { themed } from '../ui/theme'
+import { ContactLines, LinkLine } from './Links'
 
 export function ThoughtScreen({ id }: { id: string }): ReactNode {
   const present = useRecords(({ findThought }) => findThought(id))
@@ -39,25 +40,21 @@ export function ThoughtScreen({ id }: { id: string }): ReactNode {
   if (!thought || (!present && focused)) {
     return <MissingScreen title={t('thought.missing')} hint={t('thought.missingHint')} />
   }
-  return <ThoughtDetail thought={thought} />
+  return <ThoughtDetail key={id} thought={thought} />
 }
 
-function useHistoryLine(thought: Thought): string {
-  const now = useRecords(state => state.now)
-  const returns = useReturnLine(thought)
-  if (thought.completedAt)
-    return t('thought.completed', { day: formatPastDay(thought.completedAt, now) })
-  const source = t(`thought.source.${thought.source}`)
-  return returns ?? t('thought.added', { source, day: formatPastDay(thought.createdAt, now) })
+function historyLine({ completedAt, createdAt, source }: Thought, now: number): string {
+  if (completedAt) return t('thought.completed', { day: formatPastDay(completedAt, now) })
+  const day = formatPastDay(createdAt, now)
+  return t('thought.added', { source: t(`thought.source.${source}`), day })
 }
 
 function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
+  const styles = useStyles()
   const { id } = thought
   const editor = useThoughtEditor(thought)
-  const ringTime = useRingTime(thought)
-  const choices = useBoardChoices()
-  const boardId = useRecords(({ boards }) => boardOf(boards, thought)?.id ?? null)
-  const suggested = useSuggestedBoardId(boardId === null ? thought : null)
+  const now = useRecords(state => state.now)
+  const returns = returnLine(thought, now)
   const isActive = thought.status === 'active'
 
   const finish = (type: 'done' | 'notNow' | 'delete'): void => {
@@ -67,43 +64,38 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
     openSheet(
       <ChoiceSheet
         title={t('thought.confirmDelete')}
-        text={thought.title}
+        text={shownTitle(thought)}
         choices={[{ label: t('common.delete'), destroys: true, run: () => finish('delete') }]}
       />
     )
+  const bringBack = {
+    label: t('thought.bringBack'),
+    run: () => runCommand({ type: 'bringBack' }, [id]),
+  }
 
   return (
     <Screen>
-      <Header quiet title={useHistoryLine(thought)} leading={<BackButton />}>
+      <Header quiet title={historyLine(thought, now)} leading={<BackButton />}>
         <IconButton glyph={Trash} tone="soft" label={t('common.delete')} onPress={askToDelete} />
       </Header>
       <View style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <TextFields editor={editor} />
-          <Section title={t('thought.link')}>
-            <LinkField editor={editor} />
-          </Section>
-          {isActive && (
-            <Section title={t('reminder.title')}>
-              <ReminderChip time={ringTime} onChange={time => changeReminder(id, time)} />
-              {ringTime && <ReminderNotice />}
-            </Section>
-          )}
-          <Section title={t('thought.board')}>
-            <BoardChips
-              choices={choices}
-              value={boardId}
-              suggested={suggested}
-              onPick={to => runCommand({ type: 'move', boardId: to }, [id])}
-            />
-          </Section>
-        </ScrollView>
+        <FieldScroll contentContainerStyle={styles.content}>
+          <View style={styles.inset}>
+            <TextFields editor={editor} />
+            <ContactLines thought={thought} />
+            <LinkLine editor={editor} />
+            <View style={styles.rule} />
+            {returns && <Message text={returns} action={bringBack} />}
+            {isActive && <ReminderChips thought={thought} />}
+          </View>
+          <Place thought={thought} />
+        </FieldScroll>
         <FloatingSnackbar />
       </View>
+      <EditProblem editor={editor} />
       <View style={styles.footer}>
         {isActive && (
           <Button
-            single
             kind="tonal"
             glyph={Moon}
             label={t('thought.notNow')}
@@ -112,7 +104,6 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
           />
         )}
         <Button
-          single
           kind="filled"
           glyph={isActive ? Check : RotateCcw}
           label={t(isActive ? 'thought.done' : 'thought.reopen')}
@@ -120,14 +111,32 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
           style={styles.grow}
         />
       </View>
-      <KeyboardSpace />
     </Screen>
   )
 }
 
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: gutter, paddingBottom: dockClearance },
+function Place({ thought }: { thought: Thought }): ReactNode {
+  const boardId = useRecords(({ boards }) => boardOf(boards, thought)?.id ?? null)
+  return (
+    <BoardChips
+      line
+      choices={useBoardChoices()}
+      value={boardId}
+      suggested={useSuggestedBoardId(boardId === null ? thought : null)}
+      onPick={to => runCommand({ type: 'move', boardId: to }, [thought.id])}
+    />
+  )
+}
+
+const useStyles = themed(palette => ({
+  content: { paddingBottom: dockClearance },
+  inset: { paddingHorizontal: gutter },
   fill: { flex: 1 },
+  rule: {
+    height: StyleSheet.hairlineWidth,
+    marginVertical: space.md,
+    backgroundColor: palette.hairline,
+  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -136,4 +145,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   grow: { flexGrow: 1 },
-})
+}))

@@ -18,6 +18,11 @@ export const inbox = {
   selectDay: 'Select all from {{day}}',
   selectAll: 'Select all',
   selectNone: 'Select none',
+  copy: 'Copy',
+  merge: 'Merge into a list',
+  mergeTitle: 'List',
+  mergeHint: 'These {{count, number}} thoughts become one, with lines to tick.',
+  mergeReminders: 'A thought has one reminder, so the list keeps only the first: {{time}}.',
 }
 
 export const sort = {
@@ -26,8 +31,15 @@ export const sort = {
   skip: 'Skip',
   keys: 'Keys 1–9 file in the first nine Boards.',
   finished: 'All sorted',
-  finishedHint: 'Everything has its place.',
-  finishedWithSkips: 'That’s everything for now',
+  finishedHint: 'Nothing is waiting to be sorted.',
+  finishedForNow: 'That’s everything for now',
+  outcomes: {
+    move: '{{count, number}} filed',
+    done: '{{count, number}} done',
+    delete: '{{count, number}} deleted',
+  },
+  deferred_one: 'The one you put off is under Later in the Inbox.',
+  deferred_other: 'The {{count, number}} you put off are under Later in the Inbox.',
   skipped_one: 'The one you skipped is waiting in the Inbox.',
   skipped_other: 'The {{count, number}} you skipped are waiting in the Inbox.',
   leave: 'Go to Inbox',
