@@ -1,8 +1,13 @@
 import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
+import { crashLogger } from '@/lib/crash/crashLogger'
+import { inSlices } from '@/lib/inSlices'
 import type { ThoughtText } from '@thoughts/core/model/records'
-import { createSuggester, type Suggester } from '@thoughts/core/organize/suggestions/suggester'
+import type { NamedBoard, Suggester } from '@thoughts/core/organize/suggestions/suggester'
+import { useEffect } from 'react'
 import { create } from 'zustand'
+import { offeredStarters, STARTER_NAMES } from './boardCommands'
+import { loadHistory } from './history'
 import { useRecords } from './records'
 
 /** The model is mutable; `revision` tells readers that it has learned something. */
@@ -11,18 +16,66 @@ export const useSuggester = create<{ suggester: Suggester | null; revision: numb
   revision: 0,
 }))
 
-export function startSuggesting(): () => void {
-  const suggester = createSuggester(useRecords.getState())
-  useSuggester.setState({ suggester })
-  return context.repository.subscribe(changes =>
-    // Learning, and every visible row asking again, can follow the frame that answers the tap.
-    afterPaint(() => {
-      suggester.apply(changes)
-      useSuggester.setState(({ revision }) => ({ revision: revision + 1 }))
+/** Until the user has a Board of their own naming, the starters stand too, under their names. */
+function boardsToSuggest(): NamedBoard[] {
+  const { boards } = useRecords.getState()
+  const starters = offeredStarters(boards)
+  const onlyStarters = boards.size + starters.length === STARTER_NAMES.length
+  return [...boards.values(), ...(onlyStarters ? starters.map(name => ({ id: name, name })) : [])]
+}
+
+let learner: Suggester | undefined
+let started = false
+// One at a time and in order, so that an old state of a thought never replaces a newer one.
+let lessons = Promise.resolve()
+
+function learn(thoughts: Parameters<Suggester['learn']>[0]): void {
+  const suggester = learner
+  if (!suggester) return
+  lessons = lessons
+    .then(async () => {
+      suggester.setBoards(boardsToSuggest())
+      await inSlices(suggester.learn(thoughts))
+      const { revision } = suggester
+      if (revision !== useSuggester.getState().revision)
+        useSuggester.setState({ suggester, revision })
     })
+    .catch(crashLogger.record)
+}
+
+async function load(): Promise<void> {
+  if (!learner) {
+    const { prepareSuggester } = await import('@thoughts/core/organize/suggestions/suggester')
+    learner = await inSlices(prepareSuggester())
+    learn(useRecords.getState().thoughts)
+    await lessons
+  }
+  learn((await loadHistory()).finished)
+}
+
+/** Nothing is loaded or learned until a screen first wants a suggestion. */
+export function useSuggestionsWanted(wanted: boolean): void {
+  useEffect(() => {
+    if (!wanted || started) return
+    started = true
+    afterPaint(() =>
+      load().catch(error => {
+        // Such as a browser that went offline before it had the words. The next screen tries again.
+        started = false
+        crashLogger.record(error)
+      })
+    )
+  }, [wanted])
+}
+
+export function startSuggesting(): () => void {
+  return context.repository.subscribe(changes =>
+    learn(changes.filter(change => change.kind === 'thought'))
   )
 }
 
 export function useSuggestedBoardId(text: ThoughtText | null): string | null {
-  return useSuggester(({ suggester }) => (text && suggester?.suggest(text)) ?? null)
+  useSuggestionsWanted(text !== null)
+  const target = useSuggester(({ suggester }) => (text && suggester?.suggest(text)) ?? null)
+  return target !== null && STARTER_NAMES.includes(target) ? null : target
 }

@@ -1,5 +1,5 @@
-// Held out: four imagined parents' thoughts, written and labelled by a language model that had not
-// seen the suggester, and never tuned on. Whoever tunes on these must write new ones.
+// Four imagined parents' thoughts, written and labelled by a language model. The suggester was
+// fitted to these too, so they guard against regressions; held-out ones are in householdDiaries.
 
 interface Household {
   /** By Board name, 45 thoughts that its owner would file there. */

@@ -1,76 +1,95 @@
 import { domainOf } from '../../model/link'
 import type { ThoughtText } from '../../model/records'
-import { calendarNames } from './calendarNames'
-import { normalizeForSearch } from '../search/normalize'
+import type { Lexicon } from '../../words/lexicon'
+import { singular } from '../../words/spelling'
+import { isAmount, isIncidental, namesIn, stemOf, wordsOf } from './textWords'
 
-/** A word, a few characters or a link's domain that may tell where a thought belongs. */
+/** A word, a phrase or a link's domain that may tell where a thought belongs. */
 export interface Clue {
   key: string
   /** 1 for an ordinary word of a title. */
   weight: number
-  /** The share of anyone's thoughts that would hold it: high for grammar, which fits any Board. */
-  usualRate: number
-  inNote?: true
+  /** How many filings it takes to outweigh what was assumed of it. */
+  doubt: number
+  /** The everyday topics that it belongs to. */
+  topics?: readonly number[]
 }
 
-// Groups: Han, katakana and Hangul; hiragana; Thai, Lao, Burmese and Khmer. Then all other words.
-const RUN =
-  /([\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)|([\u3041-\u3096]+)|([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]+)|(?:(?![\u0e00-\u0eff\u3041-\ud7a3])[\p{L}\p{M}\p{N}])+/gu
-const CAPITALISED = /(?<=[^.!?:] )\p{Lu}[\p{L}\p{M}]+|^\p{Lu}{2,}/gu
-const AMOUNT = /^\d+[a-z]{0,2}$/
-const LINK_IN_TEXT = /https?:\/\/\S*/g
+/** What suggestions need to know of a text. */
+export interface Reading {
+  clues: Clue[]
+  /** The stems of all its title's words, to compare with Boards' names. */
+  stems: string[]
+  /** The same for two titles that differ only in grammar, dates, or a "buy" or "book". */
+  gist: string
+  /** How many of its words name nothing to buy. A shopping list has few. */
+  otherWords: number
+}
 
-type Worth = Omit<Clue, 'key'>
+type Worth = Pick<Clue, 'weight' | 'doubt'>
 
-const GRAMMAR: Worth = { weight: 0.1, usualRate: 0.15 }
-const SHORT_WORD: Worth = { weight: 0.75, usualRate: 0.15 }
-const WORD: Worth = { weight: 1, usualRate: 0.002 }
-const PART_OF_WORD: Worth = { weight: 0.4, usualRate: 0.01 }
-/** Of a person or a place. */
-const NAME: Worth = { weight: 1.3, usualRate: 0.002 }
-/** A day, a month, an hour or an amount says when or how much, and not what about. */
-const INCIDENTAL: Worth = { weight: 0, usualRate: 0 }
-const WEBSITE: Worth = { weight: 2.5, usualRate: 0.002 }
+const KNOWN_WORD: Worth = { weight: 1, doubt: 1.5 }
+const GUESSED_WORD: Worth = { weight: 0.5, doubt: 1.5 }
+const PHRASE: Worth = { weight: 1.4, doubt: 1.5 }
+const WEBSITE: Worth = { weight: 2.5, doubt: 1.5 }
+const OTHER_WORD: Worth = { weight: 1, doubt: 1 }
+const NAME: Worth = { weight: 1.6, doubt: 1 }
+const TASK_WORD: Worth = { weight: 0.35, doubt: 10 }
+const SHORT_WORD: Worth = { weight: 1, doubt: 10 }
 // In every language the commonest words are the shortest, which stands in for a list of them.
 const WORTH_BY_LENGTH: Record<number, Worth> = {
-  2: GRAMMAR,
+  2: { weight: 0.3, doubt: 10 },
   3: SHORT_WORD,
-  4: { weight: 0.9, usualRate: 0.01 },
 }
-const STEM_LENGTH = 6
+
+/** A title of one or two plain words. Boards of things to buy are full of them. */
+export const BARE_ITEM: Clue = { key: '#', weight: 1.6, doubt: 5 }
+
+const LONGEST_PHRASE = 3
+const IN_PHRASE_WEIGHT = 0.2
+/** The power by which a word counts for less the more topics it has. */
+const VAGUENESS = 0.3
 const NOTE_START = 200
 const NOTE_WORD_WEIGHT = 0.5
 const WHOLE_NOTE_WEIGHT = 1.5
+/** From here on, one character can be a word: emoji, and the scripts of East Asia. */
+const FIRST_PICTURE = '\u2600'
 
-/** Near enough to make "tomato" and "tomatoes" one word. */
-function stemOf(word: string): string {
-  let end = word.length
-  if (end > 3 && word[end - 1] === 's') end--
-  // A short word keeps its e, or "note" would be "not". After an x it is a plural's: "taxes".
-  if (word[end - 1] === 'e' && end > (word[end - 2] === 'x' ? 3 : 4)) end--
-  return word.slice(0, Math.min(end, STEM_LENGTH))
+function topical(key: string, { weight, doubt }: Worth, topics: readonly number[]): Clue {
+  return { key, weight: weight * topics.length ** -VAGUENESS, doubt, topics }
 }
 
-/** Where spaces don't mark words, overlapping pieces stand for them. */
-function piecesOf(run: string, length: number, worth: Worth): Clue[] {
-  return Array.from({ length: Math.max(1, run.length - length + 1) }, (_, at) => ({
-    key: run.slice(at, at + length),
-    ...worth,
-  }))
+function clueOfWord(word: string, leads: boolean, lexicon: Lexicon): Clue | undefined {
+  const key = stemOf(word)
+  if (word >= FIRST_PICTURE) return { key, ...(word.length > 1 ? OTHER_WORD : SHORT_WORD) }
+  if (word.length < 2 || lexicon.isGrammar(word)) return undefined
+  const topics = lexicon.topicsOf([word])
+  if (lexicon.isTaskWord(word) && (leads || !topics)) return { key, ...TASK_WORD }
+  if (topics) return topical(key, KNOWN_WORD, topics)
+  if (isIncidental(word)) return undefined
+  const guessed = lexicon.guessTopics(word)
+  if (guessed) return topical(key, GUESSED_WORD, guessed)
+  return { key, ...(WORTH_BY_LENGTH[word.length] ?? OTHER_WORD) }
 }
 
-export function wordsOf(text: string): Clue[] {
+export function cluesOfWords(words: readonly string[], lexicon: Lexicon): Clue[] {
   const clues: Clue[] = []
-  for (const [word, dense, hiragana, alphabetic] of normalizeForSearch(text)
-    .replace(LINK_IN_TEXT, '')
-    .matchAll(RUN)) {
-    if (dense) clues.push(...piecesOf(word, 2, word.length > 1 ? WORD : SHORT_WORD))
-    else if (hiragana) clues.push(...piecesOf(word, 3, GRAMMAR))
-    else if (alphabetic) clues.push(...piecesOf(word, 4, PART_OF_WORD))
-    else if (word.length > 1) {
-      clues.push({ key: stemOf(word), ...(WORTH_BY_LENGTH[word.length] ?? WORD) })
+  let phraseEnd = 0
+  words.forEach((word, at) => {
+    const longest = Math.min(at + LONGEST_PHRASE, words.length)
+    for (let end = longest; end > Math.max(at + 1, phraseEnd); end--) {
+      const phrase = words.slice(at, end)
+      const topics = lexicon.topicsOf(phrase)
+      if (!topics || phrase.every(lexicon.isGrammar)) continue
+      clues.push(topical(singular(phrase.join('')), PHRASE, topics))
+      phraseEnd = end
     }
-  }
+    const clue = clueOfWord(word, at === 0 && words.length > 1, lexicon)
+    if (!clue) return
+    const { key, weight, doubt } = clue
+    // The "paper" of "toilet paper" is not stationery.
+    clues.push(at < phraseEnd ? { key, weight: weight * IN_PHRASE_WEIGHT, doubt } : clue)
+  })
   return clues
 }
 
@@ -79,48 +98,42 @@ function pathOf(link: string): string {
   return link.replace(/^\w+:\/\/[^/?#]*|[?#].*/g, '')
 }
 
-/** Each clue of a text once, where it counts most. */
-function distinctClues({ title, note, link }: ThoughtText): Clue[] {
-  const noted = wordsOf(note.slice(0, NOTE_START))
-  const share = Math.min(NOTE_WORD_WEIGHT, WHOLE_NOTE_WEIGHT / noted.length)
-  const clues = new Map<string, Clue>()
-  for (const clue of noted)
-    clues.set(clue.key, { ...clue, weight: clue.weight * share, inNote: true })
-  for (const clue of wordsOf(title === link ? pathOf(link) : title)) clues.set(clue.key, clue)
-  const domain = link && { key: `//${domainOf(link)}`, ...WEBSITE }
-  return domain ? [...clues.values(), domain] : [...clues.values()]
-}
-
-export function keysOf(text: ThoughtText): string[] {
-  return distinctClues(text).map(clue => clue.key)
-}
-
-/** People, shops and places, known by their capitals unless the whole title is set in them. */
-function namesIn(title: string): string[] {
-  const names = title.match(CAPITALISED) ?? []
-  const headline = names.length > 2 || title === title.toUpperCase()
-  return headline ? [] : names.map(name => stemOf(normalizeForSearch(name)))
-}
-
-let calendarKeys: Set<string> | undefined
-
-function isIncidental(key: string): boolean {
-  calendarKeys ??= new Set(wordsOf(calendarNames().join(' ')).map(clue => clue.key))
-  return AMOUNT.test(key) || calendarKeys.has(key)
-}
-
-// Only texts that ask for a suggestion are kept, so thousands of filed thoughts cost nothing here.
-const knownClues = new WeakMap<ThoughtText, Clue[]>()
-
-export function cluesOf(text: ThoughtText): Clue[] {
-  let clues = knownClues.get(text)
-  if (!clues) {
-    const names = namesIn(text.title)
-    clues = distinctClues(text).map(clue => {
-      if (isIncidental(clue.key)) return { ...clue, ...INCIDENTAL }
-      return names.includes(clue.key) ? { ...clue, ...NAME } : clue
-    })
-    knownClues.set(text, clues)
+function countOtherWords(words: string[], clues: Clue[], { shopping }: Lexicon): number {
+  let count = words.filter(word => !isAmount(word)).length
+  for (const { topics, weight } of clues) {
+    const isPhrase = weight > KNOWN_WORD.weight
+    if (topics?.some(topic => shopping.includes(topic))) count -= isPhrase ? 2 : 1
   }
-  return clues
+  return Math.max(0, count)
+}
+
+export function readText({ title, note, link }: ThoughtText, lexicon: Lexicon): Reading {
+  const words = wordsOf(title === link ? pathOf(link) : title)
+  const names = namesIn(title)
+  const titled = cluesOfWords(words, lexicon).map(clue =>
+    !clue.topics && clue.weight === OTHER_WORD.weight && names.includes(clue.key)
+      ? { ...clue, ...NAME }
+      : clue
+  )
+  const noted = note ? cluesOfWords(wordsOf(note.slice(0, NOTE_START)), lexicon) : []
+  const share = Math.min(NOTE_WORD_WEIGHT, WHOLE_NOTE_WEIGHT / noted.length)
+
+  // Each clue once, where it counts most.
+  const clues = new Map<string, Clue>()
+  for (const clue of noted) clues.set(clue.key, { ...clue, weight: clue.weight * share })
+  for (const clue of titled) clues.set(clue.key, clue)
+  if (link) clues.set('//', { key: `//${domainOf(link)}`, ...WEBSITE })
+  const isBare = words.length <= 2 && titled.length >= Math.max(1, words.length)
+  if (!link && isBare && !words.some(lexicon.isTaskWord)) clues.set(BARE_ITEM.key, BARE_ITEM)
+
+  const subject = words.filter(
+    (word, at) =>
+      !lexicon.isGrammar(word) && !isIncidental(word) && !(at === 0 && lexicon.isTaskWord(word))
+  )
+  return {
+    clues: [...clues.values()],
+    stems: words.map(stemOf),
+    gist: subject.map(singular).sort().join(' '),
+    otherWords: countOtherWords(words, titled, lexicon),
+  }
 }

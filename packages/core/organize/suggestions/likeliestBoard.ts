@@ -1,72 +1,101 @@
-import type { Clue } from './clues'
+import { sum, topicsOfText } from './boardTopics'
+import { BARE_ITEM, type Clue, type Reading } from './clues'
 
 /** What is known of one Board. */
 export interface BoardProfile {
   id: string
-  name: Clue[]
+  /** The stems of its name. */
+  name: readonly string[]
   /** How many thoughts it has, and how many of them hold each clue. */
   size: number
-  counts: Map<string, number>
+  counts: ReadonlyMap<string, number>
+  /** By topic, how many times likelier it is here than anywhere. */
+  lift: readonly number[]
+  /** The share of it that is things to buy. */
+  shopping: number
 }
 
-// Tuned on everyday lists, to be silent rather than wrong.
-const SURE = 0.49
+// Scores are log odds. "None of these Boards" is scored too, and has to be beaten.
+// The values were fitted to the tuning households, to be silent rather than wrong.
+const SURE = 0.65
+const CLUE_WEIGHT = 1.6
+const NAME_WEIGHT = 4
+const TOPIC_WEIGHT = 0.5
+const TOPIC_FLOOR = 0.3
+/** No single clue rules a Board out. */
+const CLUE_FLOOR = 0.07
+const USUAL_BOARDS = 5
+/** For a clue that is filed in one Board again and again. */
+const HABIT_WEIGHT = 3
+const UNFAMILIAR_WEIGHT = 0.3
+const OTHER_WORD_PENALTY = 0.5
+const MOST_OTHER_WORDS = 4
+const NONE_LIFT = 0.5
+const NONE_AT_FIRST = -0.2
+/** Once Boards have shown what they hold, a shared topic alone is a weaker reason. */
+const NONE_ONCE_SETTLED = { withTopics: 2.45, wordsAlone: 0.4 }
+const SETTLED_SIZE = 30
 /** Added to each Board's size, so that two thoughts don't make a habit. */
-const IMAGINED_THOUGHTS = 20
-/** Added to each count: a clue seen once may be chance. */
-const CHANCE_SIGHTINGS = 0.7
-/** The power that makes a clue count for little once another Board shares it. */
-const EXCLUSIVENESS = 3
-const BOARD_NAME_WEIGHT = 2
-const RIVAL_WEIGHT = 0.8
-const UNFAMILIAR_WEIGHT = 0.25
+const IMAGINED_THOUGHTS = 5
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0)
-
-/** Rates and not counts are compared, or the largest Board would own every word. */
-function rateIn({ counts, size }: BoardProfile, key: string): number {
-  return counts.get(key)! / (size + IMAGINED_THOUGHTS)
-}
-
-/** From 0 to 1: how surely a clue that a Board holds is that Board's own. */
-function support(
-  { key, usualRate }: Clue,
-  board: BoardProfile,
-  allRates: number,
-  filed: number
-): number {
-  // With little filed in other Boards, a clue's absence from them proves little.
-  const unseen = IMAGINED_THOUGHTS / (filed - board.size + IMAGINED_THOUGHTS)
-  const doubt = usualRate * unseen ** 2
-  const count = board.counts.get(key)!
-  const share = rateIn(board, key) / (allRates + doubt)
-  return (share ** EXCLUSIVENESS * count) / (count + CHANCE_SIGHTINGS)
+/** What the clues say for each Board, and last for none of them. */
+function clueScores(clues: Clue[], boards: readonly BoardProfile[], meanSize: number): number[] {
+  // Otherwise the largest Board would own every word.
+  const scales = boards.map(({ size }) =>
+    Math.sqrt((meanSize + IMAGINED_THOUGHTS) / (size + IMAGINED_THOUGHTS))
+  )
+  const scores = new Array<number>(boards.length + 1).fill(0)
+  // Among many Boards a clue must count for more, or the crowd of rivals would outvote it.
+  const crowd = Math.max(1, boards.length / USUAL_BOARDS)
+  let length = 1
+  for (const { key, weight, doubt, topics } of clues) {
+    const counts = boards.map(board => board.counts.get(key) ?? 0)
+    const seen = counts.reduce((total, count, place) => total + count * scales[place]!, 0)
+    // One known word in a title of new ones is more likely a coincidence.
+    length += topics || seen ? weight : UNFAMILIAR_WEIGHT * weight
+    if (!topics && !seen) continue
+    const lifts = boards.map(({ lift }) =>
+      topics ? topics.reduce((total, topic) => total + lift[topic]!, 0) / topics.length : 1
+    )
+    lifts.push(topics ? NONE_LIFT : 1)
+    const allLifts = sum(lifts)
+    lifts.forEach((lift, place) => {
+      const count = counts[place] ?? 0
+      const here = count && count * scales[place]!
+      const chance = (here + (doubt * lift) / allLifts) / (seen + doubt)
+      const repeats = count > 1 && key !== BARE_ITEM.key ? (count - 1) / (count + 2 * doubt) : 0
+      const habit = repeats && HABIT_WEIGHT * repeats * (here / seen) ** 3
+      scores[place]! += weight * (Math.log(CLUE_FLOOR / crowd + chance) + habit)
+    })
+  }
+  return scores.map(score => ((CLUE_WEIGHT + Math.log(crowd) / 4) * score) / Math.sqrt(length))
 }
 
 /** From 0 to 1: how much of a Board's name a text holds. A part counts for little. */
-function nameMatch({ name }: BoardProfile, keys: Set<string>): number {
-  const held = sum(name.map(({ key, weight }) => (keys.has(key) ? weight : 0)))
-  return held && (held / sum(name.map(({ weight }) => weight))) ** 2
+function nameMatch({ name }: BoardProfile, stems: readonly string[]): number {
+  const held = name.filter(stem => stems.includes(stem)).length
+  return held && (held / name.length) ** 2
 }
 
-/** The Board that the clues point to well ahead of any other, or null. */
-export function likeliestBoard(clues: Clue[], boards: BoardProfile[]): string | null {
-  const keys = new Set(clues.map(({ key }) => key))
-  const filed = sum(boards.map(({ size }) => size))
-  const scores = new Map(boards.map(board => [board, BOARD_NAME_WEIGHT * nameMatch(board, keys)]))
-  let unfamiliar = 0
-  for (const clue of clues) {
-    const holders = boards.filter(board => board.counts.has(clue.key))
-    const allRates = sum(holders.map(board => rateIn(board, clue.key)))
-    if (holders.length === 0 && !clue.inNote) unfamiliar += clue.weight
-    for (const board of holders) {
-      scores.set(board, scores.get(board)! + clue.weight * support(clue, board, allRates, filed))
-    }
-  }
-  const ranked = [...scores].filter(([, score]) => score > 0).sort((a, b) => b[1] - a[1])
-  const [best, rival] = [ranked[0]?.[1] ?? 0, ranked[1]?.[1] ?? 0]
-  // One known word in a title of new ones is more likely a coincidence.
-  const confidence = (best - RIVAL_WEIGHT * rival) / (1 + UNFAMILIAR_WEIGHT * unfamiliar)
-  const tied = best - rival < SURE
-  return confidence >= SURE && !tied ? ranked[0]![0].id : null
+/** The Board that a text points to well ahead of any other, or null. */
+export function likeliestBoard(reading: Reading, boards: readonly BoardProfile[]): string | null {
+  if (boards.length === 0) return null
+  const meanSize = sum(boards.map(({ size }) => size)) / boards.length
+  const about = topicsOfText(reading.clues)
+  const wordiness = OTHER_WORD_PENALTY * Math.min(MOST_OTHER_WORDS, reading.otherWords)
+  const scores = clueScores(reading.clues, boards, meanSize)
+
+  const caution = NONE_ONCE_SETTLED[about.length > 0 ? 'withTopics' : 'wordsAlone']
+  scores[boards.length]! += NONE_AT_FIRST + caution * Math.min(1, meanSize / SETTLED_SIZE)
+  boards.forEach((board, place) => {
+    const fit = about.reduce((total, [topic, share]) => total + share * board.lift[topic]!, 0)
+    scores[place]! +=
+      NAME_WEIGHT * nameMatch(board, reading.stems) +
+      (fit && TOPIC_WEIGHT * Math.log(TOPIC_FLOOR + fit)) -
+      wordiness * board.shopping
+  })
+
+  const best = Math.max(...scores)
+  const chance = 1 / sum(scores.map(score => Math.exp(score - best)))
+  return chance >= SURE ? (boards[scores.indexOf(best)]?.id ?? null) : null
 }

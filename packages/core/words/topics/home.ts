@@ -1,33 +1,48 @@
 export const home = {
   homeRepair: `
-    home house diy repair fix mend replace install fit hang mount assemble maintenance handyman
-    tradie plumber electrician sparky roofer locksmith glazier joiner carpenter builder leak leaky
-    drip dripping broken loose squeaky wobbly stuck blocked unblock tighten tap faucet sink basin
-    toilet loo cistern flush shower shower_head bath drain pipe plughole u_bend stopcock boiler
-    furnace geyser water_heater hot_water radiator bleed thermostat heating heat_pump hvac aircon
-    air_con ac filter chimney flue gutter downpipe roof roof_tile loft attic basement cellar garage
-    ceiling wall floor floorboard stair banister door door_handle doorbell hinge lock latch key
-    window pane flyscreen draught damp mould mold crack hole patch reseal regrout caulk light
-    light_switch socket outlet fuse fuse_box breaker wiring rewire smoke_alarm smoke_detector
-    carbon_monoxide alarm extractor fan ceiling_fan shelf cupboard cabinet drawer curtain_rail blind
-    fence gate deck porch driveway washing_machine dishwasher fridge dryer appliance pest_control
-    termite exterminator septic water_tank borehole inverter generator solar ro_service
-    electric_fence bathroom kitchen hallway landing repairman technician engineer gas_engineer
-    plumbing electrics electrical roofing guttering fascia soffit downspout eaves skylight velux
-    dormer chimney_sweep fireplace log_burner wood_stove boiler_service boiler_pressure pilot_light
-    immersion oil_tank underfloor_heating valve washer ballcock mixer_tap toilet_seat shower_screen
-    shower_door bathtub vanity towel_rail waste_pipe garbage_disposal sump_pump water_softener
-    water_pressure burst_pipe sewer manhole drainage clog clogged unclog plunger overflow seepage
-    waterproofing damp_proof condensation dehumidifier rot rust woodworm asbestos subsidence
-    pointing repoint replaster rehang refit reattach rewasher seal sealant silicone grout tile
-    weatherstrip draught_excluder double_glazing window_seal sash screen_door sliding_door
-    patio_door front_door back_door garage_door gate_motor deadbolt padlock handle knob letterbox
-    mailbox handrail railing step creaky sticking cracked jammed flickering rattling faulty dimmer
-    power_point plug extension_lead circuit db_board tubelight light_fitting security_light sensor
-    cctv intercom burglar_bar exhaust_fan range_hood cooker_hood vent duct air_filter furnace_filter
-    ac_service oven_door element tumble_dryer freezer water_purifier gas_cylinder lpg mouse_trap rat
-    wasp_nest ant cockroach fumigate childproof tv_bracket coat_hook touch_up odd_job honey_do
-    snag_list urban_company airtasker taskrabbit`,
+    diy repair fix mend replace install mount assemble maintenance handyman tradie plumber
+    electrician sparky roofer locksmith glazier joiner carpenter builder leak leaky drip dripping
+    broken loose squeaky wobbly stuck blocked unblock tighten tap faucet sink basin toilet loo
+    cistern flush shower shower_head bath drain pipe plughole u_bend stopcock boiler furnace geyser
+    water_heater hot_water radiator bleed thermostat heating heat_pump hvac aircon air_con ac filter
+    chimney flue gutter downpipe roof roof_tile loft attic basement cellar garage ceiling wall floor
+    floorboard stair banister door door_handle doorbell hinge lock latch window pane flyscreen
+    draught damp mould mold crack hole patch reseal regrout caulk light_switch socket outlet fuse
+    fuse_box breaker wiring rewire smoke_alarm smoke_detector carbon_monoxide alarm extractor fan
+    ceiling_fan shelf cupboard cabinet drawer curtain_rail blind fence gate deck porch driveway
+    washing_machine dishwasher fridge dryer appliance pest_control termite exterminator septic
+    water_tank borehole inverter generator solar ro_service electric_fence bathroom kitchen hallway
+    landing repairman technician gas_engineer plumbing electrics roofing guttering fascia soffit
+    downspout eaves skylight velux dormer chimney_sweep fireplace log_burner wood_stove
+    boiler_service boiler_pressure pilot_light immersion oil_tank underfloor_heating valve washer
+    ballcock mixer_tap toilet_seat shower_screen shower_door bathtub vanity towel_rail waste_pipe
+    garbage_disposal sump_pump water_softener water_pressure burst_pipe sewer manhole drainage clog
+    clogged unclog plunger overflow seepage waterproofing damp_proof condensation dehumidifier rot
+    rust woodworm asbestos subsidence pointing repoint replaster rehang refit reattach rewasher seal
+    sealant silicone grout tile weatherstrip draught_excluder double_glazing window_seal sash
+    screen_door sliding_door patio_door front_door back_door garage_door gate_motor deadbolt padlock
+    knob letterbox mailbox handrail railing creaky sticking cracked jammed flickering rattling
+    faulty dimmer power_point plug extension_lead circuit db_board tubelight light_fitting
+    security_light sensor cctv intercom burglar_bar exhaust_fan range_hood cooker_hood vent duct
+    air_filter furnace_filter ac_service oven_door tumble_dryer freezer water_purifier gas_cylinder
+    lpg mouse_trap rat wasp_nest ant cockroach fumigate childproof tv_bracket coat_hook touch_up
+    odd_job honey_do snag_list urban_company airtasker taskrabbit lights light_bulb bulb lightbulb
+    hot_press eavestrough eaves_trough spouting sump baseboard_heater humidifier heating_oil
+    oil_delivery firewood propane_tank winterize winterise storm_door storm_window snow_blower
+    snowblower ice_melt shovel_driveway road_salt hoa_approval dryer_vent vent_cleaning
+    duct_cleaning tune_up smoke_alarm_battery fire_alarm fire_extinguisher co_alarm burglar_alarm
+    ring_doorbell thermostat_battery hot_tub jacuzzi pool_filter recaulk regrouting repaint_fence
+    not_working not_draining not_heating no_hot_water running_toilet beeping chirping noise noisy
+    rattle creak squeak smell smelly peeling stained stain flooded flooding draining put_up
+    take_down hang_pictures picture_hook curtain_pole curtain_rod shelves spare_key key_cut
+    house_key gasman gas_man boiler_man repair_man workman contractor roofer_quote pest mice mouse
+    ants moths wasps bees_nest pigeon possum squirrel bedbug silverfish ro_filter purifier mixie
+    mixer_grinder chimney_filter gasket cylinder gas_bottle tank motor_pump aircon_service
+    aircon_servicing split_system ducted insulation loft_hatch conservatory balcony veranda verandah
+    stoep patio_cover carport utility sitting_room upstairs downstairs ensuite en_suite cloakroom
+    laundry_room basement_stairs hallway_light landing_light outside_light porch_light
+    home_insurance contents_insurance house_insurance meter_reading landlord property_manager strata
+    hoa load_shedding`,
   buildingMaterials: `
     hardware material tool diy site b&q screwfix toolstation wickes homebase travis_perkins jewson
     selco howdens home_depot lowes ace_hardware bunnings mitre_10 builders_warehouse merchant timber
@@ -51,49 +66,70 @@ export const home = {
     impact_driver circular_saw mitre_saw multitool hacksaw stanley_knife allen_key socket_set
     crowbar mixer toolbox tool_hire milwaukee bosch menards reece cashbuild`,
   decoratingFurniture: `
-    decorate decorating decor renovation reno remodel makeover extension interior paint repaint
-    painter decorator primer undercoat emulsion gloss varnish stain roller paintbrush dust_sheet
-    white_spirit dulux swatch sample tester colour wallpaper carpet rug laminate vinyl flooring
-    underlay worktop countertop splashback backsplash furniture sofa couch armchair chair table desk
-    bed bunk_bed mattress headboard wardrobe dresser bookcase bookshelf mirror lamp lampshade
-    curtain blind cushion pillow duvet doona comforter bedding throw picture frame doormat vase
-    storage flat_pack ikea wayfair dunelm argos bedroom living_room lounge dining_room spare_room
-    measure architect planning_permission`,
+    decorate decorating decor renovation reno remodel makeover interior paint repaint painter
+    decorator primer undercoat emulsion gloss varnish stain roller paintbrush dust_sheet
+    white_spirit dulux swatch tester wallpaper carpet rug laminate vinyl flooring underlay worktop
+    countertop splashback backsplash furniture sofa couch armchair chair desk bed bunk_bed mattress
+    headboard wardrobe dresser bookcase bookshelf mirror lamp lampshade curtain blind cushion pillow
+    duvet doona comforter bedding doormat vase flat_pack ikea wayfair dunelm argos bedroom
+    living_room lounge dining_room spare_room architect planning_permission tiler tiling tiles
+    plasterer plastering cabinetry cabinet_maker joinery benchtop tapware vanity kitchen_design
+    kitchen_island island pendant pendant_light lighting light_fixture sconce downlights
+    floor_sanding floorboards hardwood_floor lino paint_colour paint_color paint_sample sample_pot
+    farrow_and_ball sherwin_williams benjamin_moore resene feature_wall panelling wainscoting
+    skirting cornice shutters roller_blind wardrobes built_in ottoman sideboard coffee_table
+    dining_table bedside_table nightstand chest_of_drawers shelving bed_frame bedsheet towels
+    artwork gallery_wall picture_frame builder demolition demo_day rough_in fit_off building_permit
+    floor_plan moodboard loft_conversion kitchen_fitter bathroom_fitter skip skip_bin waterproofing
+    sparky chippy`,
   cleaningChores: `
-    chore housework clean cleaning home house tidy declutter sort organise organize clear_out
-    spring_clean deep_clean hoover vacuum mop sweep dust polish scrub wipe wash rinse empty unload
-    descale defrost laundry washing ironing iron fold hang_out put_away dish washing_up dishwasher
-    sheet bedding towel change_bed make_bed bin bins_out trash rubbish garbage recycling recycle
-    wheelie_bin compost tip dump tip_run charity_shop op_shop goodwill oven hob stove microwave
-    fridge freezer kettle counter bathroom kitchen bedroom playroom toilet shower floor window
-    cobweb closet airing_cupboard litter cleaner maid housekeeper domestic dhobi window_cleaner
-    broom bucket duster pressure_wash rota housekeeping cleanup tidy_up clean_out wash_up load
-    whites darks delicates washing_line clothesline airer tumble_dry strip_bed linen pillowcase
-    duvet_cover bath_mat tea_towel mattress carpet rug skirting_board blind mirror tile sink bath
-    worktop pantry cupboard drawer junk clutter toy_box understairs mudroom utility_room disinfect
-    sanitise degrease limescale lint steam_clean carpet_cleaning jet_wash dustpan squeegee
-    microfibre dyson roomba bin_day food_waste cardboard hard_rubbish bulky_waste kabadiwala`,
+    chore housework clean cleaning tidy declutter clear_out spring_clean deep_clean hoover vacuum
+    mop sweep dust polish scrub wipe wash rinse unload descale defrost laundry washing ironing iron
+    fold hang_out put_away dish washing_up dishwasher sheet bedding towel change_bed make_bed bin
+    bins_out trash rubbish garbage recycling recycle wheelie_bin compost tip dump tip_run
+    charity_shop op_shop goodwill oven hob stove microwave fridge freezer kettle bathroom kitchen
+    bedroom playroom toilet shower floor cobweb closet airing_cupboard litter cleaner maid
+    housekeeper domestic dhobi window_cleaner broom bucket duster pressure_wash rota housekeeping
+    cleanup tidy_up clean_out wash_up whites darks delicates washing_line clothesline airer
+    tumble_dry strip_bed linen pillowcase duvet_cover bath_mat tea_towel mattress carpet rug
+    skirting_board blind mirror tile sink bath worktop pantry cupboard drawer junk clutter toy_box
+    understairs mudroom utility_room disinfect sanitise degrease limescale lint steam_clean
+    carpet_cleaning jet_wash dustpan squeegee microfibre dyson roomba bin_day food_waste cardboard
+    hard_rubbish bulky_waste kabadiwala sort_out clear clear_out_garage bins bin_night garbage_day
+    trash_day green_bin brown_bin blue_bin black_bin recycling_bin change_the_beds change_sheets
+    wash_sheets beds windows wash_windows power_wash power_hose waterblast oven_clean fridge_clean
+    vacuuming hoovering mopping dusting tidying sweeping folding cleaning_lady helper house_help
+    cook_leave raddi junk_removal garage_sale yard_sale car_boot donate_clothes vinnies salvos
+    value_village thrift_store shed garage attic loft spare_room`,
   garden: `
     garden gardening yard backyard outdoor allotment lawn grass mow mower lawnmower strim strimmer
-    whipper_snipper weed weeding weedkiller prune trim hedge tree shrub bush branch leaf leaves rake
-    dig plant planting sow seed seedling bulb repot pot planter water watering watering_can hose
-    sprinkler irrigation water_butt compost mulch bark soil topsoil potting_mix manure fertiliser
-    fertilizer lawn_feed turf flower flower_bed border raised_bed veg_patch greenhouse shed patio
-    deck fence trellis pergola pond pool chlorine pool_pump rose tulip daffodil dahlia lavender
-    hydrangea geranium sunflower sweet_pea ivy fern succulent orchid houseplant tulsi herb tomato
-    harvest deadhead cutting slug aphid moss secateur shear spade shovel wheelbarrow bird_feeder
-    bird_seed green_waste garden_centre gardener landscaper mali tree_surgeon arborist trampoline
+    whipper_snipper weed weeding weedkiller prune trim hedge tree shrub bush leaf leaves rake dig
+    plant planting sow seed seedling bulb repot pot planter watering watering_can hose sprinkler
+    irrigation water_butt compost mulch bark soil topsoil potting_mix manure fertiliser fertilizer
+    lawn_feed turf flower flower_bed border raised_bed veg_patch greenhouse shed patio deck fence
+    trellis pergola pond pool chlorine pool_pump rose tulip daffodil dahlia lavender hydrangea
+    geranium sunflower sweet_pea ivy fern succulent orchid houseplant tulsi herb tomato harvest
+    deadhead slug aphid moss secateur shear spade shovel wheelbarrow bird_feeder bird_seed
+    green_waste garden_centre gardener landscaper mali tree_surgeon arborist trampoline
     hanging_basket mowing edging aerate scarify reseed grass_seed sod weed_killer roundup
-    miracle_gro seasol perlite hoe fork trowel lopper pruner hedge_trimmer chainsaw leaf_blower
-    stump bramble nettle dandelion perennial annual bedding_plant climber clematis wisteria jasmine
-    hibiscus bougainvillea marigold petunia pansy peony camellia magnolia fuchsia agapanthus
-    monstera cactus bonsai conifer palm fruit_tree apple_tree lemon_tree propagate transplant pot_on
-    stake netting cold_frame polytunnel worm_farm reticulation drip_line bird_bath garden_furniture
-    parasol nursery`,
+    miracle_gro seasol perlite hoe trowel lopper pruner hedge_trimmer chainsaw leaf_blower stump
+    bramble nettle dandelion perennial bedding_plant climber clematis wisteria jasmine hibiscus
+    bougainvillea marigold petunia pansy peony camellia magnolia fuchsia agapanthus monstera cactus
+    bonsai conifer palm fruit_tree apple_tree lemon_tree propagate transplant pot_on stake netting
+    cold_frame polytunnel worm_farm reticulation drip_line bird_bath garden_furniture parasol
+    water_plants veggie_patch vegetable_patch vege_garden garden_bed garden_waste yard_waste
+    leaf_bag lawns lawn_mower lawn_care weed_and_feed snail caterpillar blight mildew fungicide
+    pesticide slug_pellet neem grub bindii dripper retic sprinklers hosepipe water_tank garden_hose
+    seedlings cuttings sowing pruning pollinate overwinter frost_fleece espalier graft dig_up
+    turn_compost grow growing grow_bag plot bed_edging gravel_path paving pavers stepping_stone
+    rockery natives grevillea bottlebrush wattle gum_tree frangipani protea spekboom azalea
+    rhododendron hosta lily iris crocus snowdrop allium foxglove lupin cosmos zinnia nasturtium
+    begonia wildflower box_hedge laurel privet bamboo maple oak_tree citrus vine fruit_trees
+    runner_beans seed_potato onion_set garlic_bulbs money_plant pothos fiddle_leaf`,
   movingProperty: `
-    move moving moving_house removal removalist mover packing box packing_tape bubble_wrap unpack
-    storage_unit u_haul estate_agent realtor letting_agent landlord tenant tenancy lease rental
-    property flat apartment viewing open_house valuation surveyor conveyancer conveyancing
-    stamp_duty completion settlement escrow mortgage broker redirect_mail end_of_tenancy epc
-    gas_safety rightmove zoopla zillow body_corporate`,
+    moving moving_house removal removalist mover packing_tape bubble_wrap unpack storage_unit u_haul
+    estate_agent realtor letting_agent landlord tenant tenancy lease rental property apartment
+    viewing open_house valuation surveyor conveyancer conveyancing stamp_duty completion settlement
+    escrow mortgage broker redirect_mail end_of_tenancy epc gas_safety rightmove zoopla zillow
+    body_corporate`,
 }

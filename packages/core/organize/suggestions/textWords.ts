@@ -1,0 +1,54 @@
+import { singular } from '../../words/spelling'
+import { normalizeForSearch } from '../search/normalize'
+import { calendarNames } from './calendarNames'
+
+// Groups: Han, katakana and Hangul; hiragana; Thai, Lao, Burmese and Khmer. Then all other words,
+// and emoji.
+const RUN =
+  /([\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)|([\u3041-\u3096]+)|([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff]+)|(?:(?![\u0e00-\u0eff\u3041-\ud7a3])[\p{L}\p{M}\p{N}])+|[\u2600-\u27bf\u{1f300}-\u{1faff}]/gu
+const BEYOND_ASCII = /[^\0-\x7f]/
+const ASCII_WORD = /[a-z\d]+/g
+const CAPITALISED = /(?<=[^.!?:] )\p{Lu}[\p{L}\p{M}]+|^\p{Lu}{2,}/gu
+const AMOUNT = /^x?\d+[a-z]{0,2}$/
+const LINK_OR_APOSTROPHE = /https?:\/\/\S*|'s\b|'/g
+const STEM_LENGTH = 6
+
+/** Cutting long words short joins their forms in most languages. */
+export const stemOf = (word: string): string => singular(word).slice(0, STEM_LENGTH)
+
+export const isAmount = (word: string): boolean => AMOUNT.test(word)
+
+/** Where spaces don't mark words, overlapping pieces stand for them. */
+function piecesOf(run: string, length: number): string[] {
+  return Array.from({ length: Math.max(1, run.length - length + 1) }, (_, at) =>
+    run.slice(at, at + length)
+  )
+}
+
+export function wordsOf(text: string): string[] {
+  const plain = normalizeForSearch(text).replace(LINK_OR_APOSTROPHE, '')
+  if (!BEYOND_ASCII.test(plain)) return plain.match(ASCII_WORD) ?? []
+  const words: string[] = []
+  for (const [word, dense, hiragana, alphabetic] of plain.matchAll(RUN)) {
+    if (dense) words.push(...piecesOf(word, 2))
+    else if (alphabetic) words.push(...piecesOf(word, 4))
+    // Hiragana between other characters is mostly grammar.
+    else if (!hiragana || word === plain) words.push(word)
+  }
+  return words
+}
+
+/** The stems of people, shops and places, known by capitals unless the whole title has them. */
+export function namesIn(title: string): string[] {
+  const names = title.match(CAPITALISED) ?? []
+  const headline = names.length > 2 || title === title.toUpperCase()
+  return headline ? [] : names.map(name => stemOf(normalizeForSearch(name)))
+}
+
+let calendarWords: Set<string> | undefined
+
+/** A day, a month, an hour or an amount says when or how much, and not what about. */
+export function isIncidental(word: string): boolean {
+  calendarWords ??= new Set(wordsOf(calendarNames().join(' ')))
+  return isAmount(word) || calendarWords.has(word)
+}

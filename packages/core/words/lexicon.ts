@@ -1,0 +1,87 @@
+import { BOARD_KINDS } from './boardKinds'
+import { everydayWords, TOPICS } from './everydayWords'
+import { GRAMMAR_WORDS, TASK_WORDS } from './plainWords'
+import { oneSlipApart, singular } from './spelling'
+
+/** How much of something each topic makes up, by the topic's place in `TOPICS`. Adds up to 1. */
+export type TopicShares = readonly number[]
+
+/** The vocabulary, arranged for looking words up. A phrase is given as its words. */
+export interface Lexicon {
+  topicCount: number
+  /** The places in `TOPICS` of the topics that hold exactly this word or phrase. */
+  topicsOf(words: readonly string[]): readonly number[] | undefined
+  /** The topics of a word that may be inflected or misspelt. */
+  guessTopics(word: string): readonly number[] | undefined
+  /** The topics whose thoughts are mostly things to buy. */
+  shopping: readonly number[]
+  isGrammar(word: string): boolean
+  isTaskWord(word: string): boolean
+  /** What each sort of Board usually holds. */
+  kinds: readonly TopicShares[]
+  kindsNamed(words: readonly string[]): readonly TopicShares[] | undefined
+}
+
+/** Shorter words have too many neighbours, in English and in other languages. */
+const SHORTEST_MISSPELT = 6
+
+// Without spaces, so that "tea bags" and "teabag" are one entry. But "1:1" is not 11.
+const keyOf = (words: readonly string[]): string =>
+  singular(words.join(/^\d/.test(words[1] ?? '') ? ' ' : ''))
+const startOf = (key: string): string => key.slice(0, 2)
+
+function addTo<T>(lists: Map<string, T[]>, key: string, value: T): void {
+  const list = lists.get(key)
+  if (!list) lists.set(key, [value])
+  else if (list.at(-1) !== value) list.push(value)
+}
+
+/** "Mopping" may be "mop", and "baked" may be "bake". */
+function rootsOf(word: string): string[] {
+  const root = /^(.{3,})(?:ing|ed)$/.exec(word)?.[1]
+  return root ? [root, `${root}e`, root.replace(/(.)\1$/, '$1')] : []
+}
+
+/** Pauses after each topic, for its caller to let a frame be drawn. */
+export function* buildLexicon(): Generator<void, Lexicon> {
+  const topics = new Map<string, number[]>()
+  const byStart = new Map<string, string[]>()
+  for (const [place, topic] of TOPICS.entries()) {
+    for (const entry of everydayWords(topic)) {
+      const key = keyOf(entry.split(/[ &:]/))
+      if (!topics.has(key)) addTo(byStart, startOf(key), key)
+      addTo(topics, key, place)
+    }
+    yield
+  }
+
+  const named = new Map<string, TopicShares[]>()
+  const kinds = BOARD_KINDS.map(kind => {
+    const amounts = TOPICS.map(topic => kind.topics[topic] ?? 0)
+    const total = amounts.reduce((sum, amount) => sum + amount)
+    const shares = amounts.map(amount => amount / total)
+    for (const name of kind.names.split(/\s+/)) addTo(named, keyOf(name.split('_')), shares)
+    return shares
+  })
+
+  function guessTopics(word: string): number[] | undefined {
+    const root = rootsOf(word).find(root => topics.has(singular(root)))
+    if (root || word.length < SHORTEST_MISSPELT)
+      return root ? topics.get(singular(root)) : undefined
+    const key = singular(word)
+    const meant = byStart.get(startOf(key))?.find(known => oneSlipApart(known, key))
+    return meant ? topics.get(meant) : undefined
+  }
+
+  const [grammar, tasks] = [new Set(GRAMMAR_WORDS), new Set(TASK_WORDS)]
+  return {
+    topicCount: TOPICS.length,
+    topicsOf: words => topics.get(keyOf(words)),
+    guessTopics,
+    shopping: [TOPICS.indexOf('food'), TOPICS.indexOf('householdSupplies')],
+    isGrammar: word => grammar.has(word),
+    isTaskWord: word => tasks.has(word),
+    kinds,
+    kindsNamed: words => named.get(keyOf(words)),
+  }
+}

@@ -1,0 +1,23 @@
+const list = (text: string): string[] => text.trim().split(/\s+/)
+
+/** English words that say nothing of what a thought is about. */
+export const GRAMMAR_WORDS = list(`
+  a about actually after again all already also am an and another any anything are around as asap
+  at away back be because been before being both but by can cant could did didnt do does doesnt
+  doing done dont down each else etc even every few for from further going gone got had has have he
+  her here hers him his how i id if im in into is isnt it its ive just last least less lol may maybe
+  me might more most much must my near next no not now of off on once one only onto or other our
+  ours out over own per please pls re really said same says she should so some someone something
+  soon still stuff such than that the their them then there these they thing things this those
+  though through thru til till to too under until up us very via vs was we were what whats when
+  where whether which while who whos why will with without wont would yet you your
+  today tomorrow tonight yesterday tmr morning afternoon evening week month year pm
+  tues weds thur thurs sept`)
+
+/** Words that start a task in any Board, so that "Book dentist" is not about books. */
+export const TASK_WORDS = list(`
+  add arrange ask bring buy book call cancel change chase check choose collect confirm decide drop
+  email fill find finish follow get give go grab keep let look make message move msg need needs new
+  note order organise organize phone pick plan prep print put remember remind reply research
+  reschedule return ring schedule see send set sign sort start take talk tell text think try update
+  use want wants write`)
