@@ -1,34 +1,43 @@
 import { gutter, space } from '@/constants/scales'
-import { useVisibleRecords } from '@/hooks/useVisibleRecords'
-import { afterPaint } from '@/lib/afterPaint'
+import { useAddressParams } from '@/hooks/navigation'
+import { useSearchScope } from '@/hooks/useSearchScope'
 import { t } from '@/lib/i18n'
-import { prepareSearch, searchThoughts } from '@thoughts/core/organize/search/searchThoughts'
-import Search from 'lucide-react-native/icons/search'
-import { useEffect, useState, type ReactNode } from 'react'
+import { COLLECTIONS } from '@thoughts/core/organize/search/collections'
+import { useState, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { BackButton } from '../shell/BackButton'
 import { FloatingSnackbar } from '../shell/Snackbar'
+import { Button } from '../ui/Button'
 import { Field } from '../ui/Field'
-import { KeyboardSpace } from '../ui/KeyboardSpace'
-import { Screen } from '../ui/Screen'
-import { Text } from '../ui/Text'
-import { ThoughtList } from '../thought/ThoughtList'
+import { Header, Screen } from '../ui/Screen'
+import { askToDeleteNow } from './DeletedActions'
+import { SearchResults } from './SearchResults'
 
-const PROMPT = { glyph: Search, title: t('search.prompt'), hint: t('search.hint') }
-const NO_RESULTS = { glyph: Search, title: t('search.noResults'), hint: t('search.noResultsHint') }
-
+/** Searches everything, or with `?in=` shows one collection and searches within it. */
 export function SearchScreen(): ReactNode {
-  const { thoughts } = useVisibleRecords()
+  const asked = useAddressParams().in
+  const collection = COLLECTIONS.find(name => name === asked)
+  const scope = useSearchScope(collection)
   const [query, setQuery] = useState('')
-  const results = searchThoughts(thoughts, query)
-  useEffect(() => afterPaint(() => prepareSearch(thoughts)), [thoughts])
+  const canEmpty = collection === 'deleted' && query === '' && scope.past.length > 1
   return (
     <Screen>
-      <View style={styles.bar}>
-        <BackButton />
+      {collection && (
+        <Header title={t(`search.${collection}.title`)} leading={<BackButton />}>
+          {canEmpty && (
+            <Button
+              kind="quiet"
+              label={t('search.deleteAll')}
+              onPress={() => askToDeleteNow(scope.past)}
+            />
+          )}
+        </Header>
+      )}
+      <View style={[styles.bar, collection && styles.underHeader]}>
+        {!collection && <BackButton />}
         <Field
           boxed
-          autoFocus
+          autoFocus={!collection}
           label={t('search.title')}
           placeholder={t('search.title')}
           enterKeyHint="search"
@@ -40,19 +49,10 @@ export function SearchScreen(): ReactNode {
           style={styles.fill}
         />
       </View>
-      <Text aria-live="polite" variant="label" tone="soft" style={styles.inset}>
-        {results.length > 0 && t('search.results', { count: results.length })}
-      </Text>
       <View style={styles.fill}>
-        <ThoughtList
-          withPlace
-          entriesUpTo={limit => results.slice(0, limit)}
-          scrollResetKey={query}
-          empty={query.trim() ? NO_RESULTS : PROMPT}
-        />
+        <SearchResults collection={collection} scope={scope} query={query} />
         <FloatingSnackbar />
       </View>
-      <KeyboardSpace />
     </Screen>
   )
 }
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     paddingRight: gutter,
     paddingVertical: space.md,
   },
+  underHeader: { paddingLeft: gutter, paddingTop: 0 },
   fill: { flex: 1 },
-  inset: { paddingHorizontal: gutter, paddingBottom: space.xs },
 })
