@@ -7,7 +7,7 @@ import Search from 'lucide-react-native/icons/search'
 import type { ReactNode } from 'react'
 import { Button, IconButton } from '../ui/Button'
 import { Header, Screen } from '../ui/Screen'
-import { GroupStrip } from './GroupStrip'
+import { InboxStrip } from './InboxStrip'
 import { SelectButton, GroupedThoughts } from '../thought/GroupedThoughts'
 
 const EMPTY = { glyph: Inbox, title: t('inbox.empty'), hint: t('inbox.emptyHint') }
@@ -22,7 +22,7 @@ export function InboxScreen(): ReactNode {
         groups={groups}
         boardId={null}
         empty={EMPTY}
-        strip={hasCurrent && <GroupStrip unsorted={groups.current} />}
+        strip={hasCurrent && <InboxStrip unsorted={groups.current} />}
       >
         <Header title={t('inbox.title')}>
           <IconButton
