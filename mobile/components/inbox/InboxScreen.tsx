@@ -1,6 +1,6 @@
 import { useVisibleRecords } from '@/hooks/useVisibleRecords'
 import { t } from '@/lib/i18n'
-import { groupThoughts } from '@thoughts/core/organize/listing'
+import { groupThoughts, hasThoughts } from '@thoughts/core/organize/listing'
 import { router } from 'expo-router'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Search from 'lucide-react-native/icons/search'
@@ -30,7 +30,7 @@ export function InboxScreen(): ReactNode {
             label={t('search.title')}
             onPress={() => router.navigate('/search')}
           />
-          {(hasCurrent || groups.later.length > 0) && <SelectButton />}
+          {hasThoughts(groups) && <SelectButton />}
           {hasCurrent && (
             <Button
               kind="washed"
