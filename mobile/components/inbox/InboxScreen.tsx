@@ -22,7 +22,7 @@ export function InboxScreen(): ReactNode {
         groups={groups}
         boardId={null}
         empty={EMPTY}
-        strip={hasCurrent && <InboxStrip unsorted={groups.current} />}
+        strip={<InboxStrip unsorted={groups.current} />}
       >
         <Header title={t('inbox.title')}>
           <IconButton
