@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { expect, test, type App } from './support/app'
 import { executablePath } from './support/browser'
+import { ENGINE, keptPhotos } from './support/scanning'
 import { choosePhoto, picture } from './support/tour'
 
 const film = path.join(mkdtempSync(path.join(tmpdir(), 'camera-')), 'list.mjpeg')
@@ -14,10 +15,6 @@ test.use({
   },
   permissions: ['camera'],
 })
-
-const ENGINE = { timeout: 60_000 }
-const keptPhotos = (app: App) =>
-  app.page.evaluate(async () => (await (await caches.open('scan-photos')).keys()).length)
 
 for (const [way, shoot] of [
   ['the camera', (app: App) => app.tap('Take photo')],
@@ -43,11 +40,17 @@ for (const [way, shoot] of [
     expect(await app.stored()).toMatchObject(
       ['Milk', 'Bread'].map(title => ({ title, boardId, source: 'scan' }))
     )
+
+    await app.tap('Undo')
+    await expect(app.button('Enlarge page 1')).toBeVisible()
+    await app.tap('Save 2 items')
+    await expect(app.snackbar).toContainText('Saved 2 thoughts to Home')
+    await page.clock.fastForward(6000)
     await expect.poll(() => keptPhotos(app)).toBe(0)
   })
 }
 
-test('pages add up, Retake replaces the last, and the review survives a restart', async ({
+test('pages add up, Retake replaces one, and the review survives a restart', async ({
   app,
   page,
 }) => {
@@ -58,7 +61,7 @@ test('pages add up, Retake replaces the last, and the review survives a restart'
   await app.tap('Add page')
   await choosePhoto(app, picture('two-columns.jpg'))
   await expect(app.button('Enlarge page 2')).toBeVisible(ENGINE)
-  await app.tap('Retake')
+  await app.tap('Retake page 2')
   await choosePhoto(app, picture('three-lines.jpg'))
   await expect(app.reviewRows).toHaveCount(6, ENGINE)
 
@@ -104,4 +107,54 @@ test('a denied camera is explained, and Choose photo still works', async ({ app,
   await expect(app.text(/beside the address bar/)).toBeVisible()
   await choosePhoto(app, picture('three-lines.jpg'))
   await expect(app.reviewRows).toHaveCount(3, ENGINE)
+})
+
+test('a corrected page is retaken or removed only after a question, and no line doubles', async ({
+  app,
+}) => {
+  await app.open('/scan')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.reviewRows).toHaveCount(3, ENGINE)
+  await app.tap('Add page')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.reviewRows).toHaveCount(6, ENGINE)
+  const [, , last] = await app.reviewTexts()
+  await app.field('Item 5').fill('Rye bread')
+  await expect(
+    app.reviewRows.nth(4).getByRole('img', { name: 'This line on the photo' })
+  ).toBeVisible()
+  await app.field('Item 4').focus()
+  await app.tap(app.reviewRows.nth(3).getByRole('button', { name: /^Join/ }))
+
+  await app.tap('Retake page 1')
+  await expect(app.sheet).toContainText('your corrections')
+  await app.tap('Retake')
+  await choosePhoto(app, picture('three-lines.jpg'))
+  await expect
+    .poll(app.reviewTexts, ENGINE)
+    .toEqual(['Milk', 'Bread', last, 'Milk', 'Rye bread', last])
+  await app.tap('Remove page 1')
+  await app.tap('Remove')
+  await expect.poll(app.reviewTexts).toEqual(['Milk', 'Rye bread', last])
+  await expect.poll(() => keptPhotos(app)).toBe(1)
+})
+
+test.describe('with no copy of the app kept for offline use', () => {
+  test.use({ serviceWorkers: 'block' })
+
+  test('a scanner that can’t load says so, and trying again works', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await context.route(/ScanScreen/, route => route.abort(), { times: 1 })
+    await context.route(/ocr\/worker/, route => route.abort(), { times: 1 })
+    await app.open('/scan')
+    await expect(app.text(/The scanner couldn’t be loaded/)).toBeVisible()
+    await app.tap('Try again')
+    await choosePhoto(app, picture('three-lines.jpg'))
+    await expect(page.getByRole('alert')).toContainText('The scanner couldn’t be loaded')
+    await choosePhoto(app, picture('three-lines.jpg'))
+    await expect(app.reviewRows).toHaveCount(3, ENGINE)
+  })
 })

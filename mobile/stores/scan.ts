@@ -1,52 +1,108 @@
+import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
+import { t } from '@/lib/i18n'
+import { watchDroppedImages } from '@/lib/scan/droppedImages'
 import { photos } from '@/lib/scan/photos'
-import { textRecognizer } from '@/lib/scan/textRecognizer'
-import { blankDraft, toRows } from '@thoughts/core/capture/draft'
-import { withinRowLimit } from '@thoughts/core/capture/review'
-import { scannedItems } from '@thoughts/core/capture/scan/scannedItems'
-import { ScanProblem, type RecognizeOptions } from '@thoughts/core/ports/textRecognizer'
-import { getDraft, putDraft, SCAN_DRAFT } from './drafts'
+import { describeScanProblem } from '@/lib/scan/scanProblems'
+import { deviceStore } from '@/lib/storage/deviceStore'
+import { iso } from '@thoughts/core/model/time'
+import { readValue } from '@thoughts/core/storage/storedValue'
+import * as v from 'valibot'
+import { create } from 'zustand'
+import { SCAN_DRAFT, useDrafts } from './drafts'
+import { notifyProblem, tryWrite } from './notice'
+import { keepPhoto, watchPhotos } from './scanPhotos'
 
-interface PageOptions extends RecognizeOptions {
-  /** Replaces the last page, but only once the new one has been read. */
-  retake: boolean
-  boardId: string | null
+const STORED = 'scan/shared'
+const MOST_IMAGES = 20
+
+const sharedImage = v.object({
+  uri: v.string(),
+  // False while it is still the copy that the share came with.
+  isKept: v.boolean(),
+  // The images of one share become the pages of one review.
+  draftKey: v.string(),
+})
+
+export type SharedImage = v.InferOutput<typeof sharedImage>
+
+const readStored = (): SharedImage[] => readValue(deviceStore, STORED, v.array(sharedImage)) ?? []
+
+/** Shared, pasted and dropped images that are still to be read, oldest first. */
+export const useSharedImages = create<{ images: readonly SharedImage[] }>(() => ({
+  images: readStored(),
+}))
+
+export const sharedImages = (): readonly SharedImage[] => useSharedImages.getState().images
+
+function change(edit: (images: readonly SharedImage[]) => SharedImage[]): void {
+  const images = edit(sharedImages())
+  useSharedImages.setState({ images })
+  tryWrite(() =>
+    images.length ? deviceStore.set(STORED, JSON.stringify(images)) : deviceStore.remove(STORED)
+  )
 }
 
-/** Reads a photo into the scan's review list. False if it holds no text. */
-export async function readPage(
-  uri: string,
-  { retake, boardId, ...options }: PageOptions
-): Promise<boolean> {
-  // The original can be huge, and is decoded only for this copy.
-  const kept = await photos.keep(uri).finally(() => photos.discard(uri))
-  let added = false
-  try {
-    const photo = await photos.resolve(kept)
-    if (!photo) throw new ScanProblem('failed')
-    const { items, leftOut } = scannedItems(await textRecognizer.recognize(photo, options))
-    if (items.length === 0) return false
+/** The scans under review, the latest last. A share that arrives during one goes on top of it. */
+export function scanKeys({ captures } = useDrafts.getState()): string[] {
+  return Object.keys(captures)
+    .filter(key => key.startsWith(SCAN_DRAFT) && captures[key])
+    .sort()
+}
 
-    const draft = getDraft(SCAN_DRAFT) ?? blankDraft(context.newId(), 'scan', boardId)
-    const replaced = retake ? draft.pages.at(-1) : undefined
-    const fresh = toRows(items, context.newId)
-    const earlier = (draft.rows ?? []).filter(({ id }) => !replaced?.rowIds.includes(id))
-    const rows = withinRowLimit([...earlier, ...fresh])
-    const page = { photo: kept, rowIds: fresh.map(({ id }) => id), leftOut }
-    added = true
-    if (replaced) photos.discard(replaced.photo)
-    putDraft(SCAN_DRAFT, {
-      ...draft,
-      rows,
-      pages: [...draft.pages.filter(other => other !== replaced), page],
-    })
-    return true
-  } finally {
-    if (!added) photos.discard(kept)
+let arrivals = 0
+
+/** Stores the images at once, so that they are read even if the app stops first. */
+export function receiveImages(uris: string[]): void {
+  if (uris.length > MOST_IMAGES) {
+    uris.forEach(photos.discard)
+    return notifyProblem(t('scan.tooMany', { count: uris.length, most: MOST_IMAGES }))
   }
+  const isFirst = scanKeys().length === 0 && sharedImages().length === 0
+  const draftKey = isFirst
+    ? SCAN_DRAFT
+    : `${SCAN_DRAFT}/${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
+  const fresh = [...new Set(uris)].filter(uri => sharedImages().every(image => image.uri !== uri))
+  change(images => [...images, ...fresh.map(uri => ({ uri, isKept: false, draftKey }))])
+  void keepShared()
 }
 
-export function endScan(pages: readonly { photo: string }[]): void {
-  putDraft(SCAN_DRAFT, undefined)
-  pages.forEach(({ photo }) => photos.discard(photo))
+let keeping = Promise.resolve()
+
+/** Swaps each share's copy, which may be huge and short-lived, for a modest one of the app's own. */
+export function keepShared(): Promise<void> {
+  return (keeping = keeping.then(async () => {
+    for (const image of sharedImages().filter(({ isKept }) => !isKept)) {
+      await keepPhoto(image.uri, async uri => {
+        change(images =>
+          images.map(each => (each === image ? { ...image, uri, isKept: true } : each))
+        )
+      }).catch(error => {
+        notifyProblem(describeScanProblem(error))
+        dropShared(each => each === image)
+      })
+    }
+  }))
+}
+
+/** For images that have been read, or that the user no longer wants. */
+export function dropShared(isOver: (image: SharedImage) => boolean): void {
+  change(images => images.filter(image => !isOver(image)))
+}
+
+/** Opens the scanner for each share of images, and for any that were unread when the app stopped. */
+export function watchImages(openScan: () => void): () => void {
+  const stops = [
+    afterPaint(() => {
+      if (sharedImages().length > 0) openScan()
+      stops.push(
+        useSharedImages.subscribe(({ images }, before) => {
+          if (images.length > before.images.length) openScan()
+        }),
+        watchDroppedImages(receiveImages),
+        watchPhotos(() => sharedImages().map(({ uri }) => uri))
+      )
+    }),
+  ]
+  return () => stops.forEach(stop => stop())
 }

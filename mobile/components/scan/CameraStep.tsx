@@ -4,38 +4,50 @@ import { useCameraAccess } from '@/hooks/useCameraAccess'
 import { useScanner } from '@/hooks/useScanner'
 import { t } from '@/lib/i18n'
 import { failAs } from '@/lib/scan/scanProblems'
-import { photos } from '@/lib/scan/photos'
+import { choosePhoto } from '@/lib/scan/choosePhoto'
+import { getDraft, TYPED_DRAFT } from '@/stores/drafts'
+import { readPage, type PageTarget } from '@/stores/scanReading'
 import { CameraView } from 'expo-camera'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import Image from 'lucide-react-native/icons/image'
 import { useRef, useState, type ReactNode } from 'react'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { CloseButton } from '../shell/BackButton'
 import { Button, IconButton } from '../ui/Button'
 import { Message } from '../ui/Message'
 import { useDismissKey } from '../ui/modality'
 import { Header, Screen } from '../ui/Screen'
 import { Tap } from '../ui/Tap'
-import { Text } from '../ui/Text'
-import { themed, usePalette } from '../ui/theme'
+import { themed } from '../ui/theme'
 import { NoCamera } from './NoCamera'
+import { Progress } from './Progress'
 
 interface Props {
-  retake: boolean
+  target: PageTarget
   /** A review is under way, which closing returns to. */
   inReview: boolean
   onFinish(): void
 }
 
-export function CameraStep({ retake, inReview, onFinish }: Props): ReactNode {
+export function CameraStep({ target, inReview, onFinish }: Props): ReactNode {
   const styles = useStyles()
-  const { accent } = usePalette()
   const camera = useRef<CameraView>(null)
   const { access, willReturn, lose } = useCameraAccess()
-  const { stage, problem, scan, cancel } = useScanner(retake, onFinish)
+  const { stage, problem, run, cancel } = useScanner()
   const [ready, setReady] = useState(false)
   const [torch, setTorch] = useState(false)
   useDismissKey(inReview, onFinish)
+
+  /** `getPhoto` resolves to null if the user backs out. */
+  const scan = (getPhoto: () => Promise<string | null>): Promise<void> =>
+    run(async options => {
+      const uri = await getPhoto()
+      if (uri === null) return
+      options.onStage?.('reading')
+      const boardId = getDraft(TYPED_DRAFT)?.boardId
+      if (!(await readPage(uri, { ...target, boardId }, options))) return t('scan.noText')
+      onFinish()
+    })
 
   const shoot = async (): Promise<string | null> => {
     setReady(false)
@@ -75,15 +87,7 @@ export function CameraStep({ retake, inReview, onFinish }: Props): ReactNode {
         {access && access !== 'granted' && !stage && (
           <NoCamera access={access} onLeave={willReturn} />
         )}
-        {stage && (
-          <View style={styles.progress}>
-            <ActivityIndicator size="large" color={accent} aria-label={t(`scan.${stage}`)} />
-            <Text role="status" variant="title">
-              {t(`scan.${stage}`)}
-            </Text>
-            <Button kind="tonal" label={t('common.cancel')} onPress={cancel} />
-          </View>
-        )}
+        {stage && <Progress stage={stage} onCancel={cancel} />}
       </View>
       <View style={styles.controls}>
         {problem ? (
@@ -106,7 +110,7 @@ export function CameraStep({ retake, inReview, onFinish }: Props): ReactNode {
           glyph={Image}
           label={t('scan.choose')}
           disabled={stage !== null}
-          onPress={() => void scan(photos.choose)}
+          onPress={() => void scan(choosePhoto)}
         />
       </View>
     </Screen>
@@ -123,13 +127,6 @@ const useStyles = themed(palette => ({
     marginTop: space.xs,
     overflow: 'hidden',
     borderRadius: radius.lg,
-    backgroundColor: palette.card,
-  },
-  progress: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.lg,
     backgroundColor: palette.card,
   },
   controls: {

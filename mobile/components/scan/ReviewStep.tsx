@@ -1,74 +1,103 @@
-import { gutter, space } from '@/constants/scales'
-import { goBack } from '@/hooks/navigation'
+import { gutter } from '@/constants/scales'
 import { useDraftEditor } from '@/hooks/useDraftEditor'
 import { t } from '@/lib/i18n'
-import { SCAN_DRAFT } from '@/stores/drafts'
-import { endScan } from '@/stores/scan'
-import type { Draft } from '@thoughts/core/capture/draft'
-import FilePlus from 'lucide-react-native/icons/file-plus'
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import { SCAN_DRAFT, useDrafts } from '@/stores/drafts'
+import { receiveDraft } from '@/stores/incoming'
+import { scanKeys } from '@/stores/scan'
+import { endScan, removePage, type PageTarget } from '@/stores/scanReading'
+import { keepAsOne, type Draft } from '@thoughts/core/capture/draft'
+import { hasCorrections, noticeAsOne, titleRow } from '@thoughts/core/capture/scan/pages'
+import type { ScannedPage } from '@thoughts/core/capture/scan/scannedLine'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ReviewList } from '../capture/ReviewList'
+import type { RowExtra } from '../capture/ReviewRowView'
 import { CloseButton } from '../shell/BackButton'
 import { Button } from '../ui/Button'
 import { ChoiceSheet } from '../ui/ChoiceSheet'
-import { useKeyboardHeight } from '../ui/keyboard'
-import { KeyboardSpace } from '../ui/KeyboardSpace'
 import { Message } from '../ui/Message'
 import { Header, Screen } from '../ui/Screen'
 import { openSheet } from '../ui/sheetStack'
+import { openScan } from './openScan'
 import { PagePhotos } from './PagePhotos'
+import { RowSource } from './RowSource'
 
 interface Props {
+  draftKey: string
   draft: Draft
-  onShoot(reason: 'retake' | 'addPage'): void
+  onShoot(target: PageTarget): void
 }
 
-export function ReviewStep({ draft, onShoot }: Props): ReactNode {
-  const editor = useDraftEditor(SCAN_DRAFT)
-  const typing = useKeyboardHeight() > 0
+const rowSource: RowExtra = (row, { focused, change }) => (
+  <RowSource row={row} focused={focused} onChange={change} />
+)
+
+function ask(title: string, text: string | undefined, label: string, run: () => void): void {
+  openSheet(<ChoiceSheet title={title} text={text} choices={[{ label, destroys: true, run }]} />)
+}
+
+export function ReviewStep({ draftKey, draft, onShoot }: Props): ReactNode {
+  const editor = useDraftEditor(draftKey)
+  const hasEarlier = useDrafts(drafts => draftKey !== SCAN_DRAFT && scanKeys(drafts).length > 1)
   const leftOut = draft.pages.reduce((sum, page) => sum + page.leftOut, 0)
-  const finish = (): void => {
-    endScan(draft.pages)
-    goBack()
+  const title = titleRow(draft)
+
+  const retake = (page: ScannedPage, number: number): void => {
+    const shoot = (): void => onShoot({ draftKey, retaken: page.photo })
+    if (!hasCorrections(draft, page)) return shoot()
+    ask(t('scan.confirmRetake', { page: number }), t('scan.retakeLoses'), t('scan.retake'), shoot)
   }
-  const askToDiscard = (): void =>
-    openSheet(
-      <ChoiceSheet
-        title={t('scan.confirmDiscard')}
-        choices={[{ label: t('capture.discard'), destroys: true, run: finish }]}
-      />
+  const remove = ({ photo }: ScannedPage, number: number): void =>
+    ask(t('scan.confirmRemove', { page: number }), t('scan.removeLoses'), t('scan.remove'), () =>
+      removePage(draftKey, photo)
     )
+  const discard = (): void =>
+    ask(t('scan.confirmDiscard'), undefined, t('capture.discard'), () => endScan(draftKey))
+  const keepWhole = (): void => {
+    receiveDraft({ ...(title ? noticeAsOne(draft, title) : keepAsOne(draft)), pages: [] })
+    endScan(draftKey)
+  }
+
+  const header = (
+    <>
+      <PagePhotos
+        pages={draft.pages}
+        onAdd={() => onShoot({ draftKey })}
+        onRetake={retake}
+        onRemove={remove}
+      />
+      <View style={styles.messages}>
+        {hasEarlier && <Message text={t('scan.earlierKept')} />}
+        {leftOut > 0 && <Message kind="caution" text={t('scan.leftOut', { count: leftOut })} />}
+      </View>
+    </>
+  )
   return (
     <Screen>
       <Header title={t('scan.review')} leading={<CloseButton />}>
-        <Button kind="quiet" label={t('capture.discard')} onPress={askToDiscard} />
+        <Button kind="quiet" label={t('capture.discard')} onPress={discard} />
       </Header>
-      <PagePhotos photos={draft.pages.map(page => page.photo)} />
-      {!typing && (
-        <View style={styles.pageActions}>
-          <Button glyph={RotateCcw} label={t('scan.retake')} onPress={() => onShoot('retake')} />
-          <Button glyph={FilePlus} label={t('scan.addPage')} onPress={() => onShoot('addPage')} />
-        </View>
-      )}
-      {leftOut > 0 && (
-        <View style={styles.message}>
-          <Message kind="caution" text={t('scan.leftOut', { count: leftOut })} />
-        </View>
-      )}
-      <ReviewList draft={draft} editor={editor} onSave={() => editor.save() && finish()} />
-      <KeyboardSpace />
+      <ReviewList
+        draft={draft}
+        editor={editor}
+        header={header}
+        rowExtra={rowSource}
+        quietSave={!!title}
+        onSave={() => editor.save(openScan)}
+      >
+        <Button
+          kind={title ? 'filled' : 'tonal'}
+          label={t('capture.keepAsOne')}
+          disabled={!draft.rows?.some(row => row.text.trim())}
+          onPress={keepWhole}
+          style={title && styles.first}
+        />
+      </ReviewList>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  pageActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: space.md,
-  },
-  message: { paddingHorizontal: gutter },
+  messages: { paddingHorizontal: gutter },
+  first: { flexGrow: 1 },
 })

@@ -4,7 +4,7 @@ import {
 } from 'expo-image-picker'
 import { failAs } from './scanProblems'
 
-/** The system picker needs no permission. */
+/** The system picker needs no permission. Null if the user backs out. */
 export async function choosePhoto(): Promise<string | null> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: 'images',

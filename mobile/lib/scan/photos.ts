@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system'
-import { choosePhoto } from './choosePhoto'
 import { scaledDownCopy } from './scaledDownCopy'
 import { failAs } from './scanProblems'
 import type { Photos } from './types'
@@ -11,6 +10,19 @@ const KEPT_FOLDER = 'scan-photos'
 function keptFile(uri: string): File | null {
   const [folder, name] = uri.split('/').slice(-2)
   return folder === KEPT_FOLDER && name ? new File(Paths.document, KEPT_FOLDER, name) : null
+}
+
+/**
+ * The camera, the picker, the manipulator and Android's shares write to the app's own cache. The
+ * iOS share extension writes to the App Group, whose address may or may not start with /private.
+ */
+function isTemporary(uri: string): boolean {
+  const folder = uri.split('/').at(-2)
+  const groups = Object.values(Paths.appleSharedContainers)
+  return (
+    (uri.startsWith(Paths.cache.uri) && !uri.includes('/../')) ||
+    groups.some(group => group.name === folder)
+  )
 }
 
 async function keep(uri: string): Promise<string> {
@@ -27,7 +39,6 @@ async function keep(uri: string): Promise<string> {
 }
 
 export const photos: Photos = {
-  choose: choosePhoto,
   keep: uri => keep(uri).catch(failAs('failed')),
   async resolve(uri) {
     const file = keptFile(uri)
@@ -35,9 +46,7 @@ export const photos: Photos = {
   },
   discard(uri) {
     try {
-      // The camera, the picker and the manipulator all write to the app's own cache.
-      const isTemporary = uri.startsWith(Paths.cache.uri) && !uri.includes('/../')
-      const file = isTemporary ? new File(uri) : keptFile(uri)
+      const file = isTemporary(uri) ? new File(uri) : keptFile(uri)
       if (file?.exists) file.delete()
     } catch {
       // A photo left behind must not fail the save that follows.

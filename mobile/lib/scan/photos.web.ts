@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto'
-import { choosePhoto } from './choosePhoto'
 import { scaledDownCanvas } from './scaledDownCanvas'
 import { failAs } from './scanProblems'
 import type { Photos } from './types'
@@ -19,7 +18,6 @@ async function keep(uri: string): Promise<string> {
 }
 
 export const photos: Photos = {
-  choose: choosePhoto,
   keep: uri => keep(uri).catch(failAs('failed')),
   async resolve(uri) {
     if (!uri.startsWith(KEPT_PREFIX)) return null

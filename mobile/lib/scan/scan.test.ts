@@ -1,6 +1,8 @@
+import { readingOrder } from '@thoughts/core/capture/scan/readingOrder'
 import { Directory, File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
 import { requestCamera } from './cameraAccess'
+import { choosePhoto } from './choosePhoto'
 import { photos } from './photos'
 import { textRecognizer } from './textRecognizer'
 
@@ -72,6 +74,11 @@ function reply(...lines: ReturnType<typeof line>[]) {
   }
 }
 
+async function linesOn(uri: string, options?: object): Promise<string[]> {
+  const lines = readingOrder(await textRecognizer.recognize(uri, options))
+  return lines.map(({ parts }) => parts.map(({ text }) => text).join(' '))
+}
+
 beforeEach(() => {
   mockRecognize.mockReset()
   Paths.cache.create({ idempotent: true, intermediates: true })
@@ -90,12 +97,7 @@ describe('recognize', () => {
       )
     )
     const onStage = jest.fn()
-    expect(await textRecognizer.recognize(shot(), { onStage })).toEqual([
-      'milk',
-      'eggs',
-      'soap',
-      'foil',
-    ])
+    expect(await linesOn(shot(), { onStage })).toEqual(['milk', 'eggs', 'soap', 'foil'])
     expect(mockSaved.at(-1)).toEqual({ width: 1536, height: 2048 })
     expect(mockRecognize).toHaveBeenCalledWith(expect.stringMatching(/^file:.*copy-/))
     expect(onStage.mock.calls).toEqual([['reading']])
@@ -106,8 +108,45 @@ describe('recognize', () => {
     mockRecognize
       .mockResolvedValueOnce(reply(line('rice', {}), line('milk', box(100))))
       .mockResolvedValueOnce(reply())
-    expect(await textRecognizer.recognize(shot())).toEqual(['milk', 'rice'])
-    expect(await textRecognizer.recognize(shot())).toEqual([])
+    expect(await linesOn(shot())).toEqual(['milk', 'rice'])
+    expect(await linesOn(shot())).toEqual([])
+  })
+
+  test('keeps times with their items, and parts columns that were read straight across', async () => {
+    // Vision's boxes are fractions scaled up, and ML Kit's whole pixels.
+    const at = (x: number, y: number, width: number) =>
+      Platform.OS === 'ios'
+        ? { x: x + 0.37, y: y + 0.81, width: width + 0.2, height: 49.6 }
+        : { x, y, width, height: 50 }
+    const across = (y: number, left: string, right: string) => ({
+      text: `${left} ${right}`,
+      boundingBox: at(40, y, 720),
+      elements: [
+        { text: left, boundingBox: at(40, y, 160) },
+        { text: right, boundingBox: at(600, y, 160) },
+      ],
+    })
+    mockRecognize
+      .mockResolvedValueOnce(
+        reply(
+          across(300, 'Dentist', '3pm'),
+          line('Piano', at(40, 400, 120)),
+          line('Friday', at(600, 403, 150))
+        )
+      )
+      .mockResolvedValueOnce(reply(across(300, 'milk', 'soap'), across(400, 'eggs', 'foil')))
+    expect(await linesOn(shot())).toEqual(['Dentist 3pm', 'Piano Friday'])
+    expect(await linesOn(shot())).toEqual(['milk', 'eggs', 'soap', 'foil'])
+  })
+
+  test('keeps a line whole when its words have no boxes of their own', async () => {
+    // Vision then repeats the line's box, and ML Kit sends an empty one.
+    const boundingBox = Platform.OS === 'ios' ? box(300) : {}
+    const elements = ['oat', 'milk'].map(text => ({ text, boundingBox }))
+    mockRecognize.mockResolvedValue(
+      reply({ text: 'oat milk', boundingBox: box(300), elements }, line('eggs', box(400)))
+    )
+    expect(await linesOn(shot())).toEqual(['oat milk', 'eggs'])
   })
 
   test('tells a file that is no picture from a failure, and names no file', async () => {
@@ -153,6 +192,17 @@ describe('photos', () => {
     expect(await photos.resolve(kept)).toBeNull()
   })
 
+  test("the share extension's copy is deleted, and nothing else in the App Group", () => {
+    const group = new Directory('file:///var/mobile/Containers/Shared/AppGroup/7F3A/')
+    jest.spyOn(Paths, 'appleSharedContainers', 'get').mockReturnValue({ 'group.thoughts': group })
+    const reported = new Directory(group.uri.replace('/var', '/private/var'))
+    const settings = new Directory(reported, 'Library')
+    settings.create({ intermediates: true })
+    const uris = [shot('{}', reported), shot('{}', settings)]
+    uris.forEach(photos.discard)
+    expect(uris.map(uri => new File(uri).exists)).toEqual([false, true])
+  })
+
   test("the user's own files are never deleted", () => {
     const album = new Directory('file:///storage/DCIM/')
     album.create({ intermediates: true })
@@ -172,7 +222,7 @@ describe('photos', () => {
       assets: [{ uri: 'file:///cache/ImagePicker/1.heic' }],
     })
     mockPick.mockResolvedValueOnce({ canceled: true, assets: null })
-    expect([await photos.choose(), await photos.choose()]).toEqual([
+    expect([await choosePhoto(), await choosePhoto()]).toEqual([
       'file:///cache/ImagePicker/1.heic',
       null,
     ])

@@ -1,4 +1,11 @@
+import { explain } from '@/lib/explain'
+import { t } from '@/lib/i18n'
 import { ScanProblem } from '@thoughts/core/ports/textRecognizer'
+
+export function describeScanProblem(error: unknown): string {
+  if (!(error instanceof ScanProblem)) return explain(error)
+  return t(`scan.${error.reason === 'cancelled' ? 'failed' : error.reason}`)
+}
 
 /** For `catch`: swaps a library's error, which can name the user's file, for a reason. */
 export function failAs(reason: ScanProblem['reason']): (error: unknown) => never {

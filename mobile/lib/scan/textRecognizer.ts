@@ -1,4 +1,3 @@
-import { readingOrder } from '@thoughts/core/capture/scan/readingOrder'
 import type { TextRecognizer } from '@thoughts/core/ports/textRecognizer'
 import { recognizeText } from 'expo-mlkit-ocr'
 import { scaledDownCopy } from './scaledDownCopy'
@@ -13,14 +12,12 @@ export const textRecognizer: TextRecognizer = {
       // Upright as well as small: on iOS the library scales a turned photo's boxes by the wrong sides.
       const copy = await scaledDownCopy((await photos.resolve(uri)) ?? uri)
       const { blocks } = await recognizeText(copy).finally(() => photos.discard(copy))
-      return readingOrder(
-        blocks
-          .flatMap(block => block.lines)
-          .map(line => ({
-            text: line.text,
-            box: line.boundingBox,
-            words: line.elements.map(word => ({ text: word.text, box: word.boundingBox })),
-          }))
-      )
+      return blocks
+        .flatMap(block => block.lines)
+        .map(line => ({
+          text: line.text,
+          box: line.boundingBox,
+          words: line.elements.map(word => ({ text: word.text, box: word.boundingBox })),
+        }))
     }),
 }

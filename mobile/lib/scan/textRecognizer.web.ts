@@ -1,8 +1,14 @@
-import type { RecognizeOptions, TextRecognizer } from '@thoughts/core/ports/textRecognizer'
+import { deviceLocale } from '@/lib/locale'
+import type { Fragment } from '@thoughts/core/capture/scan/pageTilt'
+import {
+  ScanProblem,
+  type RecognizeOptions,
+  type TextRecognizer,
+} from '@thoughts/core/ports/textRecognizer'
 import { scaledDownCanvas } from './scaledDownCanvas'
 import { photos } from './photos'
 import { cancellable } from './scanProblems'
-import type { WorkerReply } from './worker/main'
+import type { WorkerReply, WorkerRequest } from './worker/main'
 
 /** Written by scripts/buildOcr.ts. */
 const WORKER_ADDRESS = '/ocr/worker.js'
@@ -13,27 +19,29 @@ let idleWorker: Worker | undefined
 function readInWorker(
   photo: ImageBitmap,
   { signal, onStage }: RecognizeOptions
-): Promise<string[]> {
+): Promise<Fragment[]> {
   if (!idleWorker) onStage?.('loading')
   const worker = idleWorker ?? new Worker(WORKER_ADDRESS, { type: 'module' })
   idleWorker = undefined
-  return new Promise<string[]>((resolve, reject) => {
+  return new Promise((resolve, reject) => {
+    let isLoaded = false
     // Ending the worker is the only way to interrupt the engine; the next scan starts a new one.
     const giveUp = (): void => {
       worker.terminate()
-      reject()
+      reject(new ScanProblem(isLoaded ? 'failed' : 'unloaded'))
     }
     signal?.addEventListener('abort', giveUp)
     worker.onerror = giveUp
     worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => {
+      isLoaded ||= data.type === 'reading'
       if (data.type === 'reading') return onStage?.('reading')
       if (data.type === 'failed') return giveUp()
       signal?.removeEventListener('abort', giveUp)
       idleWorker?.terminate()
       idleWorker = worker
-      resolve(data.lines)
+      resolve(data.fragments)
     }
-    worker.postMessage(photo, [photo])
+    worker.postMessage({ photo, locale: deviceLocale } satisfies WorkerRequest, [photo])
   })
 }
 

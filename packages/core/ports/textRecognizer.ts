@@ -1,3 +1,5 @@
+import type { Fragment } from '../capture/scan/pageTilt'
+
 export interface RecognizeOptions {
   signal?: AbortSignal
   /** `loading` comes only where the engine has to be fetched first. */
@@ -5,13 +7,13 @@ export interface RecognizeOptions {
 }
 
 export interface TextRecognizer {
-  /** The photo's lines in reading order, unfiltered. Rejects with a `ScanProblem`. */
-  recognize(uri: string, options?: RecognizeOptions): Promise<string[]>
+  /** The photo's runs of text with their places, in any order. Rejects with a `ScanProblem`. */
+  recognize(uri: string, options?: RecognizeOptions): Promise<Fragment[]>
 }
 
 /** Carries only a reason: a recognizer's own errors name the user's files. */
 export class ScanProblem extends Error {
-  constructor(readonly reason: 'notPicture' | 'failed' | 'cancelled') {
+  constructor(readonly reason: 'notPicture' | 'unloaded' | 'failed' | 'cancelled') {
     super(reason)
     this.name = 'ScanProblem'
   }

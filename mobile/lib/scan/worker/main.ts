@@ -1,18 +1,30 @@
-import { readingOrder } from '@thoughts/core/capture/scan/readingOrder'
+import { decode } from '@thoughts/core/capture/scan/decode'
+import type { Fragment } from '@thoughts/core/capture/scan/pageTilt'
 import { loadModels } from './models'
 import { readPhoto } from './readPhoto'
 
+export interface WorkerRequest {
+  photo: ImageBitmap
+  locale: string
+}
+
 export type WorkerReply =
-  { type: 'reading' } | { type: 'read'; lines: string[] } | { type: 'failed' }
+  { type: 'reading' } | { type: 'read'; fragments: Fragment[] } | { type: 'failed' }
 
 const reply = (message: WorkerReply): void => self.postMessage(message)
 const loading = loadModels()
 
-self.onmessage = async ({ data: photo }: MessageEvent<ImageBitmap>) => {
+self.onmessage = async ({ data: { photo, locale } }: MessageEvent<WorkerRequest>) => {
   try {
     const models = await loading
     reply({ type: 'reading' })
-    reply({ type: 'read', lines: readingOrder(await readPhoto(models, photo)) })
+    const found = await readPhoto(models, photo)
+    const fragments = found.map(({ box, angle, steps }) => ({
+      box,
+      angle,
+      ...decode(steps, locale),
+    }))
+    reply({ type: 'read', fragments })
   } catch {
     reply({ type: 'failed' })
   } finally {

@@ -23,7 +23,9 @@ export async function loadModels(): Promise<Models> {
     loadModel('read.onnx', [0.5, 0.5, 0.5], [0.5, 0.5, 0.5]),
     download('alphabet.txt').then(response => response.text()),
   ])
-  return { detect, read, alphabet: ['', ...characters.split('\n'), ' '] }
+  // The model knows Chinese too, and often picks the full-width form of a bracket or a colon.
+  const narrow = characters.replace(/[！-～￡]/g, wide => wide.normalize('NFKC'))
+  return { detect, read, alphabet: ['', ...narrow.split('\n'), ' '] }
 }
 
 async function download(name: string): Promise<Response> {

@@ -10,7 +10,10 @@ const MIN_CONFIDENCE = 0.35
 const SURE = 0.9
 const ORIENTATION_SAMPLES = 3
 
-export async function readPhoto(models: Models, photo: ImageBitmap): Promise<Fragment[]> {
+export async function readPhoto(
+  models: Models,
+  photo: ImageBitmap
+): Promise<(Fragment & Pick<Reading, 'steps'>)[]> {
   const regions = await detect(models, photo)
   const read = (region: Region): Promise<Reading> => readRegion(models, photo, region)
   const turned = (region: Region): Region => ({ ...region, angle: region.angle + Math.PI })
@@ -24,11 +27,13 @@ export async function readPhoto(models: Models, photo: ImageBitmap): Promise<Fra
 
   const upright = isTurned ? regions.map(turned) : regions
   const rest = await inTurn(upright.slice(samples.length), read)
-  return [...(isTurned ? asTurned : asFound), ...rest].flatMap(({ text, confidence }, index) => {
-    const { x, y, width, height, angle } = upright[index]!
-    const box = { x: x - width / 2, y: y - height / 2, width, height }
-    return confidence < MIN_CONFIDENCE ? [] : [{ text, box, angle }]
-  })
+  return [...(isTurned ? asTurned : asFound), ...rest].flatMap(
+    ({ text, confidence, steps }, index) => {
+      const { x, y, width, height, angle } = upright[index]!
+      const box = { x: x - width / 2, y: y - height / 2, width, height }
+      return confidence < MIN_CONFIDENCE ? [] : [{ text, box, angle, steps }]
+    }
+  )
 }
 
 /** Longest first. */

@@ -1,3 +1,4 @@
+import { likeliestLetters, spell, type Step } from '@thoughts/core/capture/scan/steps'
 import type { Models } from './models'
 import type { Region } from './regions'
 
@@ -5,11 +6,14 @@ export interface Reading {
   text: string
   /** From 0 to 1. */
   confidence: number
+  steps: Step[]
 }
 
 const STRIP_HEIGHT = 48
 /** The model reads in fixed steps, and skips narrow handwritten letters unless they are widened. */
 const STRETCH = 1.3
+const LEAST_CHANCE = 0.00002
+const MOST_CHOICES = 24
 
 export async function readRegion(
   models: Models,
@@ -18,25 +22,18 @@ export async function readRegion(
 ): Promise<Reading> {
   const { values, shape } = await models.read(cutStrip(photo, region))
   const choices = shape[2]!
-  let [text, total, count, previous] = ['', 0, 0, 0]
-  for (let step = 0; step < values.length; step += choices) {
-    let best = 0
-    for (let choice = 1; choice < choices; choice++) {
-      if (values[step + choice]! > values[step + best]!) best = choice
+  const steps: Step[] = []
+  for (let start = 0; start < values.length; start += choices) {
+    const step: Step = []
+    for (let choice = 0; choice < choices; choice++) {
+      const chance = values[start + choice]!
+      if (chance > LEAST_CHANCE) step.push([models.alphabet[choice]!, chance])
     }
-    // A character that spans several steps is repeated; a doubled one has a blank between.
-    if (best !== 0 && best !== previous) {
-      text += models.alphabet[best]
-      total += values[step + best]!
-      count++
-    }
-    previous = best
+    steps.push(step.sort((a, b) => b[1] - a[1]).slice(0, MOST_CHOICES))
   }
-  // The model knows Chinese too, and often picks the full-width form of a bracket or a colon.
-  return {
-    text: text.replace(/[！-～]/g, wide => wide.normalize('NFKC')),
-    confidence: count && total / count,
-  }
+  const letters = likeliestLetters(steps)
+  const total = letters.reduce((sum, { chance }) => sum + chance, 0)
+  return { text: spell(letters), confidence: letters.length && total / letters.length, steps }
 }
 
 function cutStrip(photo: ImageBitmap, { x, y, width, height, angle }: Region): ImageData {

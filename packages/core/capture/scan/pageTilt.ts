@@ -6,9 +6,22 @@ export interface Box {
   height: number
 }
 
-/** A run of text as a recognizer found it. */
-export interface Fragment {
+/** How unlikely other readings of a letter are, each as the logarithm of the odds against it. */
+export interface Doubt {
+  /** Letters in its place. The empty string is none at all. */
+  instead: Record<string, number>
+  /** Letters missed after it. */
+  after: Record<string, number>
+}
+
+export interface Wording {
   text: string
+  /** One for each letter, from a recognizer that tells them. */
+  doubts?: readonly Doubt[]
+}
+
+/** A run of text as a recognizer found it. */
+export interface Fragment extends Wording {
   /** Encloses the text. With an `angle`, it is the text's own box, turned about its centre. */
   box: Box
   /** Radians clockwise, from a recognizer that measures it. */
@@ -20,6 +33,8 @@ export interface Fragment {
 /** A fragment on the straightened page. */
 export interface Piece {
   text: string
+  /** What it was put together from. */
+  parts: Wording[]
   left: number
   right: number
   middle: number
@@ -37,13 +52,20 @@ export function median(values: readonly number[]): number {
 const centre = ({ x, y, width, height }: Box) => ({ x: x + width / 2, y: y + height / 2 })
 const apart = (a: number, b: number) => Math.abs(Math.atan2(Math.sin(a - b), Math.cos(a - b)))
 
-export function straighten({ text, box, angle }: Fragment, tilt: number): Piece {
+export function straighten({ text, doubts, box, angle }: Fragment, tilt: number): Piece {
   const [cos, sin] = [Math.cos(tilt), Math.sin(tilt)]
   const { x, y } = centre(box)
   const [width, height] = angle === undefined ? sizeInside(box, tilt) : [box.width, box.height]
   const across = x * cos + y * sin
   const middle = y * cos - x * sin
-  return { text, left: across - width / 2, right: across + width / 2, middle, height }
+  return {
+    text,
+    parts: [{ text, doubts }],
+    left: across - width / 2,
+    right: across + width / 2,
+    middle,
+    height,
+  }
 }
 
 /** The size of the tilted text that an upright box encloses. */

@@ -1,43 +1,10 @@
 import fc from 'fast-check'
+import { column, photograph, type Written } from '../../testing/photograph'
 import type { Box, Fragment } from './pageTilt'
-import { readingOrder } from './readingOrder'
+import { readingOrder as linesOf } from './readingOrder'
 
-type Written = [text: string, x: number, y: number]
-const [LETTER, HEIGHT] = [20, 36]
-
-/** Lines on a page turned by `degrees`, as the phones (upright boxes) or the browser report them. */
-function photograph(lines: Written[], degrees = 0, engine = 'phone'): Fragment[] {
-  const angle = (degrees * Math.PI) / 180
-  const [cos, sin] = [Math.cos(angle), Math.sin(angle)]
-  const boxOf = ([text, x, y]: Written): Box => {
-    const length = text.length * LETTER
-    const [width, height] =
-      engine === 'phone'
-        ? [
-            length * Math.abs(cos) + HEIGHT * Math.abs(sin),
-            length * Math.abs(sin) + HEIGHT * Math.abs(cos),
-          ]
-        : [length, HEIGHT]
-    const middle = x + length / 2
-    return {
-      x: middle * cos - y * sin - width / 2,
-      y: middle * sin + y * cos - height / 2,
-      width,
-      height,
-    }
-  }
-  return lines.map(([text, x, y]) => {
-    const words = [...text.matchAll(/\S+/g)].map(word => ({
-      text: word[0],
-      box: boxOf([word[0], x + word.index * LETTER, y]),
-    }))
-    const found = { text: text.replace(/ +/g, ' '), box: boxOf([text, x, y]) }
-    return engine === 'phone' ? { ...found, words } : { ...found, angle }
-  })
-}
-
-const column = (x: number, texts: string[], top = 100): Written[] =>
-  texts.flatMap((text, row) => (text ? [[text, x, top + row * 60] as Written] : []))
+const readingOrder = (fragments: Fragment[]) =>
+  linesOf(fragments).map(({ parts }) => parts.map(({ text }) => text).join(' '))
 const read = (lines: Written[], degrees = 0) =>
   readingOrder(photograph(lines, degrees).reverse()).join('|')
 
@@ -142,6 +109,116 @@ describe('what stands beside an item', () => {
     ]
     expect(read(lines)).toBe('口 milk|√ eggs|O soap|O foil')
   })
+})
+
+describe('days, times, amounts and phone numbers', () => {
+  test.each([
+    ['3pm', '4:30', 'Friday'],
+    ['Mon', 'Tuesday', 'next Wed'],
+    ['£12.50', '$8', '20 each'],
+    ['07700 900123', '+44 20 7946 0958', '(555) 010-0199'],
+    ['14 March', '2nd of May', 'Tue 6.30 pm'],
+  ])('%s, %s and %s stay with the words on their lines', (...details) => {
+    const items = ['Dentist', 'Swimming', 'Piano']
+    const lines = [...column(0, items), ...column(400, details)]
+    const expected = items.map((item, row) => `${item} ${details[row]}`).join('|')
+    expect([read(lines), read(lines, 6)]).toEqual([expected, expected])
+    expect(
+      read(
+        column(
+          0,
+          items.map((item, row) => item.padEnd(16) + details[row])
+        )
+      )
+    ).toBe(expected)
+  })
+
+  test('also before their items, on both sides of them, and with no item', () => {
+    const days = column(0, ['Mon', 'Tue'])
+    const [items, times] = [column(300, ['swim kit', 'recorder']), column(700, ['3pm', '4pm'])]
+    expect(read([...days, ...items, ...times])).toBe('Mon swim kit 3pm|Tue recorder 4pm')
+    expect(read([...days, ...times])).toBe('Mon 3pm|Tue 4pm')
+  })
+
+  test('a day that heads a real column stays in it', () => {
+    const lines = [
+      ...column(0, ['milk', 'eggs', 'rice']),
+      ...column(400, ['Friday', 'swim kit', 'forms']),
+    ]
+    expect(read(lines)).toBe('milk|eggs|rice|Friday|swim kit|forms')
+  })
+})
+
+describe('wrapped lines', () => {
+  test.each([
+    [['buy a present for', 'Sam', 'milk'], 'buy a present for Sam|milk'],
+    [
+      ['- ring the school about trip', '  money on Friday', '- eggs'],
+      '- ring the school about trip money on Friday|- eggs',
+    ],
+    [
+      [
+        'The coach leaves school early and we expect',
+        'everyone back before three or soon after, if',
+        'traffic allows.',
+        'Bring a coat.',
+      ],
+      'The coach leaves school early and we expect everyone back before three or soon after, if traffic allows.|Bring a coat.',
+    ],
+  ])('%j are joined', (texts, expected) => {
+    const lines = texts.map((text, row): Written => [
+      text.trim(),
+      text.search(/\S/) * 20,
+      100 + row * 50,
+    ])
+    expect(read(lines)).toBe(expected)
+  })
+
+  test.each([
+    [['Sign the field trip form for Ava', 'sultanas', 'milk']],
+    [['put the heating on', 'hand the form in', 'vitamin A', 'eggs']],
+  ])('the items %j are not', texts => expect(read(column(0, texts))).toBe(texts.join('|')))
+})
+
+describe('screenshots', () => {
+  const bar: Written[] = [
+    ['9:41', 40, 40],
+    ['5G 82%', 600, 40],
+  ]
+  const chat: Written[] = [
+    ['Today', 300, 200, 0.7],
+    ['The children must bring clean', 30, 300],
+    ['Wellington boots', 30, 345],
+    ['08:12', 540, 385, 0.7],
+    ['I can bring napkins', 330, 480],
+    ['09:02 ✓✓', 620, 520, 0.7],
+    ['Cake sale is at 3:15', 30, 620],
+    ['09:10', 470, 630, 0.7],
+  ]
+  const said =
+    'The children must bring clean Wellington boots|I can bring napkins|Cake sale is at 3:15'
+
+  test("the clock and a chat's times go, cropped or not", () => {
+    expect([read([...bar, ...chat]), read(chat)]).toEqual([said, said])
+  })
+
+  test("a timetable's times stay, also at the very top", () => {
+    const table = (top: number) => [
+      ...column(0, ['Gym', 'Vet'], top),
+      ...column(400, ['4:30', '5:15'], top),
+    ]
+    expect(read([...bar, ...table(300)])).toBe('Gym 4:30|Vet 5:15')
+    expect(read(table(40))).toBe('Gym 4:30|Vet 5:15')
+  })
+})
+
+test.each([0, 10, 90])("a line's strip lies where it is on a photo turned by %d°", degrees => {
+  const [found] = photograph([['oat milk', 50, 100]], degrees, 'browser')
+  const [{ strip }] = linesOf(photograph([['oat milk', 50, 100]], degrees))
+  expect(strip.x).toBeCloseTo(found.box.x + 80, -0.5)
+  expect(strip.y).toBeCloseTo(found.box.y + 18, -0.5)
+  expect(strip.width).toBeCloseTo(160, -0.5)
+  expect(strip.angle).toBeCloseTo(found.angle)
 })
 
 test('text with an empty box comes last, and boxes with no text are dropped', () => {

@@ -1,51 +1,71 @@
-import { readListItem } from '../text/listItems'
-import { median, pageTilt, straighten, type Fragment, type Piece } from './pageTilt'
-import { withTypedMark } from './scanMarks'
+import { withAsidesAttached } from './asides'
+import { median, pageTilt, straighten, type Fragment, type Piece, type Wording } from './pageTilt'
+import { gapBetween, joined, rise, usualHeight } from './pieces'
+import type { Strip } from './scannedLine'
+import { withoutScreenParts } from './screenshot'
+import { paragraphsOf } from './wrapping'
 
-const UNIT = 'x|×|k?g|[mcd]?l|lbs?|oz|pts?|pints?|pcs?|pk|packs?|tins?|cans?|bags?|doz(?:en)?'
-const QUANTITY = new RegExp(
-  String.raw`^\(?[x×£$€]? ?[\d½¼¾]+(?:[.,/]\d+)? ?(?:${UNIT}|[£$€])?[.)]?$` +
-    // A handwritten 1 is often read as a letter, or missed.
-    String.raw`|^[il|]? ?(?:kg?|g|l|x)?$`,
-  'i'
-)
+/** One item or paragraph of a page. */
+export interface PageLine {
+  /** The runs of text that it was put together from. */
+  parts: Wording[]
+  /** Where it lies on the photo, if the recognizer told. */
+  strip?: Strip
+  /** Its left edge and the height of its letters, on the straightened page. */
+  left: number
+  size: number
+}
 
 // Distances in line heights.
 const GUTTER = 0.7
 const WIDE_GUTTER = 3
 const MARGIN_WOBBLE = 1.5
 
+const MOST_COLUMNS = 7
+
 /** Lines as a person would read them: down each column in turn, however the photo was held. */
-export function readingOrder(found: readonly Fragment[]): string[] {
+export function readingOrder(found: readonly Fragment[]): PageLine[] {
   const fragments = found.filter(({ text }) => text.trim() !== '')
   const placed = fragments
     .filter(hasBox)
     .map(each => ({ ...each, words: each.words?.filter(hasBox) }))
   const tilt = pageTilt(placed)
-  const pieces = placed.flatMap(fragment => splitAtWideGaps(fragment, tilt))
-  const lines = columnsOf(withAsidesAttached(pieces)).flatMap(rowsOf)
+  const { pieces, isChat } = withoutScreenParts(
+    placed.flatMap(fragment => splitAtWideGaps(fragment, tilt)),
+    tilt
+  )
+  // A chat's bubbles stand left and right, but are read in turn.
+  const columns = isChat ? [pieces] : pageColumns(withAsidesAttached(pieces))
+  const lines = columns.flatMap(column => paragraphsOf(rowsOf(column), isChat))
   // Text that came without a position is still worth reviewing.
-  return [...lines, ...fragments.filter(each => !hasBox(each)).map(({ text }) => text.trim())]
+  const unplaced = fragments.filter(each => !hasBox(each))
+  return [
+    ...lines.map(rows => lineOf(rows, tilt)),
+    ...unplaced.map(({ text }) => ({ parts: [{ text }], left: 0, size: usualHeight(pieces) })),
+  ]
+}
+
+function lineOf(rows: Piece[], tilt: number): PageLine {
+  const left = Math.min(...rows.map(row => row.left))
+  const right = Math.max(...rows.map(row => row.right))
+  const top = rows[0]!.middle - rows[0]!.height / 2
+  const bottom = rows.at(-1)!.middle + rows.at(-1)!.height / 2
+  const [across, down] = [(left + right) / 2, (top + bottom) / 2]
+  const strip = {
+    x: Math.round(across * Math.cos(tilt) - down * Math.sin(tilt)),
+    y: Math.round(across * Math.sin(tilt) + down * Math.cos(tilt)),
+    width: Math.ceil(right - left),
+    height: Math.ceil(bottom - top),
+    angle: tilt,
+  }
+  return { parts: rows.flatMap(row => row.parts), strip, left, size: usualHeight(rows) }
 }
 
 // ML Kit's box can be an empty object.
 const hasBox = ({ box }: Fragment) => box.width > 0 && box.height > 0
-const usualHeight = (pieces: Piece[]) => median(pieces.map(piece => piece.height))
-const gapBetween = (a: Piece, b: Piece) => Math.max(a.left - b.right, b.left - a.right)
-const rise = (a: Piece, b: Piece) => Math.abs(a.middle - b.middle) / Math.max(a.height, b.height)
 const sideBySide = (a: Piece, b: Piece) =>
   rise(a, b) < 0.5 &&
   gapBetween(a, b) > -Math.min(a.height, b.height, a.right - a.left, b.right - b.left) * 0.8
-
-function joined(pieces: Piece[]): Piece {
-  const inOrder = [...pieces].sort((a, b) => a.left - b.left)
-  return {
-    ...pieces[0]!,
-    text: inOrder.map(piece => piece.text.trim()).join(' '),
-    left: inOrder[0]!.left,
-    right: Math.max(...pieces.map(piece => piece.right)),
-  }
-}
 
 /** Recognizers sometimes read straight across two columns. */
 function splitAtWideGaps(fragment: Fragment, tilt: number): Piece[] {
@@ -61,47 +81,10 @@ function splitAtWideGaps(fragment: Fragment, tilt: number): Piece[] {
   return runs.length > 1 ? runs.map(joined) : [whole]
 }
 
-const isMark = ({ text }: Piece) => readListItem(withTypedMark(text.trim())) === null
-const isAside = (piece: Piece) => isMark(piece) || QUANTITY.test(piece.text.trim())
-
-/** Boxes, bullets and quantities belong to the item beside them, however far off they stand. */
-function withAsidesAttached(pieces: Piece[]): Piece[] {
-  const items = pieces.filter(piece => !isAside(piece))
-  const asides = pieces.filter(isAside).map(aside => {
-    const row = items
-      .filter(item => rise(item, aside) < 0.7)
-      .sort((a, b) => gapBetween(a, aside) - gapBetween(b, aside))
-    const nearest = (isOnSide: (item: Piece) => boolean) => {
-      const side = row.filter(isOnSide)
-      // Tightly spaced lines can both be level with it.
-      return side
-        .filter(item => gapBetween(item, side[0]!) < 0)
-        .sort((a, b) => rise(a, aside) - rise(b, aside))[0]
-    }
-    const [before, after] = [
-      nearest(item => item.left < aside.left),
-      nearest(item => item.left >= aside.left),
-    ]
-    return { aside, before, after }
-  })
-  // Between two columns, a quantity goes the way that those at the page's edges go.
-  const trailing = asides
-    .filter(({ aside }) => !isMark(aside))
-    .reduce((votes, { before, after }) => votes + Number(!after) - Number(!before), 0)
-
-  const rows = new Map(items.map(item => [item, [item]]))
-  for (const { aside, before, after } of asides) {
-    let owner = after ?? before
-    if (before && after && !isMark(aside)) {
-      const nearer = gapBetween(after, aside) - gapBetween(before, aside)
-      if ((trailing || nearer) > 0) owner = before
-    }
-    // A tick or a speck after an item says nothing that its title should.
-    if (owner && owner === before && isMark(aside)) continue
-    if (owner) rows.get(owner)!.push(aside)
-    else rows.set(aside, [aside])
-  }
-  return [...rows.values()].map(joined)
+/** Widely spaced handwriting has gaps that line up by chance, and more of them than any list. */
+function pageColumns(pieces: Piece[]): Piece[][] {
+  const columns = columnsOf(pieces).filter(column => column.length > 0)
+  return columns.length > MOST_COLUMNS ? [pieces] : columns
 }
 
 /** Cuts at the margin where most lines start with others to their left, and repeats on each side. */
@@ -140,12 +123,12 @@ function marginSupport(pieces: Piece[], margin: number, height: number): number 
   return Math.max(0, starts.length - strays.length)
 }
 
-function rowsOf(column: Piece[]): string[] {
+function rowsOf(column: Piece[]): Piece[] {
   const rows: Piece[][] = []
   for (const piece of [...column].sort((a, b) => a.middle - b.middle || a.left - b.left)) {
     const row = rows.at(-1)
     if (row?.every(other => sideBySide(other, piece))) row.push(piece)
     else rows.push([piece])
   }
-  return rows.map(row => joined(row).text)
+  return rows.map(joined)
 }

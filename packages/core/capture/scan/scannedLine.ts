@@ -9,7 +9,8 @@ const strip = v.object({
   angle: v.number(),
 })
 
-const repair = v.object({ read: v.string(), word: v.string() })
+// `after` is the word before it, which tells it from the same word elsewhere in the line.
+const repair = v.object({ read: v.string(), word: v.string(), after: v.string() })
 
 /** What a review row keeps of one line of a photo. A joined row has several. */
 export const scannedLineSchema = v.object({
@@ -18,6 +19,8 @@ export const scannedLineSchema = v.object({
   text: v.string(),
   strip: v.optional(strip),
   repairs: v.array(repair),
+  // Heads a poster or a letter, which is more likely one thought than a list.
+  isTitle: v.optional(v.boolean()),
 })
 
 export const scannedPageSchema = v.object({
@@ -25,8 +28,6 @@ export const scannedPageSchema = v.object({
   // The rows that the page was read into. Rows stored by the first release know no lines.
   rowIds: v.array(v.string()),
   leftOut: v.number(),
-  // A poster or a letter, which is more likely one thought than a list.
-  isNotice: v.optional(v.boolean()),
 })
 
 export type Strip = v.InferOutput<typeof strip>

@@ -1,0 +1,93 @@
+import { expect, test, type App } from './support/app'
+import { bringPictures, ENGINE, keptPhotos, type Printed } from './support/scanning'
+
+const list = (...lines: string[]): Printed => lines.map((text, row) => [text, 60, 200 + row * 100])
+const lined = (...lines: string[]): Printed =>
+  lines.map((text, row) => [text, 560, 200 + row * 100])
+
+/** The app listens for pictures from just after its first frame. */
+async function open(app: App, address = '/') {
+  await app.open(address)
+  await app.page.waitForLoadState('networkidle')
+}
+
+test('dropped pictures are the pages of one review, with times beside their items', async ({
+  app,
+}) => {
+  await open(app)
+  const timetable = [...list('Dentist', 'Swimming', 'Piano'), ...lined('3pm', '4:30', 'Friday')]
+  await bringPictures(app, 'drop', timetable, list('£20 for Sam', '[x] foil'))
+  await expect
+    .poll(app.reviewTexts, ENGINE)
+    .toEqual(['Dentist 3pm', 'Swimming 4:30', 'Piano Friday', '£20 for Sam', 'foil'])
+  await expect(app.button('Enlarge page 2')).toBeVisible()
+  await expect(
+    app.reviewRows
+      .first()
+      .getByRole('button', { name: /^Remind me/ })
+      .first()
+  ).toBeVisible()
+  await app.tap('Save 4 items')
+  await expect(app.button('Quick Capture')).toBeVisible()
+  await app.page.clock.fastForward(6000)
+  await expect.poll(() => keptPhotos(app)).toBe(0)
+})
+
+test('a pasted picture outlives a restart, and leaves a review in progress alone', async ({
+  app,
+  page,
+}) => {
+  await open(app)
+  await bringPictures(app, 'paste', list('milk', 'bread'))
+  await expect(app.reviewRows).toHaveCount(2, ENGINE)
+  await app.field('Item 2').fill('rye bread')
+
+  // The recognizer never answers, so the app stops with the picture unread.
+  await page.evaluate(() => void (Worker.prototype.postMessage = () => {}))
+  await bringPictures(app, 'paste', list('stamps', 'glue'))
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/isKept\\":true/)
+  await app.open('/')
+  await expect.poll(app.reviewTexts, ENGINE).toEqual(['stamps', 'glue'])
+  await expect(app.text('Your earlier scan is kept, and comes next.')).toBeVisible()
+  await app.tap('Save 2 items')
+  await expect.poll(app.reviewTexts).toEqual(['milk', 'rye bread'])
+})
+
+test('a poster becomes one thought in two taps, with its link and its date offered', async ({
+  app,
+}) => {
+  await open(app)
+  await bringPictures(app, 'paste', [
+    ['The school presents', 255, 100],
+    ['Summer Fair', 110, 300, 120],
+    ['Saturday 12 June', 275, 480],
+    ['Games and cakes', 275, 600],
+    ['www.example.org/fair', 235, 760],
+  ])
+  await expect(app.reviewRows.first()).toBeVisible(ENGINE)
+  await app.tap('Keep as one')
+  await expect(app.field('Title')).toHaveValue('Summer Fair')
+  await expect(app.sheet.getByRole('button', { name: /^Remind me.*12 Jun/ })).toBeVisible()
+  await app.tap('Save')
+  await app.sheetIsGone()
+  expect(await app.stored()).toMatchObject([
+    {
+      title: 'Summer Fair',
+      note: 'The school presents\nSaturday 12 June\nGames and cakes',
+      link: expect.stringContaining('www.example.org/fair'),
+      source: 'scan',
+    },
+  ])
+  await expect(app.button('Quick Capture')).toBeVisible()
+  await expect.poll(() => keptPhotos(app)).toBe(0)
+})
+
+test('a picture with no text says so, and leads back', async ({ app }) => {
+  await open(app, '/inbox')
+  await bringPictures(app, 'drop', [])
+  await expect(app.text('No text found in the picture.').first()).toBeVisible(ENGINE)
+  await expect(app.page).toHaveURL(/inbox$/)
+  await expect.poll(() => keptPhotos(app)).toBe(0)
+})

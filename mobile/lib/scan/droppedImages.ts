@@ -1,0 +1,4 @@
+import type { WatchImages } from './types'
+
+/** A phone's images arrive through its share sheet. */
+export const watchDroppedImages: WatchImages = () => () => {}

@@ -1,0 +1,64 @@
+import { photos } from '@/lib/scan/photos'
+import { deviceStore } from '@/lib/storage/deviceStore'
+import { readValue } from '@thoughts/core/storage/storedValue'
+import * as v from 'valibot'
+import { useDrafts } from './drafts'
+import { tryWrite, useNotice } from './notice'
+
+/** Every photo that the app has kept, so that none is left behind if it stops. */
+const STORED = 'scan/photos'
+
+const readKept = (): string[] => readValue(deviceStore, STORED, v.array(v.string())) ?? []
+
+function writeKept(kept: readonly string[]): void {
+  tryWrite(() =>
+    kept.length ? deviceStore.set(STORED, JSON.stringify(kept)) : deviceStore.remove(STORED)
+  )
+}
+
+const inDrafts = (): string[] =>
+  Object.values(useDrafts.getState().captures).flatMap(
+    draft => draft?.pages.map(page => page.photo) ?? []
+  )
+
+const inUse = new Set<string>()
+let unread = (): string[] => []
+
+/** Deletes the photos that nothing needs any more. */
+export function sweepPhotos(): void {
+  // The snackbar's Undo may still bring back a saved list, with its pages.
+  if (useNotice.getState().notice?.action) return
+  const kept = readKept()
+  const needed = new Set([...inUse, ...inDrafts(), ...unread()])
+  const over = kept.filter(photo => !needed.has(photo))
+  if (over.length === 0) return
+  over.forEach(photo => photos.discard(photo))
+  writeKept(kept.filter(photo => needed.has(photo)))
+}
+
+/** Trades a picture for a modest copy, which lasts only if `take` puts it somewhere. */
+export async function keepPhoto<T>(uri: string, take: (photo: string) => Promise<T>): Promise<T> {
+  let photo: string | undefined
+  try {
+    photo = await photos.keep(uri)
+    inUse.add(photo)
+    writeKept([...readKept(), photo])
+    return await take(photo)
+  } finally {
+    photos.discard(uri)
+    if (photo) inUse.delete(photo)
+    sweepPhotos()
+  }
+}
+
+/** Sweeps now and whenever a snackbar goes. `waiting` names the photos that are still to be read. */
+export function watchPhotos(waiting: () => string[]): () => void {
+  unread = waiting
+  // The first release kept no list of its photos.
+  const kept = readKept()
+  const unlisted = inDrafts().filter(photo => !kept.includes(photo))
+  if (unlisted.length > 0) writeKept([...kept, ...unlisted])
+  sweepPhotos()
+  // Undo dismisses the snackbar just before it runs.
+  return useNotice.subscribe(() => void Promise.resolve().then(sweepPhotos))
+}

@@ -1,0 +1,102 @@
+import type { Branch, Lexicon } from './lexicon'
+import { likeliestWords } from './likeliestWords'
+import type { Doubt, Wording } from './pageTilt'
+import type { Repair } from './scannedLine'
+
+const WORD = /[\p{L}\p{M}\d]+(?:[.:]\d[\dSOlI]\b|[.:][SOlI]\d\b)?/gu
+const ADDRESS = /[@/\\_#]|\.\p{L}{2}/u
+const LONGEST_WORD = 40
+/** Odds of about 90 to 1 against every other reading. */
+const SURE = 4.5
+/** A time or a price with a letter for a digit: 4:1S, 12.O0. */
+const MISREAD_NUMBER = /^\d+[.:]..$/
+const DIGITS: Record<string, string> = { S: '5', O: '0', l: '1', I: '1' }
+/** Digits stand for letters only inside a word, or as the 0, 1 or 5 that starts one. */
+const MISREAD_LETTERS = /^\p{L}\D*\d{1,2}\D*\p{Ll}$|^[015]\p{Ll}{3,}$|^0[fnr]$/u
+
+/** The word lists that apply to a page: the English one only if the page is in English. */
+export function wordsFor(
+  page: readonly Wording[],
+  { english, own }: Lexicon,
+  locale: string
+): Branch[] {
+  const words = page.flatMap(({ text }) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [])
+  const known = words.filter(word => english.costOf(word) < Infinity).length
+  const isEnglish = locale.startsWith('en')
+    ? (known + 2) * 4 > words.length
+    : known > words.length * 0.6
+  return isEnglish ? [own, english] : [own]
+}
+
+/** Puts known words in place of likely misreadings. Names, numbers and addresses stay as read. */
+export function repair(
+  parts: readonly Wording[],
+  roots: readonly Branch[]
+): { text: string; repairs: Repair[] } {
+  const repairs: Repair[] = []
+  let after = ''
+  let isFirst = true
+  const repairPart = ({ text, doubts }: Wording): string => {
+    const addresses = [...text.matchAll(/\S+/g)].filter(([chunk]) => ADDRESS.test(chunk))
+    return text.replace(WORD, (read, at: number) => {
+      const end = at + read.length
+      // Beside an apostrophe stands a name, or only part of a word.
+      const stays =
+        /\p{L}['’]$/u.test(text.slice(0, at)) ||
+        /^['’]\p{L}/u.test(text.slice(end)) ||
+        addresses.some(({ index, 0: chunk }) => at >= index && at < index + chunk.length)
+      const word = stays ? read : repairWord(read, doubts?.slice(at, end), roots, isFirst)
+      if (word !== read) repairs.push({ read, word, after })
+      after = word.split(' ').at(-1)!
+      // A drawn mark may be read as a letter, and is not the first word.
+      isFirst &&= read.length < 2
+      return word
+    })
+  }
+  return { text: parts.map(repairPart).join(' '), repairs }
+}
+
+function repairWord(
+  read: string,
+  doubts: readonly Doubt[] | undefined,
+  roots: readonly Branch[],
+  isFirst: boolean
+): string {
+  if (MISREAD_NUMBER.test(read)) return read.replace(/[SOlI]/, letter => DIGITS[letter]!)
+  const lower = read.toLowerCase()
+  const hasDigit = /\d/.test(read)
+  if (hasDigit ? !MISREAD_LETTERS.test(read) : /[^a-z]/i.test(read)) return read
+  if (read.length < 2 || read.length > LONGEST_WORD) return read
+  const known = Math.min(...roots.map(root => root.costOf(lower)))
+  const isCapitals = read === read.toUpperCase()
+  if (isCapitals && read.length < 4) return read
+  if (!doubts && (known < Infinity || read.length < 4)) return read
+  if (doubts && doubts.every(isSure)) return read
+
+  const isCapitalised = /^\p{Lu}\p{Ll}+$/u.test(read)
+  const isName = isCapitalised && !isFirst
+  // What it costs to leave it: less for a capital, as in a name, and more for a digit in a word.
+  const unknown = 11 + 1.1 * read.length - (isName ? 4 : isCapitalised ? 2 : 0) + (hasDigit ? 4 : 0)
+  const limit = Math.min(known - 0.5, unknown)
+  // With no doubts to go by, a name can only become one that the user has written before.
+  const words = likeliestWords(lower, doubts, isName && !doubts ? roots.slice(0, 1) : roots, limit)
+  if (!words || words === lower) return read
+  return isCapitals ? words.toUpperCase() : inCaseOf(read, words, isFirst)
+}
+
+const isSure = ({ instead, after }: Doubt): boolean =>
+  [...Object.values(instead).filter(cost => cost > 0), ...Object.values(after)].every(
+    cost => cost > SURE
+  )
+
+/** A capital stays where its letter does. One that was itself misread stays only at the start. */
+function inCaseOf(read: string, words: string, isFirst: boolean): string {
+  let at = 0
+  return words.replace(/\S+/g, word => {
+    const first = read[at] ?? ''
+    const isCapital =
+      first !== first.toLowerCase() && (first.toLowerCase() === word[0] || (at === 0 && isFirst))
+    at += word.length
+    return isCapital || word === 'i' ? word[0]!.toUpperCase() + word.slice(1) : word
+  })
+}
