@@ -4,9 +4,9 @@ import { SOURCES, type Source, type ThoughtText } from '../model/records'
 import { UserError } from '../model/userError'
 import type { NewId } from '../ports/context'
 import { scannedLineSchema, scannedPageSchema } from './scan/scannedLine'
-import { firstLink, withoutLink } from './text/links'
-import { readListItems, type ListItem } from './text/listItems'
-import { cutAt, fitTitle, joinLines, oneLine, splitFirstLine, tidy } from './text/plainText'
+import { findLinks, firstLink, withoutLink } from './text/links'
+import type { ListItem } from './text/listItems'
+import { cutAt, fitTitle, joinLines, tidy } from './text/plainText'
 import { spokenSchema } from './voice/spokenSchema'
 
 // Fields added since the first release are optional, so that its drafts still open.
@@ -32,6 +32,8 @@ export const draftSchema = v.object({
   note: v.string(),
   // A link that came apart from the text, as a share's does.
   link: v.nullable(v.string()),
+  // The title of a shared page, while the text that came with it is the draft's.
+  pageTitle: v.optional(v.string()),
   // Set when the user removed the link chip.
   linksStayText: v.boolean(),
   boardId: v.nullable(v.string()),
@@ -40,6 +42,9 @@ export const draftSchema = v.object({
   rows: v.nullable(v.array(reviewRow)),
   // The rows are pieces of running text, such as a message or a dictation, rather than items.
   isProse: v.optional(v.boolean()),
+  // Both go into the note of every row: what was typed as a note, and the text that the rows are from.
+  listNote: v.optional(v.string()),
+  message: v.optional(v.string()),
   spoken: v.optional(spokenSchema),
   pages: v.array(scannedPageSchema),
 })
@@ -62,30 +67,6 @@ export function requireWithinInputLimit(text: string): void {
 
 export function toRows(items: readonly ListItem[], newId: NewId): ReviewRow[] {
   return items.map(item => ({ id: newId(), ...item }))
-}
-
-/**
- * Puts typed, pasted, shared or spoken text into the title. Several lines are offered as a list,
- * with the first line as title and the rest as note for "Keep as one". A list with too many rows
- * takes that form at once, and `userError` says why.
- */
-export function withTitleText(
-  draft: Draft,
-  text: string,
-  newId: NewId
-): { draft: Draft; userError?: UserError } {
-  requireWithinInputLimit(text)
-  const clean = tidy(text)
-  if (!clean.includes('\n')) return { draft: { ...draft, title: clean } }
-  const [title, rest] = splitFirstLine(clean)
-  const asOne = { ...draft, title, note: joinLines(rest, draft.note) }
-  const items = readListItems(clean)
-  if (items.length < 2) return { draft: asOne }
-  const withNote = items.concat(readListItems(draft.note))
-  if (withNote.length > LIMITS.listRows) {
-    return { draft: asOne, userError: new UserError('tooManyRows', withNote.length) }
-  }
-  return { draft: { ...asOne, rows: toRows(withNote, newId) } }
 }
 
 type DraftText = Pick<Draft, 'title' | 'note'> & Partial<Pick<Draft, 'link' | 'linksStayText'>>
@@ -123,21 +104,31 @@ export function noteExcess({ note }: Pick<ThoughtText, 'note'>): number {
   return Math.max(0, note.length - LIMITS.note)
 }
 
+export function canSave(text: ThoughtText): boolean {
+  return text.title !== '' && noteExcess(text) === 0
+}
+
 /** Only ever on the user's word: cuts the note to its limit. */
 export function trimToFit(draft: Draft): Draft {
   const { title, note, link } = composeText(draft)
   return { ...draft, title, note: cutAt(note, LIMITS.note)[0], link }
 }
 
+/** The address stays, as text. */
 export function withoutLinkChip(draft: Draft): Draft {
-  return { ...draft, link: null, linksStayText: true }
+  const { title, note, link } = draft
+  const isWritten = !link || findLinks(joinLines(title, note)).some(({ href }) => href === link)
+  return {
+    ...draft,
+    note: isWritten ? note : joinLines(note, link),
+    link: null,
+    linksStayText: true,
+  }
 }
 
-/** Leaves the review. Rows that the user changed are kept; untouched ones keep their bullets. */
-export function keepAsOne(draft: Draft): Draft {
-  const texts = (draft.rows ?? []).map(row => oneLine(row.text)).filter(Boolean)
-  const original = readListItems(joinLines(draft.title, draft.note)).map(item => item.text)
-  if (texts.join(' ') === original.join(' ')) return { ...draft, rows: null }
-  const [title = '', ...rest] = texts
-  return { ...draft, title, note: rest.join('\n'), rows: null }
+/** Makes a shared page's title the thought's, and the text that came with it the note. */
+export function withPageTitle({ pageTitle = '', ...draft }: Draft): Draft {
+  const rest = draft.note.split('\n').filter(line => line !== pageTitle)
+  const title = draft.note.includes(draft.title) ? '' : draft.title
+  return { ...draft, title: pageTitle, note: joinLines(title, rest.join('\n')) }
 }

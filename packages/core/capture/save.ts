@@ -5,8 +5,9 @@ import { asOneAction, type UndoPatch } from '../organize/undo'
 import type { Context } from '../ports/context'
 import type { Repository } from '../ports/repository'
 import { setReminder } from '../reminders/reminder'
-import { composeText, noteExcess, type Draft } from './draft'
+import { composeText, noteExcess, type Draft, type ReviewRow } from './draft'
 import { rowsToSave } from './review'
+import { joinLines } from './text/plainText'
 
 export interface SavedDraft {
   thoughts: Thought[]
@@ -15,14 +16,29 @@ export interface SavedDraft {
 
 type Entry = ThoughtText & Pick<Draft, 'id' | 'boardId' | 'remindAt'>
 
+function textOfRow(
+  row: ReviewRow,
+  { link: shared, listNote = '', message = '' }: Draft
+): ThoughtText {
+  const { title, note, link } = composeText({
+    title: row.text,
+    note: row.note ?? '',
+    link: row.link,
+  })
+  const secondLink = link && shared && link !== shared ? shared : ''
+  return { title, note: joinLines(note, listNote, message, secondLink), link: link ?? shared }
+}
+
 function entriesOf(draft: Draft): Entry[] {
   const { id, boardId, remindAt, rows } = draft
   if (!rows) return [{ id, boardId, remindAt, ...composeText(draft) }]
-  return rowsToSave(rows).map((row, index) => ({
+  const chosen = rowsToSave(rows)
+  const firstWithoutReminder = chosen.find(row => !row.remindAt)
+  return chosen.map(row => ({
     id: row.id,
     boardId: row.boardId === undefined ? boardId : row.boardId,
-    remindAt: row.remindAt ?? (index === 0 ? remindAt : null),
-    ...composeText({ title: row.text, note: row.note ?? '', link: row.link }),
+    remindAt: row.remindAt ?? (row === firstWithoutReminder ? remindAt : null),
+    ...textOfRow(row, draft),
   }))
 }
 

@@ -1,4 +1,5 @@
 import type { ThoughtText } from '../../model/records'
+import { capitalized } from './plainText'
 
 const ORIGIN = /^(?:https?:\/\/)?(?:[^/?#]*@)?(?:www\.)?/i
 const FILE_ENDING = /\.(?:s?html?|php|aspx?|jsp|pdf|docx?)$/i
@@ -34,5 +35,5 @@ export function shownTitle({ title, link }: Pick<ThoughtText, 'title' | 'link'>)
     .reduce((best, next) => (next.length >= best.length ? next : best), [])
     .join(' ')
   if (!words) return title.replace(ORIGIN, '').replace(/\/$/, '')
-  return words.charAt(0).toUpperCase() + words.slice(1)
+  return capitalized(words)
 }

@@ -1,56 +1,53 @@
-import { oneLine, tidy } from './plainText'
+import type { Board } from '../../model/records'
+import { boardFinder, findHeadings } from './headings'
+import { linesOf, readLines, type Line } from './lines'
 
 export interface ListItem {
   text: string
   /** Headings and items already ticked off start unchecked. */
   checked: boolean
   kind?: 'heading' | 'done'
-  note?: string
   link?: string
   boardId?: string
 }
 
-const DATE = String.raw`\d{1,4}[./-]\d{1,2}(?:[./-]\d{2,4})?`
-const TIME = String.raw`\d{1,2}[:.]\d\d(?::\d\d)?(?: ?[ap]\.?m\.?)?`
-const SENDER = String.raw`(?:[^:]{1,40}: )?`
-const CHAT_STAMP = new RegExp(
-  String.raw`^[\u200e\u200f]?(?:\[(?:${DATE},? ${TIME}|${TIME},? ${DATE})\] ${SENDER}` +
-    String.raw`|${DATE}, ${TIME} - ${SENDER}|\[${TIME}\] ${SENDER})`,
-  'i'
-)
-const TICKED = /^(?:\[[x✓✔]\]|\([x✓✔]\)|[☑☒✅✓✔✗✘]\ufe0f?) ?/iu
-const TICKED_AT_END = / ?[☑✅✓✔]\ufe0f?$/u
-const MARKS = [
-  /^(?:\[ ?\]|\( \)|[☐□▢◻◽⬜🔲]\ufe0f?) ?/u,
-  // U+F0A7 and U+F0B7 are the bullets that Word puts on the clipboard.
-  /^[•◦▪▫■●○‣⁃·・∙➤►▶→\uf0a7\uf0b7]\ufe0f? ?/u,
-  // A sign before a number, as in "-5 degrees", belongs to the item.
-  /^(?:[-–—*+>] |[-–—](?=\p{L})|\*(?=\p{L}[^*]*$))/u,
-  /^(?:\(?\d{1,3}\) ?|\d{1,3}\.(?: |$|(?=\p{L}))|\(?[a-z]\) |\d\ufe0f?\u20e3 ?)/u,
-]
-const HEADING_MARK = /^#{1,6} /
-const UNCHECKING_MARKS = [TICKED, TICKED_AT_END, HEADING_MARK]
-const STRUCK_OUT = /^~~?([^~]+)~~?$/
-const HAS_CONTENT = /[\p{L}\p{N}\p{Extended_Pictographic}]/u
+/** One item for each line. Those under a heading that names a Board are sent there. */
+export function itemsOf(
+  lines: readonly Line[],
+  boards: Iterable<Board> = [],
+  title = ''
+): ListItem[] {
+  const boardNamed = boardFinder(boards)
+  const headings = findHeadings(lines, boardNamed)
+  let above: { depth: number; boardId?: string }[] = [
+    { depth: -2, boardId: title && boardNamed(title) },
+  ]
 
-/** One line of a list without its marks, or null if nothing else is on it. */
+  return lines.map(({ text, mark, indent }, place): ListItem => {
+    const isHeading = headings[place]
+    // A heading straight above another is the title of them all.
+    const isTitle = isHeading && headings[place + 1]
+    const depth = isTitle ? indent - 1 : indent + (mark && mark !== 'heading' ? 0.5 : 0)
+    // A plain heading holds all lines up to the next; a bulleted one only those indented under it.
+    above = above.filter(each => each.depth < depth || (!isHeading && Number.isInteger(each.depth)))
+    const boardId = (isHeading && boardNamed(text)) || above.at(-1)?.boardId
+    if (isHeading) above.push({ depth, boardId })
+    const kind = isHeading ? 'heading' : mark === 'done' ? 'done' : undefined
+    const words = text.replace(/[,;]$/, '')
+    return {
+      text: words,
+      checked: !kind,
+      ...(kind && { kind }),
+      ...(boardId && { boardId }),
+    }
+  })
+}
+
+/** One line, read with no list around it, or null if it holds only marks. */
 export function readListItem(line: string): ListItem | null {
-  let text = oneLine(line).replace(CHAT_STAMP, '')
-  let checked = true
-  const unusedMarks = new Set([...UNCHECKING_MARKS, ...MARKS])
-  // Marks come in any order ("1. [x] milk"), but each only once ("1. 2) is the answer").
-  for (let mark; (mark = [...unusedMarks].find(pattern => pattern.test(text)));) {
-    unusedMarks.delete(mark)
-    text = text.replace(mark, '')
-    if (UNCHECKING_MARKS.includes(mark)) checked = false
-  }
-  if (!HAS_CONTENT.test(text)) return null
-  const struck = STRUCK_OUT.exec(text)?.[1]
-  return { text: struck ?? text, checked: checked && !struck && !/[:：]$/.test(text) }
+  return itemsOf(readLines([line]))[0] ?? null
 }
 
 export function readListItems(text: string): ListItem[] {
-  return tidy(text)
-    .split('\n')
-    .flatMap(line => readListItem(line) ?? [])
+  return itemsOf(linesOf(text))
 }

@@ -48,3 +48,17 @@ export function fitTitle(title: string, note: string): { title: string; note: st
   const [head, tail] = cutAt(oneLine(first), LIMITS.title)
   return { title: head, note: joinLines(tail, rest, tidy(note)) }
 }
+
+export function capitalized(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
+export function countWords(text: string): number {
+  return text.split(' ').length
+}
+
+/** Equal for texts that differ only in case, spacing and punctuation. */
+export function comparable(text: string): string {
+  const lower = text.normalize().toLowerCase()
+  return lower.replace(/[^\p{L}\p{N}\p{M}]+/gu, '') || lower.trim()
+}

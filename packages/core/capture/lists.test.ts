@@ -1,0 +1,139 @@
+import { testDevice } from '../testing/device'
+import { addBoard, readerOf } from '../testing/reader'
+import { blankDraft, type Draft } from './draft'
+import { keepAsOne } from './keepAsOne'
+import { readRows } from './reader'
+import { deleteRow, editRow, toggleRow } from './review'
+import { saveDraft } from './save'
+import { withTitleText } from './titleText'
+
+const device = testDevice()
+const [school, home] = ['School', 'Home'].map(name => addBoard(device, name))
+device.capture('Bin bags', { boardId: home })
+const reader = readerOf(device)
+
+const pasted = (text: string, typed: Partial<Draft> = {}) =>
+  withTitleText({ ...blankDraft(reader.newId(), 'typed'), ...typed }, text, reader).draft
+/** Unticked rows are in brackets. */
+const shown = ({ rows }) => rows?.map(({ text, checked }) => (checked ? text : `(${text})`))
+
+test.each([
+  [
+    '- A named bottle and a packed\n  lunch\n- Old trainers',
+    ['A named bottle and a packed lunch', 'Old trainers'],
+  ],
+  ['1. Waterproofs and a\nspare jumper\n2. Torch', ['Waterproofs and a spare jumper', 'Torch']],
+  ['milk,\neggs,\nbread', ['milk', 'eggs', 'bread']],
+  ['o limes\no salt\nx cream', ['limes', 'salt', '(cream)']],
+  ['a. limes\nb. salt', ['limes', 'salt']],
+  ['👉 limes\n👉 salt', ['limes', 'salt']],
+  ['🍎 apples\n🍌 bananas', ['🍎 apples', '🍌 bananas']],
+  ['> - limes\n> - salt', ['limes', 'salt']],
+  ['**milk**\n_eggs_', ['milk', 'eggs']],
+  ['Sam, [06.01.2027 09:12]\nnappies\n\nSam, [06.01.2027 09:13]\nwipes', ['nappies', 'wipes']],
+  ['[09:12] Sam: nappies\n[09:13] Jo: ok\n[09:13] Sam: wipes', ['nappies', '(ok)', 'wipes']],
+  ['[09:00] gym\n[10:30] Dentist: bring card', ['[09:00] gym', '[10:30] Dentist: bring card']],
+  ['Party\n  - cake\n  - candles', ['(Party)', 'cake', 'candles']],
+  ['Shopping: - milk\n- eggs', ['(Shopping:)', 'milk', 'eggs']],
+  ['To do\nring vet\npost card', ['(To do)', 'ring vet', 'post card']],
+  ['Make a list\nring vet', ['Make a list', 'ring vet']],
+  ['MOT\nring vet\npost card', ['MOT', 'ring vet', 'post card']],
+  [
+    'Hi vis jacket\nHello Kitty socks\nthank you cards',
+    ['Hi vis jacket', 'Hello Kitty socks', 'thank you cards'],
+  ],
+  ['Morning\n- teeth\n- shoes', ['(Morning)', 'teeth', 'shoes']],
+  [
+    'Buy milk.\nCall the dentist.\nBook the car in.',
+    ['Buy milk.', 'Call the dentist.', 'Book the car in.'],
+  ],
+  ['Hi love\nmilk\neggs\nthanks x', ['milk', 'eggs']],
+  [
+    'Could you get these on the way home\nmilk\neggs',
+    ['(Could you get these on the way home)', 'milk', 'eggs'],
+  ],
+  ['milk\nbin bags!\neggs', ['milk', '(bin bags!)', 'eggs']],
+])('%j is the list %j', (text, rows) => {
+  expect(shown(pasted(text))).toEqual(rows)
+})
+
+test.each([
+  '(415) 555-0100 dentist',
+  '[10:30] Dentist: bring card',
+  '12. März Elternabend',
+  '7) is the answer',
+  'x ray on the 9th',
+  'O rings for the tap',
+])('%s keeps its start among unmarked lines', line => {
+  expect(shown(pasted(`milk\n${line}\neggs`))).toEqual(['milk', line, 'eggs'])
+})
+
+test.each(['Shopping: ', 'Party', 'Party '])('bullets pasted after %j go under it', title => {
+  expect(shown(pasted(`${title}- milk\n- eggs`, { title }))).toEqual([
+    `(${title.trim()})`,
+    'milk',
+    'eggs',
+  ])
+})
+
+test.each([
+  ['School\n- form\nHome\n- bulb', [school, home]],
+  ['SCHOOL\nform\nFor home:\nbulb', [school, home]],
+  ['- School\n  - form\n- bulb', [school, null]],
+  ['School:\nform\n\nOther:\nbulb', [school, null]],
+  ['# School\n## Mia\n- form\n## Sam\n- bulb', [school, school]],
+])('%j is sent to the Boards that it names', (text, boardIds) => {
+  const own = testDevice()
+  for (const board of reader.boards.values()) own.repository.put('board', board)
+  expect(saveDraft(own, pasted(text)).thoughts).toMatchObject([
+    { title: 'form', boardId: boardIds[0] },
+    { title: 'bulb', boardId: boardIds[1] },
+  ])
+})
+
+test('scanned lines keep what they came with, and are never joined', () => {
+  const lines = [
+    { text: 'School' },
+    { text: '- form and', scan: [] },
+    { text: '•' },
+    { text: 'pen', checked: false },
+  ]
+  expect(readRows(lines, reader)).toMatchObject([
+    { text: 'School', checked: false },
+    { text: 'form and', checked: true, boardId: school, scan: [] },
+    { text: 'pen', checked: false },
+  ])
+})
+
+test('a typed note stays a note when a list is pasted', () => {
+  const draft = pasted('milk\neggs', { note: 'for Sunday\nif open' })
+  expect(saveDraft(testDevice(), draft).thoughts).toMatchObject([
+    { title: 'milk', note: 'for Sunday\nif open' },
+    { title: 'eggs', note: 'for Sunday\nif open' },
+  ])
+  expect(keepAsOne(draft).note).toBe('[ ] milk\n[ ] eggs\nfor Sunday\nif open')
+})
+
+describe('Keep as one', () => {
+  test.each([
+    ['Shop:\n- milk\n- [x] eggs', 'Shop', '[ ] milk\n[x] eggs'],
+    ['milk\neggs\njam\ntea', 'milk, eggs, jam…', '[ ] milk\n[ ] eggs\n[ ] jam\n[ ] tea'],
+    ['Dairy:\nmilk\nFruit:\npears', 'milk, pears', 'Dairy:\n[ ] milk\nFruit:\n[ ] pears'],
+    [
+      'Dear all,\nPlease bring:\n- hat\n- coat\nThanks,\nJo',
+      'Please bring',
+      '[ ] hat\n[ ] coat\nDear all,\nThanks,\nJo',
+    ],
+  ])('makes %j lines to tick', (text, title, note) => {
+    expect(keepAsOne(pasted(text))).toMatchObject({ title, note, rows: null })
+  })
+
+  test('keeps corrections, and leaves out chat stamps and what was unticked or removed', () => {
+    const draft = pasted(
+      ['milk', 'eggs', 'jam', 'tea'].map(item => `[06/01/2027, 09:12] Sam: ${item}`).join('\n')
+    )
+    const [milk, eggs, jam] = draft.rows.map(({ id }) => id)
+    const rows = editRow(deleteRow(toggleRow(draft.rows, milk), jam), eggs, '6 eggs\n• ham', reader)
+    expect(keepAsOne({ ...draft, rows }).note).toBe('[ ] 6 eggs\n[ ] ham\n[ ] tea')
+  })
+})

@@ -1,0 +1,128 @@
+import { readerOf } from '../testing/reader'
+import { testDevice } from '../testing/device'
+import { blankDraft } from './draft'
+import { keepAsOne } from './keepAsOne'
+import { likeliestTime } from './reader'
+import { editRow, rowsToSave, withOfferedReminders } from './review'
+import { saveDraft } from './save'
+import { countParts, splitDraft, wordsNamingTimes } from './split'
+import { withTitleText } from './titleText'
+
+const reader = readerOf()
+const pasted = (text: string) =>
+  withTitleText(blankDraft(reader.newId(), 'typed'), text, reader).draft
+const partsOf = (text: string) =>
+  rowsToSave(splitDraft(pasted(text), reader).rows ?? []).map(row => row.text)
+
+const CLASS_MESSAGE =
+  'Hi all! Trip money is due Friday 15th, photos are on 20 January so full uniform, and assembly is 28 Jan at 9:15am. Thanks!'
+
+test('a message with three dates becomes three thoughts with three reminders, each keeping it', () => {
+  const device = testDevice()
+  expect(countParts(pasted(CLASS_MESSAGE), reader)).toBe(3)
+  const draft = splitDraft(pasted(CLASS_MESSAGE), reader)
+  const rows = withOfferedReminders(
+    draft.rows,
+    draft.rows.map(({ id }) => id),
+    reader
+  )
+  expect(saveDraft(device, { ...draft, rows }).thoughts).toMatchObject([
+    { title: 'Trip money is due Friday 15th', note: CLASS_MESSAGE },
+    { title: 'Photos are on 20 January so full uniform', note: CLASS_MESSAGE },
+    { title: 'Assembly is 28 Jan at 9:15am', note: CLASS_MESSAGE },
+  ])
+  expect(
+    device.repository
+      .list('reminder')
+      .map(({ fireAt }) => fireAt)
+      .sort()
+  ).toEqual(['2027-01-15T09:00:00.000Z', '2027-01-20T09:00:00.000Z', '2027-01-28T09:15:00.000Z'])
+})
+
+test('Keep as one gives a split message back, with any words added to its parts', () => {
+  const whole = pasted(CLASS_MESSAGE)
+  const draft = splitDraft(whole, reader)
+  expect(keepAsOne(draft)).toEqual(whole)
+  const rows = editRow(draft.rows, draft.rows[0].id, 'Pay £12 for the trip', reader)
+  expect(keepAsOne({ ...draft, rows }).note).toBe(`${CLASS_MESSAGE}\nPay £12 for the trip`)
+})
+
+test.each([
+  ['Dear parents,\nThe coach leaves early.\nThanks', 'The coach leaves early'],
+  [
+    'Hi Sam\nI hope you are well. Just a reminder that Dr. Patel has moved rooms.\nJo x',
+    'Dr. Patel has moved rooms',
+  ],
+  [
+    'From: office@example.com\nSubject: Fwd: Lost coats\n\nThey are in the hall.\nSent from my iPhone',
+    'Lost coats',
+  ],
+  [
+    'Morning all, the gate by the field is shut for repairs. Please use the main one.',
+    'The gate by the field is shut for repairs',
+  ],
+  [
+    'The boiler is making that noise again.\nWe should get someone in before it gets cold.',
+    'The boiler is making that noise again',
+  ],
+  [
+    '[05/01/2027, 20:14] Jo: Has anyone seen a blue coat?\n[05/01/2027, 20:16] Al: It was on the fence',
+    'Has anyone seen a blue coat?',
+  ],
+])('%j stays one thought, titled %s', (text, title) => {
+  expect(pasted(text)).toMatchObject({ title, note: text, rows: null })
+  expect(countParts(pasted(text), reader)).toBe(0)
+})
+
+test.each([
+  'Bridge Street Dental\n14 High Street\nLeeds LS1 4AB',
+  'Swimming gala\nWhen: Saturday 10am\nWhere: Town Pool',
+  'Cake sale\nFriday 15 January\n3.15pm\nMain hall',
+])('%j describes one thing', text => {
+  expect(pasted(text)).toMatchObject({ title: text.split('\n')[0], rows: null })
+})
+
+test('typing is never rearranged', () => {
+  const typed = { ...pasted(''), title: CLASS_MESSAGE.slice(0, -1) }
+  expect(withTitleText(typed, CLASS_MESSAGE, reader).draft).toEqual({
+    ...typed,
+    title: CLASS_MESSAGE,
+  })
+})
+
+test('a message’s time is never the time at which it was sent', () => {
+  const draft = pasted(
+    '[06/01/2027, 23:14] Jo: Hi all\n[06/01/2027, 23:15] Jo: Kit is needed.\n[06/01/2027, 23:16] Jo: They swim on Friday.'
+  )
+  expect(likeliestTime(wordsNamingTimes(draft), reader)).toBe('2027-01-08T09:00:00.000Z')
+})
+
+test.each([
+  ['milk, eggs, bread', ['milk', 'eggs', 'bread']],
+  ['milk,eggs;bread', ['milk', 'eggs', 'bread']],
+  ['peas, 1,5 kg rice, fish and chips', ['peas', '1,5 kg rice', 'fish and chips']],
+  ['jam (plum, not fig), tea, and salt', ['jam (plum, not fig)', 'tea', 'salt']],
+  [
+    'We’re low again. Could you pick up milk, eggs and ham on your way home? Thanks x',
+    ['milk', 'eggs', 'ham'],
+  ],
+  ['dentist at 3pm, swimming at 5pm', ['dentist at 3pm', 'swimming at 5pm']],
+  ['bins tonight, fish and chips on Friday', ['bins tonight', 'fish and chips on Friday']],
+  ['Cake sale, Friday, book fair, 26 Jan', ['Cake sale, Friday', 'Book fair, 26 Jan']],
+  [
+    'On Monday, kit is due and on Tuesday, we swim',
+    ['On Monday, kit is due', 'On Tuesday, we swim'],
+  ],
+  [
+    'We are holding a cake sale. It is on Friday. The disco is on 5 February. It starts at 6pm.',
+    ['We are holding a cake sale: It is on Friday', 'The disco is on 5 February, it starts at 6pm'],
+  ],
+  ['buy stamps, £10 worth', []],
+  ['Kids steel bottle, 350 ml, green', []],
+  ['14 High Street, Leeds, LS1 4AB', []],
+  ['If it rains, we stay in, and that is that', []],
+  ['Party on Saturday, 2-4pm, pick up at 4pm', []],
+  ['The trip is on Friday. The coach leaves at 8.15am. See you on Monday!', []],
+])('%j splits into %j', (text, parts) => {
+  expect(partsOf(text)).toEqual(parts)
+})

@@ -1,0 +1,49 @@
+import { LIMITS } from '../model/limits'
+import { UserError } from '../model/userError'
+import { requireWithinInputLimit, type Draft } from './draft'
+import { withRows, type Reader } from './reader'
+import { readLines } from './text/lines'
+import { joinLines, tidy } from './text/plainText'
+import { readText } from './text/readText'
+
+export interface Received {
+  draft: Draft
+  /** Why a list had to stay one thought. */
+  userError?: UserError
+}
+
+/** A list opens for review, and anything else is one thought. A typed note stays a note. */
+export function withText(draft: Draft, text: string, reader: Reader, heading = ''): Received {
+  const { title, note, list } = readText(text, reader.boards.values(), heading)
+  const asOne = { ...draft, title, note: joinLines(note, draft.note) }
+  if (!list) return { draft: asOne }
+  const { items, message } = list
+  if (items.length > LIMITS.listRows) {
+    return { draft: asOne, userError: new UserError('tooManyRows', items.length) }
+  }
+  return {
+    draft: withRows({ ...asOne, isProse: false, message, listNote: draft.note }, items, reader),
+  }
+}
+
+/** More characters than this in one change were pasted, not typed. */
+const PASTED = 60
+
+/** A list that was pasted after a typed heading starts on a line of its own. */
+function apartFromHeading(typed: string, text: string): string {
+  if (!typed.trim() || !text.startsWith(typed)) {
+    return text.replace(/^([^\n]{1,80}:) +(?=([-*•] )[^\n]*\n\2)/, '$1\n')
+  }
+  const pasted = text.slice(typed.length)
+  const isList = typed.trim().endsWith(':') || readLines(pasted.split('\n', 2))[0]?.mark
+  return isList && pasted.trim().includes('\n') ? `${typed}\n${pasted.trimStart()}` : text
+}
+
+/** The title field's new text. Typing is left as it is, and a paste is read. */
+export function withTitleText(draft: Draft, text: string, reader: Reader): Received {
+  requireWithinInputLimit(text)
+  const clean = tidy(text)
+  const isTyped = !clean.includes('\n') && clean.length - draft.title.length < PASTED
+  if (isTyped) return { draft: { ...draft, title: clean } }
+  return withText(draft, apartFromHeading(draft.title, clean), reader)
+}

@@ -1,0 +1,49 @@
+import { composeText, type Draft } from '../capture/draft'
+import { likeliestTime, type Reader } from '../capture/reader'
+import { rowsToSave } from '../capture/review'
+import { countParts, splitDraft, wordsNamingTimes } from '../capture/split'
+import { draftFromShare } from '../capture/text/share'
+import dayjs from 'dayjs'
+
+/** A text with the thoughts that it should become. */
+export interface LabelledMessage {
+  title?: string
+  text: string
+  kind: 'one' | 'split' | 'list'
+  thoughts: { has: string[]; text?: string; time?: string; board?: string }[]
+}
+
+function thoughtsOf(draft: Draft, reader: Reader) {
+  const timeIn = (text: string) => {
+    const time = likeliestTime(text, reader)
+    return time ? dayjs(time).format('YYYY-MM-DD HH:mm') : undefined
+  }
+  if (!draft.rows)
+    return [{ ...composeText(draft), time: timeIn(wordsNamingTimes(draft)), board: undefined }]
+  return rowsToSave(draft.rows).map(row => ({
+    ...composeText({ title: row.text, note: '', link: row.link }),
+    time: timeIn(row.text),
+    board: reader.boards.get(row.boardId ?? draft.boardId ?? '')?.name,
+  }))
+}
+
+/** What the user would have to correct before Save, or null if nothing. */
+export function correctionFor(message: LabelledMessage, reader: Reader): string | null {
+  const { draft } = draftFromShare(message, reader)!
+  if (!!draft.rows !== (message.kind === 'list')) return draft.rows ? 'a list' : 'not a list'
+  if (message.kind === 'split' && countParts(draft, reader) < 2) return 'no Split'
+  const made = thoughtsOf(message.kind === 'split' ? splitDraft(draft, reader) : draft, reader)
+  const isRight =
+    made.length === message.thoughts.length &&
+    message.thoughts.every(({ has, text, time, board }, place) => {
+      const { title, link, ...offered } = made[place]!
+      const shown = `${title} ${link ?? ''}`.toLowerCase()
+      return (
+        has.every(words => shown.includes(words.toLowerCase())) &&
+        (text ?? title) === title &&
+        offered.time === time &&
+        offered.board === board
+      )
+    })
+  return isRight ? null : JSON.stringify(made.map(({ title, time, board }) => [title, time, board]))
+}
