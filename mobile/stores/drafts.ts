@@ -61,15 +61,31 @@ context.repository.subscribe(changes => {
   }
 })
 
-/** Called after the store has changed: if storage refuses, the words still stand on screen. */
-function persist(key: string, value: object | undefined): void {
-  if (value) deviceStore.set(key, JSON.stringify(value))
-  else deviceStore.remove(key)
+/** Text that storage has refused, by its key. It stands on screen for as long as the app runs. */
+export const useUnstored = create<Readonly<Record<string, object | undefined>>>(() => ({}))
+
+/** Returns what went wrong, if anything. */
+function persist(key: string, value: object | undefined): unknown {
+  let failure: unknown
+  try {
+    if (value) deviceStore.set(key, JSON.stringify(value))
+    else deviceStore.remove(key)
+  } catch (error) {
+    failure = error
+  }
+  const refused = failure ? value : undefined
+  if (useUnstored.getState()[key] !== refused) useUnstored.setState({ [key]: refused })
+  return failure
 }
+
+// Any change to the records may have made room.
+context.repository.subscribe(() => {
+  for (const [key, value] of Object.entries(useUnstored.getState())) if (value) persist(key, value)
+})
 
 export const getDraft = (key: string): Draft | undefined => useDrafts.getState().captures[key]
 
-/** Undefined drops the draft. */
+/** Undefined drops the draft. One that can't be stored yet is noted in `useUnstored`. */
 export function putDraft(key: string, draft: Draft | undefined): void {
   useDrafts.setState(({ captures }) => ({ captures: { ...captures, [key]: draft } }))
   persist(key, draft && !isBlank(draft) ? draft : undefined)
@@ -77,5 +93,6 @@ export function putDraft(key: string, draft: Draft | undefined): void {
 
 export function putUnsavedEdit(id: string, edit: UnsavedEdit | undefined): void {
   useDrafts.setState(({ edits }) => ({ edits: { ...edits, [id]: edit } }))
-  persist(EDITS + id, edit)
+  const failure = persist(EDITS + id, edit)
+  if (failure) throw failure
 }

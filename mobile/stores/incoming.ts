@@ -1,10 +1,12 @@
 import { context } from '@/lib/context'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
-import { blankDraft, isBlank, withTitleText, type Draft } from '@thoughts/core/capture/draft'
+import { blankDraft, isBlank, type Draft } from '@thoughts/core/capture/draft'
+import { withTitleText } from '@thoughts/core/capture/titleText'
 import { draftFromShare, type SharedContent } from '@thoughts/core/capture/text/share'
 import { iso } from '@thoughts/core/model/time'
 import { create } from 'zustand'
+import { currentReader } from './captureCommands'
 import { getDraft, INCOMING_DRAFTS, putDraft, TYPED_DRAFT, useDrafts } from './drafts'
 import { notify, notifyProblem, tryWrite } from './notice'
 
@@ -32,7 +34,7 @@ export function discardIncoming(key: string): void {
   if (!draft) return
   putDraft(key, undefined)
   const run = (): void => {
-    tryWrite(() => putDraft(key, draft))
+    putDraft(key, draft)
     showPendingShares([key])
   }
   notify(t('capture.discarded'), { action: { label: t('common.undo'), run }, urgent: true })
@@ -52,7 +54,7 @@ export function receiveDraft(draft: Draft): void {
   const twin = waitingTwin(draft)
   const key =
     twin ?? `${INCOMING_DRAFTS}${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
-  if (!twin) tryWrite(() => putDraft(key, draft))
+  if (!twin) putDraft(key, draft)
   showPendingShares([key])
 }
 
@@ -61,7 +63,7 @@ export function receiveShare(
   content: SharedContent,
   { maybeReplay } = { maybeReplay: false }
 ): void {
-  const received = tryWrite(() => draftFromShare(content, context.newId))
+  const received = tryWrite(() => draftFromShare(content, currentReader()))
   if (received === null && !maybeReplay) notify(t('capture.nothingToSave'), { urgent: true })
   if (!received) return
   if (received.userError) notifyProblem(explain(received.userError))
@@ -74,14 +76,14 @@ export function receiveShare(
 /** Text from the capture address goes beside a draft in progress, never over it. */
 export function receiveText(text: string): void {
   const received = tryWrite(() =>
-    withTitleText(blankDraft(context.newId(), 'typed'), text, context.newId)
+    withTitleText(blankDraft(context.newId(), 'typed'), text, currentReader())
   )
   if (!received) return
   if (received.userError) notifyProblem(explain(received.userError))
   const typed = getDraft(TYPED_DRAFT)
   const inProgress = typed !== undefined && !isBlank(typed)
   if (inProgress && !isBlank(received.draft)) return receiveDraft(received.draft)
-  if (!inProgress) tryWrite(() => putDraft(TYPED_DRAFT, received.draft))
+  if (!inProgress) putDraft(TYPED_DRAFT, received.draft)
   showPendingShares([TYPED_DRAFT])
 }
 
@@ -89,7 +91,7 @@ export function receiveText(text: string): void {
 export function restoreDraft(key: string, draft: Draft, reopen?: () => void): void {
   const begun = getDraft(key)
   if (begun && !isBlank(begun)) return receiveDraft(draft)
-  tryWrite(() => putDraft(key, draft))
+  putDraft(key, draft)
   if (reopen) reopen()
   else usePendingShares.setState(({ keys }) => ({ keys: [key, ...keys.filter(k => k !== key)] }))
 }

@@ -4,15 +4,18 @@ import { t } from '@/lib/i18n'
 import { startDraft } from '@/stores/captureCommands'
 import { getDraft, TYPED_DRAFT, useDrafts } from '@/stores/drafts'
 import { discardIncoming, finishPendingShare, usePendingShares } from '@/stores/incoming'
+import { useServices } from '@/stores/services'
 import type { Dictation } from '@thoughts/core/capture/voice/dictation'
-import { keepAsOne } from '@thoughts/core/capture/draft'
+import type { Draft } from '@thoughts/core/capture/draft'
+import { keepAsOne } from '@thoughts/core/capture/keepAsOne'
 import { use, useEffect, useState, type ReactNode } from 'react'
 import { Button } from '../ui/Button'
 import { Sheet, SheetHeading } from '../ui/Sheet'
 import { SheetContext, useCloseSheet } from '../ui/sheetStack'
 import { DraftForm } from './DraftForm'
+import { VoiceTool } from './DraftToolbar'
 import { ReviewList } from './ReviewList'
-import { VoicePanel } from './VoicePanel'
+import { VoicePanel, VoiceProblem } from './VoicePanel'
 
 interface Props {
   draftKey: string
@@ -57,12 +60,14 @@ function CaptureContent({ draftKey, openedIn, startListening = false }: Props): 
     useDrafts(({ captures }) => (closing ? undefined : captures[draftKey]))
   )
   const [listening, setListening] = useState(startListening)
-  const [voiceProblem, setVoiceProblem] = useState<Dictation['problem']>(null)
+  const [heard, setHeard] = useState<{ problem: Dictation['problem']; draft?: Draft }>()
+  const canSpeak = useServices(state => state.voiceSupported)
+  const { update, clear, save: saveDraft } = editor
   const isOwn = draftKey === TYPED_DRAFT
   if (!draft) return null
 
   const save = (): void => {
-    if (editor.save()) close()
+    if (saveDraft()) close()
   }
   const discard = (): void => {
     close()
@@ -70,17 +75,17 @@ function CaptureContent({ draftKey, openedIn, startListening = false }: Props): 
   }
   const endListening = (problem: Dictation['problem']): void => {
     setListening(false)
-    setVoiceProblem(problem)
+    setHeard({ problem, draft: getDraft(draftKey) })
   }
+  const listen = isOwn && canSpeak ? () => setListening(true) : null
+  // It is about the draft as dictation left it, and goes with the next change or save.
+  const problem = heard?.draft === draft ? heard.problem : null
+  const voiceProblem = <VoiceProblem problem={problem} />
 
   if (listening) {
     return (
       !closing && (
-        <VoicePanel
-          draft={draft}
-          onDraft={next => editor.update(() => next)}
-          onEnd={endListening}
-        />
+        <VoicePanel draft={draft} onDraft={next => update(() => next)} onEnd={endListening} />
       )
     )
   }
@@ -93,29 +98,22 @@ function CaptureContent({ draftKey, openedIn, startListening = false }: Props): 
     <>
       {(draft.rows || !isOwn) && (
         <SheetHeading title={t(title)}>
-          <Button
-            kind="quiet"
-            label={t('capture.discard')}
-            onPress={isOwn ? editor.clear : discard}
-          />
+          <Button kind="quiet" label={t('capture.discard')} onPress={isOwn ? clear : discard} />
         </SheetHeading>
       )}
       {draft.rows ? (
-        <ReviewList draft={draft} editor={editor} voiceProblem={voiceProblem} onSave={save}>
-          <Button
-            kind="tonal"
-            label={t('capture.keepAsOne')}
-            onPress={() => editor.update(keepAsOne)}
-          />
+        <ReviewList draft={draft} editor={editor} message={voiceProblem} onSave={save}>
+          <VoiceTool onPress={listen} />
+          <Button kind="tonal" label={t('capture.keepAsOne')} onPress={() => update(keepAsOne)} />
         </ReviewList>
       ) : (
         <DraftForm
           draft={draft}
           editor={editor}
           isOwn={isOwn}
-          voiceProblem={voiceProblem}
+          message={voiceProblem}
           onSave={save}
-          onListen={() => setListening(true)}
+          onListen={listen}
         />
       )}
     </>

@@ -4,13 +4,12 @@ import { boardOf } from '@thoughts/core/organize/catalog'
 import type { ReactNode } from 'react'
 import { BoardChips, useBoardChoices } from '../boardPicker/BoardChips'
 
-interface Props {
+interface Props extends Pick<DraftEditor, 'update' | 'report'> {
   boardId: string | null
   suggested?: string | null
-  editor: DraftEditor
 }
 
-export function DraftBoards({ boardId, suggested, editor: { update, report } }: Props): ReactNode {
+export function DraftBoards({ boardId, suggested, update, report }: Props): ReactNode {
   const choices = useBoardChoices()
   const value = useRecords(({ boards }) => boardOf(boards, { boardId })?.id ?? null)
   const choose = (chosen: string | null): void => update(draft => ({ ...draft, boardId: chosen }))

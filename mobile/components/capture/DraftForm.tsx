@@ -1,78 +1,76 @@
-import { gutter, space } from '@/constants/scales'
+import { gutter, space, typeScale } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { t } from '@/lib/i18n'
-import { useServices } from '@/stores/services'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import type { Dictation } from '@thoughts/core/capture/voice/dictation'
-import { composeText, isBlank, noteExcess, type Draft } from '@thoughts/core/capture/draft'
+import { canSave, composeText, isBlank, type Draft } from '@thoughts/core/capture/draft'
 import { router } from 'expo-router'
-import { use, useEffect, useRef, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { use, useDeferredValue, useEffect, useRef, type ReactNode } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { ReminderSheet } from '../reminder/ReminderSheet'
-import { Field, type FieldHandle } from '../ui/Field'
+import type { FieldHandle } from '../ui/Field'
+import { FieldScroll } from '../ui/keyboard'
 import { CloseSheetButton } from '../ui/Sheet'
 import { openSheet, SheetContext, useCloseSheet } from '../ui/sheetStack'
 import { DraftBoards } from './DraftBoards'
-import { DraftMessages, WaitingDrafts } from './DraftMessages'
+import { DraftField } from './DraftField'
+import { DraftHints, DraftLimits, EditorMessages, WaitingDrafts } from './DraftMessages'
 import { DraftOffers } from './DraftOffers'
 import { DraftToolbar } from './DraftToolbar'
-import { VoiceProblem } from './VoicePanel'
 
 interface Props {
   draft: Draft
   editor: DraftEditor
   /** Quick Capture's own draft, rather than one that came from outside. */
   isOwn: boolean
-  voiceProblem: Dictation['problem']
+  /** Among the sheet's own messages. */
+  message: ReactNode
   onSave(): void
-  onListen(): void
+  onListen: (() => void) | null
 }
 
-export function DraftForm({
-  draft,
-  editor,
-  isOwn,
-  voiceProblem,
-  onSave,
-  onListen,
-}: Props): ReactNode {
+export function DraftForm({ draft, editor, isOwn, message, onSave, onListen }: Props): ReactNode {
+  const { update, report, typeTitle, typeNote, paste, clear, saveAndContinue } = editor
   const close = useCloseSheet()
   const { covered } = use(SheetContext)
   const title = useRef<FieldHandle>(null)
-  const canSpeak = useServices(state => state.voiceSupported)
   const text = composeText(draft)
   const isEmpty = isBlank(draft)
-  const suggested = useSuggestedBoardId(text.title ? text : null)
+  // The letter is painted first, and whatever is read out of the text follows.
+  const settled = useDeferredValue(draft)
+  const settledText = composeText(settled)
+  const suggested = useSuggestedBoardId(settledText.title ? settledText : null)
 
   useEffect(() => {
     if (isOwn && !covered) title.current?.focus()
-  }, [isOwn, covered, draft.id])
+  }, [isOwn, covered])
 
   const setReminder = (remindAt: string | null): void =>
-    editor.update(current => ({ ...current, remindAt }))
+    update(current => ({ ...current, remindAt }))
   const askWhen = (): void => openSheet(<ReminderSheet time={null} onChange={setReminder} />)
   const scan = (): void => {
     close()
     router.navigate('/scan')
   }
+  const startOver = (): void => {
+    clear()
+    title.current?.focus()
+  }
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.fields}>
+      <FieldScroll keyboardShouldPersistTaps="always" contentContainerStyle={styles.fields}>
         <View style={styles.titleRow}>
-          <Field
+          <DraftField
             ref={title}
-            multiline
-            scrollEnabled={false}
             autoFocus={isOwn}
             variant="entry"
             label={t('capture.title')}
             placeholder={t('capture.titlePlaceholder')}
             enterKeyHint={isOwn ? 'next' : 'done'}
             value={draft.title}
-            onChangeText={editor.typeTitle}
-            onReturn={isOwn ? editor.saveAndContinue : onSave}
-            style={styles.grow}
+            onChangeText={typeTitle}
+            onReturn={isOwn ? saveAndContinue : canSave(text) ? onSave : Keyboard.dismiss}
+            style={draft.title ? styles.title : styles.placeholder}
           />
           {isOwn && (
             <View style={styles.close}>
@@ -80,38 +78,48 @@ export function DraftForm({
             </View>
           )}
         </View>
-        <Field
-          multiline
-          scrollEnabled={false}
+        <DraftField
           variant="detail"
           label={t('capture.note')}
           placeholder={t('capture.notePlaceholder')}
           value={draft.note}
-          onChangeText={editor.typeNote}
+          onChangeText={typeNote}
         />
-      </ScrollView>
+      </FieldScroll>
       <View style={styles.fields}>
-        <DraftOffers draft={draft} link={text.link} editor={editor} onReminder={setReminder} />
-        <DraftMessages draft={draft} text={text} editor={editor} />
+        <DraftOffers
+          draft={settled}
+          link={settledText.link}
+          update={update}
+          onReminder={setReminder}
+        />
+        <DraftLimits draft={draft} text={text} update={update} />
+        <DraftHints draft={settled} text={settledText} />
+        <EditorMessages editor={editor} />
         {isEmpty && isOwn && <WaitingDrafts onScan={scan} />}
-        <VoiceProblem problem={voiceProblem} />
+        {message}
       </View>
-      <DraftBoards boardId={draft.boardId} suggested={suggested} editor={editor} />
+      <DraftBoards boardId={draft.boardId} suggested={suggested} update={update} report={report} />
       <DraftToolbar
         onScan={isOwn ? scan : null}
-        onVoice={isOwn && canSpeak ? onListen : null}
+        onVoice={onListen}
         onRemind={draft.remindAt === null ? askWhen : null}
-        onClear={isOwn && !isEmpty ? editor.clear : null}
-        canSave={text.title !== '' && noteExcess(text) === 0}
+        onPaste={isOwn && isEmpty ? paste : null}
+        onClear={isOwn && !isEmpty ? startOver : null}
+        canSave={canSave(text)}
         onSave={onSave}
       />
     </>
   )
 }
 
+const { fontSize, fontWeight } = typeScale.body
+
 const styles = StyleSheet.create({
   fields: { paddingHorizontal: gutter },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start' },
-  grow: { flex: 1 },
+  title: { flex: 1 },
+  // As bold as a title, it would read as the sheet's heading.
+  placeholder: { flex: 1, fontSize, fontWeight },
   close: { marginRight: -space.md },
 })

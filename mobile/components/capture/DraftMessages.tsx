@@ -1,7 +1,9 @@
 import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
+import { placeOfOpenTwin } from '@/stores/captureCommands'
 import { SCAN_DRAFT, useDrafts } from '@/stores/drafts'
+import { useHistory } from '@/stores/history'
 import { showPendingShares, waitingKeys } from '@/stores/incoming'
 import { useRecords } from '@/stores/records'
 import { noteExcess, trimToFit, type Draft } from '@thoughts/core/capture/draft'
@@ -20,38 +22,56 @@ import { useAnnouncement } from '../ui/useAnnouncement'
 interface Props {
   draft: Draft
   text: ThoughtText
-  editor: DraftEditor
 }
 
-export function DraftMessages({ draft, text, editor }: Props): ReactNode {
-  const { problem, confirmation, update } = editor
-  const excess = noteExcess(text)
-  const tooLong = excess > 0 && explain(new UserError('noteTooLong', excess))
-  const overflows = draft.title.length > LIMITS.title && text.note !== draft.note.trim()
+/** What went wrong or has just happened, in the form and in the review alike. */
+export function EditorMessages({ editor }: { editor: DraftEditor }): ReactNode {
+  const { problem, confirmation, isUnstored } = editor
   useAnnouncement(confirmation?.text)
   return (
     <>
-      {problem && problem !== tooLong && <Message kind="problem" text={problem} />}
-      {tooLong && (
-        <Message
-          kind="problem"
-          text={tooLong}
-          action={{ label: t('capture.trim'), run: () => update(trimToFit) }}
-        />
-      )}
-      {overflows && excess === 0 && <Message text={t('capture.overflow')} />}
-      {text.link && <AlreadySaved link={text.link} draftId={draft.id} />}
+      {problem && <Message kind="problem" text={problem} />}
+      <View role="status">
+        {isUnstored && <Message kind="caution" text={t('capture.unstored')} />}
+        {confirmation && <Message {...confirmation} />}
+      </View>
+    </>
+  )
+}
+
+/** Why Save is off, or will move words. */
+export function DraftLimits({
+  draft,
+  text,
+  update,
+}: Props & Pick<DraftEditor, 'update'>): ReactNode {
+  const excess = noteExcess(text)
+  if (excess > 0) {
+    const trim = { label: t('capture.trim'), run: () => update(trimToFit) }
+    return (
+      <Message kind="problem" text={explain(new UserError('noteTooLong', excess))} action={trim} />
+    )
+  }
+  if (!text.title && (text.note || text.link)) return <Message text={t('capture.titleNeeded')} />
+  const overflows = draft.title.length > LIMITS.title && text.note !== draft.note.trim()
+  return overflows && <Message text={t('capture.overflow')} />
+}
+
+export function DraftHints({ draft, text: { title, link } }: Props): ReactNode {
+  const place = link ? undefined : placeOfOpenTwin(title, draft.id)
+  return (
+    <>
+      {place && <Message text={t('capture.alreadyOpen', { place })} />}
+      {link && <AlreadySaved link={link} draftId={draft.id} />}
       {draft.remindAt && <ReminderNotice onlyIfOff />}
-      <View role="status">{confirmation && <Message {...confirmation} />}</View>
     </>
   )
 }
 
 function AlreadySaved({ link, draftId }: { link: string; draftId: string }): ReactNode {
-  const twin = findSavedLink(
-    useRecords(state => state.thoughts),
-    link
-  )
+  const open = useRecords(({ thoughts }) => findSavedLink(thoughts, link))
+  const history = useHistory(!open)
+  const twin = open ?? (history && findSavedLink(history.finished, link))
   const board = useRecords(({ boards }) => twin && boardOf(boards, twin))
   if (!twin || twin.id === draftId) return null
   const place = board?.name ?? t('common.inbox')

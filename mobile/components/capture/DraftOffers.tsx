@@ -1,61 +1,78 @@
 import { space } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
-import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
-import { deviceLocale } from '@/lib/locale'
-import { useRecords } from '@/stores/records'
-import { withoutLinkChip, type Draft } from '@thoughts/core/capture/draft'
-import { offerTime } from '@thoughts/core/capture/times/offeredTime'
+import { currentReader } from '@/stores/captureCommands'
+import { withoutLinkChip, withPageTitle, type Draft } from '@thoughts/core/capture/draft'
+import { countParts, splitDraft, wordsNamingTimes } from '@thoughts/core/capture/split'
 import { domainOf } from '@thoughts/core/model/link'
-import Bell from 'lucide-react-native/icons/bell'
 import Link from 'lucide-react-native/icons/link'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Type from 'lucide-react-native/icons/type'
 import X from 'lucide-react-native/icons/x'
-import { useDeferredValue, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { OfferedTimes } from '../reminder/OfferedTimes'
 import { ReminderChip } from '../reminder/ReminderChip'
 import { Chip } from '../ui/Chip'
 import { Icon } from '../ui/Icon'
+import { VoiceOffers } from './VoiceOffers'
 
 interface Props {
   draft: Draft
   link: string | null
-  editor: DraftEditor
+  update: DraftEditor['update']
   onReminder(time: string | null): void
 }
 
-/** What the app has noticed in the text. Nothing here takes effect on the words themselves. */
-export function DraftOffers({ draft, link, editor, onReminder }: Props): ReactNode {
-  const now = useRecords(state => state.now)
-  // The letter is painted first, and the reading of dates follows.
-  const title = useDeferredValue(draft.title)
-  const found = title ? offerTime(title, now, deviceLocale) : null
-  const offered = draft.remindAt === null && draft.title !== '' && found
-  const offerText = offered && t('reminder.offer', { time: formatMoment(offered, now) })
+/** What the app has noticed in the text. Nothing here takes effect without a tap. */
+export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNode {
+  const { title, note, remindAt, pageTitle } = draft
+  const parts = title ? countParts({ title, note }, currentReader()) : 0
+  const split = t('capture.split', { count: parts })
   return (
-    <View style={styles.offers}>
-      {offerText && (
+    <ChipRow>
+      {parts > 1 && (
         <Chip
           outlined
-          text={offerText}
-          label={offerText}
-          leading={<Icon glyph={Bell} size="small" tone="accent" />}
-          onPress={() => onReminder(offered)}
+          text={split}
+          label={split}
+          leading={<Icon glyph={ListChecks} size="small" tone="accent" />}
+          onPress={() => update(current => splitDraft(current, currentReader()))}
         />
       )}
-      {draft.remindAt !== null && <ReminderChip time={draft.remindAt} onChange={onReminder} />}
+      {remindAt !== null && <ReminderChip time={remindAt} onChange={onReminder} />}
+      <OfferedTimes
+        text={wordsNamingTimes({ title, note })}
+        current={remindAt}
+        onPick={onReminder}
+      />
       {link && (
         <Chip
           text={domainOf(link)}
           label={t('capture.removeLink', { domain: domainOf(link) })}
           leading={<Icon glyph={Link} size="small" />}
           trailing={<Icon glyph={X} size="small" />}
-          onPress={() => editor.update(withoutLinkChip)}
+          onPress={() => update(withoutLinkChip)}
         />
       )}
-    </View>
+      {!!pageTitle && pageTitle !== title && (
+        <Chip
+          outlined
+          text={t('capture.usePageTitle')}
+          label={t('capture.usePageTitle')}
+          leading={<Icon glyph={Type} size="small" tone="accent" />}
+          onPress={() => update(withPageTitle)}
+        />
+      )}
+      <VoiceOffers draft={draft} onDraft={next => update(() => next)} />
+    </ChipRow>
   )
 }
 
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.chips}>{children}</View>
+}
+
 const styles = StyleSheet.create({
-  offers: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 })

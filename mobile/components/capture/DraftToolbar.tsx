@@ -1,21 +1,52 @@
-import { gutter, space } from '@/constants/scales'
+import { gutter, radius, size, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
+import type { LucideIcon } from 'lucide-react-native'
 import Bell from 'lucide-react-native/icons/bell'
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste'
 import Eraser from 'lucide-react-native/icons/eraser'
 import Mic from 'lucide-react-native/icons/mic'
 import ScanLine from 'lucide-react-native/icons/scan-line'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Button, IconButton } from '../ui/Button'
+import { Button } from '../ui/Button'
+import { Icon } from '../ui/Icon'
+import { Tap } from '../ui/Tap'
+import { Text } from '../ui/Text'
 
 /** A tool is shown if it is given something to do. */
-type Tool = (() => void) | null
+type Use = (() => void) | null
+
+interface ToolProps {
+  glyph: LucideIcon
+  label: string
+  /** Shown in place of a label that is too long. */
+  caption?: string
+  onPress: Use
+}
+
+function Tool({ glyph, label, caption = label, onPress }: ToolProps): ReactNode {
+  return (
+    onPress && (
+      <Tap label={label} onPress={onPress} style={styles.tool}>
+        <Icon glyph={glyph} tone="text" size="large" stroke={1.75} />
+        <Text variant="caption" tone="soft">
+          {caption}
+        </Text>
+      </Tap>
+    )
+  )
+}
+
+export function VoiceTool({ onPress }: { onPress: Use }): ReactNode {
+  return <Tool glyph={Mic} label={t('capture.voice')} onPress={onPress} />
+}
 
 interface Props {
-  onScan: Tool
-  onVoice: Tool
-  onRemind: Tool
-  onClear: Tool
+  onScan: Use
+  onVoice: Use
+  onRemind: Use
+  onPaste: Use
+  onClear: Use
   canSave: boolean
   onSave(): void
 }
@@ -24,16 +55,28 @@ export function DraftToolbar({
   onScan,
   onVoice,
   onRemind,
+  onPaste,
   onClear,
   canSave,
   onSave,
 }: Props): ReactNode {
   return (
     <View style={styles.toolbar}>
-      {onScan && <IconButton glyph={ScanLine} label={t('capture.scan')} onPress={onScan} />}
-      {onVoice && <IconButton glyph={Mic} label={t('capture.voice')} onPress={onVoice} />}
-      {onRemind && <IconButton glyph={Bell} label={t('reminder.add')} onPress={onRemind} />}
-      {onClear && <IconButton glyph={Eraser} label={t('capture.clear')} onPress={onClear} />}
+      <Tool glyph={ScanLine} label={t('capture.scan')} onPress={onScan} />
+      <VoiceTool onPress={onVoice} />
+      <Tool
+        glyph={Bell}
+        label={t('reminder.add')}
+        caption={t('capture.remindShort')}
+        onPress={onRemind}
+      />
+      <Tool glyph={ClipboardPaste} label={t('capture.paste')} onPress={onPaste} />
+      <Tool
+        glyph={Eraser}
+        label={t('capture.clear')}
+        caption={t('capture.clearShort')}
+        onPress={onClear}
+      />
       <Button
         kind="filled"
         label={t('common.save')}
@@ -53,6 +96,16 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingLeft: space.md,
     paddingRight: gutter,
+  },
+  tool: {
+    minWidth: size.target,
+    minHeight: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    flexGrow: 1,
+    maxWidth: 2 * size.chip + space.sm,
   },
   save: { marginLeft: 'auto' },
 })

@@ -1,109 +1,176 @@
 import { gutter, space } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
-import { newId } from '@/lib/newId'
+import { useRowFindings } from '@/hooks/useRowFindings'
 import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
+import { newId } from '@/lib/newId'
+import { currentReader } from '@/stores/captureCommands'
 import { useRecords } from '@/stores/records'
-import type { Dictation } from '@thoughts/core/capture/voice/dictation'
 import type { Draft, ReviewRow } from '@thoughts/core/capture/draft'
-import { addRow, rowsToSave } from '@thoughts/core/capture/review'
+import {
+  addRow,
+  deleteRow,
+  insertRow,
+  rowsToSave,
+  withOfferedReminders,
+} from '@thoughts/core/capture/review'
+import { cutAt } from '@thoughts/core/capture/text/plainText'
+import Bell from 'lucide-react-native/icons/bell'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
+import { VirtualList } from '../ui/VirtualList'
 import { DraftBoards } from './DraftBoards'
+import { EditorMessages } from './DraftMessages'
+import { ChipRow } from './DraftOffers'
 import { ReviewRowView, type ChangeRows, type RowExtra } from './ReviewRowView'
-import { VoiceProblem } from './VoicePanel'
+import { VoiceOffers } from './VoiceOffers'
 
 interface Props {
   draft: Draft
   editor: DraftEditor
-  voiceProblem?: Dictation['problem']
   onSave(): void
   /** Above the first row, and scrolls with the rows. */
   header?: ReactElement
   /** Under a row's text. */
   rowExtra?: RowExtra
+  /** Among the list's own messages. */
+  message?: ReactNode
   /** Leaves the filled button to the footer's other action. */
   quietSave?: boolean
   /** Beside Save. */
   children?: ReactNode
 }
 
-const idOf = (row: ReviewRow): string => row.id
+const NO_ROWS: ReviewRow[] = []
+const QUOTED_LENGTH = 30
+
+const onRows =
+  (change: Parameters<ChangeRows>[0]) =>
+  (draft: Draft): Draft => ({ ...draft, rows: change(draft.rows ?? []) })
 
 /** Where pasted, shared, spoken and scanned lists are looked over before they are saved. */
 export function ReviewList({
   draft,
   editor,
-  voiceProblem = null,
   onSave,
   header,
   rowExtra,
+  message,
   quietSave,
   children,
 }: Props): ReactNode {
-  const { update, problem } = editor
-  const now = useRecords(state => state.now)
+  const { update, updateWithUndo, report } = editor
+  const { boardId } = draft
   const [addedId, setAddedId] = useState<string | null>(null)
-  const rows = draft.rows ?? []
-  const count = rowsToSave(rows).length
+  const [currentId, setCurrentId] = useState<string | null>(null)
+  const rows = draft.rows ?? NO_ROWS
+  const findings = useRowFindings(rows)
+  const chosen = rowsToSave(rows)
+  const offered = chosen.flatMap(({ id, remindAt }) => {
+    const time = findings.get(id)?.time
+    return time && !time.needsTime && !remindAt ? id : []
+  })
 
-  const changeRows: ChangeRows = change =>
-    update(current => ({ ...current, rows: change(current.rows ?? []) }))
+  const changeRows: ChangeRows = change => update(onRows(change))
   const add = (): void => {
     const id = newId()
     changeRows(current => addRow(current, id))
     setAddedId(id)
   }
+  const remove = (row: ReviewRow, position: number): void => {
+    const [start, rest] = cutAt(row.text, QUOTED_LENGTH)
+    if (!start) return changeRows(current => deleteRow(current, row.id))
+    updateWithUndo(
+      onRows(current => deleteRow(current, row.id)),
+      t('capture.rowRemoved', { text: rest ? `${start}…` : start }),
+      onRows(current => insertRow(current, row, position - 1))
+    )
+  }
 
   return (
     <>
-      <FlatList
-        data={rows}
-        keyExtractor={idOf}
-        initialNumToRender={14}
-        windowSize={7}
-        keyboardShouldPersistTaps="always"
-        renderItem={({ item, index }) => (
+      <VirtualList
+        editable
+        items={rows}
+        header={header}
+        renderItem={(row, index) => (
           <ReviewRowView
-            row={item}
+            row={row}
             position={index + 1}
-            isNew={item.id === addedId}
+            finding={findings.get(row.id)}
+            isNew={row.id === addedId}
+            isCurrent={row.id === currentId}
+            listBoardId={row.id === currentId ? boardId : undefined}
             changeRows={changeRows}
+            onFocus={setCurrentId}
+            onRemove={remove}
             extra={rowExtra}
           />
         )}
-        ListHeaderComponent={header}
-        ListFooterComponent={
+        footer={
           <Button glyph={Plus} label={t('capture.addRow')} onPress={add} style={styles.add} />
         }
       />
       <View style={styles.messages}>
-        {problem && <Message kind="problem" text={problem} />}
-        <VoiceProblem problem={voiceProblem} />
-        {draft.remindAt && (
-          <Message
-            text={t('capture.reminderOnFirst', { time: formatMoment(draft.remindAt, now) })}
-            action={{
-              label: t('reminder.remove'),
-              run: () => update(current => ({ ...current, remindAt: null })),
-            }}
-          />
-        )}
+        <ChipRow>
+          {offered.length > 0 && (
+            <Button
+              kind="washed"
+              glyph={Bell}
+              label={t('capture.setReminders', { count: offered.length })}
+              onPress={() =>
+                changeRows(current => withOfferedReminders(current, offered, currentReader()))
+              }
+            />
+          )}
+          <VoiceOffers draft={draft} onDraft={next => update(() => next)} />
+        </ChipRow>
+        <SharedParts draft={draft} update={update} />
+        {chosen.some(row => row.remindAt) && <ReminderNotice onlyIfOff />}
+        <EditorMessages editor={editor} />
+        {message}
       </View>
-      <DraftBoards boardId={draft.boardId} editor={editor} />
+      <DraftBoards boardId={boardId} update={update} report={report} />
       <View style={styles.footer}>
         {children}
         <Button
           kind={quietSave ? 'tonal' : 'filled'}
-          label={t('capture.saveItems', { count })}
-          disabled={count === 0}
+          label={t('capture.saveItems', { count: chosen.length })}
+          disabled={chosen.length === 0}
           onPress={onSave}
           style={styles.save}
         />
       </View>
+    </>
+  )
+}
+
+/** Says what becomes of the draft's note and reminder, which no row shows. */
+function SharedParts({
+  draft,
+  update,
+}: {
+  draft: Draft
+  update: DraftEditor['update']
+}): ReactNode {
+  const { message, listNote, remindAt } = draft
+  const time = useRecords(({ now }) => remindAt && formatMoment(remindAt, now))
+  const forget = (): void => update(current => ({ ...current, remindAt: null }))
+  return (
+    <>
+      {!!(message || listNote) && (
+        <Message text={t(message ? 'capture.keepsMessage' : 'capture.keepsNote')} />
+      )}
+      {time && (
+        <Message
+          text={t('capture.reminderOnFirst', { time })}
+          action={{ label: t('reminder.remove'), run: forget }}
+        />
+      )}
     </>
   )
 }

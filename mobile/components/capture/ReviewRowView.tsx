@@ -1,17 +1,18 @@
-import { radius, size, space } from '@/constants/scales'
-import { newId } from '@/lib/newId'
+import { radius, size, space, typeScale } from '@/constants/scales'
+import type { Finding } from '@/hooks/useRowFindings'
 import { t } from '@/lib/i18n'
+import { currentReader } from '@/stores/captureCommands'
 import type { ReviewRow } from '@thoughts/core/capture/draft'
-import { deleteRow, editRow, joinWithRowAbove, toggleRow } from '@thoughts/core/capture/review'
-import CornerRightUp from 'lucide-react-native/icons/corner-right-up'
+import { changeRow, editRow, joinWithRowAbove, toggleRow } from '@thoughts/core/capture/review'
 import X from 'lucide-react-native/icons/x'
-import { memo, useState, type ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { Keyboard, View } from 'react-native'
 import { IconButton } from '../ui/Button'
 import { CheckMark } from '../ui/CheckMark'
-import { Field } from '../ui/Field'
 import { Tap } from '../ui/Tap'
 import { themed } from '../ui/theme'
+import { DraftField } from './DraftField'
+import { RowChips } from './RowChips'
 
 export type ChangeRows = (change: (rows: readonly ReviewRow[]) => ReviewRow[]) => void
 
@@ -23,24 +24,39 @@ export type RowExtra = (
 interface Props {
   row: ReviewRow
   position: number
+  finding: Finding | undefined
   isNew: boolean
+  /** The last row to have had the cursor, which shows all that can be done with it. */
+  isCurrent: boolean
+  /** Where the list goes. Only the current row needs to know. */
+  listBoardId?: string | null
   changeRows: ChangeRows
+  onFocus(id: string): void
+  onRemove(row: ReviewRow, position: number): void
   extra?: RowExtra
 }
 
 export const ReviewRowView = memo(function ReviewRowView({
   row,
   position,
+  finding,
   isNew,
+  isCurrent,
+  listBoardId,
   changeRows,
+  onFocus,
+  onRemove,
   extra,
 }: Props): ReactNode {
   const styles = useStyles()
-  const { id, text, checked } = row
-  const [focused, setFocused] = useState(false)
-  const change = (edit: (row: ReviewRow) => ReviewRow): void =>
-    changeRows(rows => rows.map(each => (each.id === id ? edit(each) : each)))
+  const { id, text, checked, kind } = row
   const name = t('capture.row', { position })
+  const change = (edit: (row: ReviewRow) => ReviewRow): void =>
+    changeRows(rows => changeRow(rows, id, edit))
+  const hasChips =
+    isCurrent ||
+    finding?.openIn ||
+    (checked && (finding?.time ?? row.remindAt ?? row.link ?? row.boardId !== undefined))
   return (
     <View testID="review-row" style={styles.row}>
       <Tap
@@ -52,37 +68,36 @@ export const ReviewRowView = memo(function ReviewRowView({
       >
         <CheckMark checked={checked} />
       </Tap>
-      <View style={styles.text}>
-        <Field
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          multiline
-          scrollEnabled={false}
+      <View style={styles.words}>
+        <DraftField
           autoFocus={isNew}
           label={name}
           enterKeyHint="done"
           value={text}
-          onChangeText={next => changeRows(rows => editRow(rows, id, next, newId))}
-          onReturn={() => Keyboard.dismiss()}
-          style={!checked && styles.unchecked}
+          onChangeText={next => changeRows(rows => editRow(rows, id, next, currentReader()))}
+          onFocus={() => onFocus(id)}
+          onReturn={Keyboard.dismiss}
+          style={!checked && (kind === 'heading' ? styles.heading : styles.unchecked)}
         />
-        {extra?.(row, { focused, change })}
+        {extra?.(row, { focused: isCurrent, change })}
+        {!!hasChips && (
+          <RowChips
+            row={row}
+            position={position}
+            finding={finding}
+            isCurrent={isCurrent}
+            listBoardId={listBoardId}
+            change={change}
+            onJoin={() => changeRows(rows => joinWithRowAbove(rows, id))}
+          />
+        )}
       </View>
-      {position > 1 && (
-        <IconButton
-          small
-          glyph={CornerRightUp}
-          tone="soft"
-          label={t('capture.joinRow', { position })}
-          onPress={() => changeRows(rows => joinWithRowAbove(rows, id))}
-        />
-      )}
       <IconButton
         small
         glyph={X}
         tone="soft"
         label={t('capture.deleteRow', { position })}
-        onPress={() => changeRows(rows => deleteRow(rows, id))}
+        onPress={() => onRemove(row, position)}
       />
     </View>
   )
@@ -102,6 +117,7 @@ const useStyles = themed(palette => ({
     justifyContent: 'center',
     borderRadius: radius.md,
   },
-  text: { flex: 1, marginLeft: space.xs },
+  words: { flex: 1, marginLeft: space.xs },
   unchecked: { color: palette.soft },
+  heading: { color: palette.soft, fontWeight: typeScale.title.fontWeight },
 }))

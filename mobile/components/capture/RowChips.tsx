@@ -1,0 +1,110 @@
+import { space } from '@/constants/scales'
+import type { Finding } from '@/hooks/useRowFindings'
+import { t } from '@/lib/i18n'
+import { useRecords } from '@/stores/records'
+import type { ReviewRow } from '@thoughts/core/capture/draft'
+import { domainOf } from '@thoughts/core/model/link'
+import { boardOf } from '@thoughts/core/organize/catalog'
+import CornerRightUp from 'lucide-react-native/icons/corner-right-up'
+import Inbox from 'lucide-react-native/icons/inbox'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { BoardChips, useBoardChoices } from '../boardPicker/BoardChips'
+import { OfferedTimes } from '../reminder/OfferedTimes'
+import { ReminderChip } from '../reminder/ReminderChip'
+import { Chip } from '../ui/Chip'
+import { Dot } from '../ui/Dot'
+import { Icon } from '../ui/Icon'
+import { TitledSheet } from '../ui/Sheet'
+import { openSheet, useCloseSheet } from '../ui/sheetStack'
+import { Text } from '../ui/Text'
+import { ChipRow } from './DraftOffers'
+
+interface Props {
+  row: ReviewRow
+  position: number
+  finding: Finding | undefined
+  isCurrent: boolean
+  listBoardId?: string | null
+  change(change: (row: ReviewRow) => ReviewRow): void
+  onJoin(): void
+}
+
+/** Under a review row: its time and its Board, and where it is already open. */
+export function RowChips({
+  row,
+  position,
+  finding,
+  isCurrent,
+  listBoardId = null,
+  change,
+  onJoin,
+}: Props): ReactNode {
+  const { checked, link, remindAt = null, boardId = listBoardId } = row
+  const board = useRecords(({ boards }) => boardOf(boards, { boardId }))
+  const place = board?.name ?? t('common.inbox')
+  const smallPrint = [
+    link && domainOf(link),
+    finding?.openIn && t('capture.alreadyOpen', { place: finding.openIn }),
+  ].filter(Boolean)
+
+  const remind = (time: string | null): void =>
+    change(each => ({ ...each, remindAt: time ?? undefined }))
+  const file = (chosen: string | null): void => change(each => ({ ...each, boardId: chosen }))
+  return (
+    <>
+      {smallPrint.length > 0 && (
+        <Text variant="meta" tone="soft" style={styles.smallPrint}>
+          {smallPrint.join(' · ')}
+        </Text>
+      )}
+      <ChipRow>
+        {checked && (remindAt !== null || (isCurrent && !finding?.time)) && (
+          <ReminderChip small time={remindAt} onChange={remind} />
+        )}
+        {checked && finding && (finding.time ?? remindAt) && (
+          <OfferedTimes small text={finding.text} current={remindAt} onPick={remind} />
+        )}
+        {checked && (isCurrent || row.boardId !== undefined) && (
+          <Chip
+            small
+            text={place}
+            label={t('capture.rowBoard', { position, place })}
+            leading={board ? <Dot tone={board.color} /> : <Icon glyph={Inbox} size="small" />}
+            onPress={() => openSheet(<RowBoardSheet value={board?.id ?? null} onPick={file} />)}
+          />
+        )}
+        {isCurrent && position > 1 && (
+          <Chip
+            small
+            text={t('capture.joinShort')}
+            label={t('capture.joinRow', { position })}
+            leading={<Icon glyph={CornerRightUp} size="small" />}
+            onPress={onJoin}
+          />
+        )}
+      </ChipRow>
+    </>
+  )
+}
+
+function RowBoardSheet({
+  value,
+  onPick,
+}: {
+  value: string | null
+  onPick(boardId: string | null): void
+}): ReactNode {
+  const close = useCloseSheet()
+  const pick = (boardId: string | null): void => {
+    onPick(boardId)
+    close()
+  }
+  return (
+    <TitledSheet title={t('capture.rowBoardTitle')}>
+      <BoardChips choices={useBoardChoices()} value={value} onPick={pick} />
+    </TitledSheet>
+  )
+}
+
+const styles = StyleSheet.create({ smallPrint: { marginTop: -space.sm, marginBottom: space.xs } })
