@@ -6,7 +6,7 @@ import { keepOffline } from '@/lib/offline/keepOffline'
 import { startReminders } from '@/lib/reminders/reminderService'
 import { startSync } from '@/lib/sync/syncService'
 import { speech } from '@/lib/voice/speech'
-import { offerTime } from '@thoughts/core/capture/times/offeredTime'
+import { offerTimes } from '@thoughts/core/capture/times/offeredTime'
 import { refreshClock } from './records'
 import { useServices } from './services'
 import { startSuggesting } from './suggestions'
@@ -34,8 +34,8 @@ export function startServices(openThought: (id: string) => void): Stop {
       set({ reminders })
       return reminders.stop
     },
-    // The first reading compiles its patterns, which would stall the first keystroke.
-    () => void offerTime('tomorrow at 5', context.now(), deviceLocale),
+    // The first reading builds its vocabulary, which would stall the first keystroke.
+    () => void offerTimes('tomorrow at 5', { now: context.now(), locale: deviceLocale }),
     startSuggesting,
     () => context.repository.purgeTombstones(),
     () => {

@@ -1,120 +1,11 @@
-import dayjs, { type Dayjs } from 'dayjs'
-import {
-  findMentions,
-  USUAL_HOURS,
-  type ClockMention,
-  type DayMention,
-  type Mention,
-} from './timeMentions'
-import { rewordForChrono } from './timeWording'
-
-const { morning: MORNING, evening: EVENING, night: NIGHT } = USUAL_HOURS
-const NOON = 12
-// "At 6" is in the evening and "at 7" in the morning, unless the words or the clock say otherwise.
-const EARLIEST_HOUR = 7
-const SMALL_HOURS = 4
-const LATER_TODAY_HOURS = 3
-const FURTHEST_YEARS = 20
-/** Words that settle which half of the day an hour is in. */
-const IMPLIED_PARTS: [words: RegExp, hour: number][] = [
-  [/\b(?:breakfast|wake up)\b/i, MORNING],
-  [
-    /\b(?:dinner|supper|drinks|pub|bed|bedtime|babysitter|cinema|movie|concert)\b(?! money)/i,
-    EVENING,
-  ],
-]
-
-const monthFirstByLocale = new Map<string, boolean>()
-
-function writesMonthFirst(locale: string): boolean {
-  if (!monthFirstByLocale.has(locale)) {
-    let sample = ''
-    try {
-      sample = new Intl.DateTimeFormat(locale).format(new Date(2000, 10, 22))
-    } catch {
-      // A tag that Intl refuses reads day first, as most of the world does.
-    }
-    monthFirstByLocale.set(locale, /11.*22/.test(sample))
-  }
-  return monthFirstByLocale.get(locale)!
-}
-
-/** The hours that a mention may mean, likeliest first. */
-function hoursOf({ hour, eitherHalf }: ClockMention, partOfDay: number | undefined): number[] {
-  if (!eitherHalf) return [hour]
-  // "12 tonight" and "2 at night" run on into the next day.
-  if (partOfDay === NIGHT && hour % NOON < SMALL_HOURS) return [(hour % NOON) + 2 * NOON]
-  if (hour === NOON) return [hour]
-  if (partOfDay !== undefined) return [partOfDay < NOON ? hour : hour + NOON]
-  return hour < EARLIEST_HOUR ? [hour + NOON] : [hour, hour + NOON]
-}
-
-function timesOn(date: Dayjs, { clock, partOfDay }: Mention): Dayjs[] {
-  const hours = clock ? hoursOf(clock, partOfDay) : [partOfDay ?? MORNING]
-  return hours.map(hour =>
-    date
-      .startOf('day')
-      .hour(hour)
-      .minute(clock?.minute ?? 0)
-  )
-}
-
-/** "Today" and "tonight" still mean today once their usual hour has gone. */
-function laterToday({ clock, partOfDay }: Mention, now: Dayjs): Dayjs[] {
-  if (clock || (partOfDay !== undefined && now.hour() >= partOfDay + LATER_TODAY_HOURS)) return []
-  return (partOfDay === undefined ? [LATER_TODAY_HOURS, 1] : [1])
-    .map(hours => now.startOf('hour').add(hours, 'hour'))
-    .filter(time => time.isSame(now, 'day'))
-}
-
-function nextOccurrence({ date, repeats }: DayMention, now: Dayjs): Dayjs[] {
-  // A date in the last few weeks is about what happened then, not about next year.
-  if (!repeats || (repeats === 'year' && date.isAfter(now.subtract(1, 'month')))) return []
-  const next = date.add(1, repeats)
-  // Not every month has a 31st.
-  return repeats === 'week' || next.date() === date.date() ? [next] : []
-}
-
-/** Every time that a mention may mean, likeliest first. */
-function readingsOf(mention: Mention, now: Dayjs): Dayjs[] {
-  const { moment, day, clock, partOfDay } = mention
-  if (moment) return [moment.startOf('minute')]
-  if (!day) {
-    if (!clock && partOfDay === undefined) return []
-    return [now, now.add(1, 'day')].flatMap(date => timesOn(date, mention))
-  }
-  const meansToday = day.date.isSame(now, 'day') && day.repeats !== 'week'
-  return [
-    ...timesOn(day.date, mention),
-    ...(meansToday
-      ? laterToday(mention, now)
-      : nextOccurrence(day, now).flatMap(date => timesOn(date, mention))),
-  ]
-}
-
-/** A day and an hour may stand apart, as in "Tomorrow dentist at 4". */
-function joinMentions(mentions: Mention[], text: string): Mention[] {
-  const dated = mentions.filter(({ day, moment }) => day ?? moment)
-  const loose = mentions.find(mention => mention.clock && !mention.day)?.clock
-  const named = mentions.find(mention => mention.partOfDay)?.partOfDay
-  return (dated.length > 0 ? dated : [{}]).map((mention: Mention) => {
-    const clock = mention.clock ?? loose
-    const implied = clock && IMPLIED_PARTS.find(([words]) => words.test(text))?.[1]
-    return { ...mention, clock, partOfDay: named ?? implied }
-  })
-}
-
-/** The first future time that a text names, to offer as a reminder. English wording only. */
-export function offerTime(text: string, now: number, locale: string): string | null {
-  const present = dayjs(now)
-  const reworded = rewordForChrono(text, writesMonthFirst(locale))
-  const mentions = joinMentions(findMentions(reworded, present), reworded)
-  const readings = mentions.flatMap(mention => readingsOf(mention, present))
-  const horizon = present.add(FURTHEST_YEARS, 'year')
-  return (
-    readings.find(time => time.isAfter(present) && time.isBefore(horizon))?.toISOString() ?? null
-  )
-}
+import dayjs from 'dayjs'
+import { LIMITS } from '../../model/limits'
+import { findMentions, type Mention } from './mentions'
+import { readingsOf } from './readings'
+import { around, oneOf } from './surroundings'
+import { isSpelled, tokenize, type Token } from './tokens'
+import { vocabularyFor, type Vocabulary } from './vocabulary'
+import type { When } from './when'
 
 export interface TimeOffer {
   fireAt: string
@@ -131,8 +22,82 @@ export interface Reading {
   writtenAt?: string
 }
 
+/** One moment that a text names. */
+export interface NamedTime {
+  /** Its fair readings, likeliest first. Never empty. */
+  offers: TimeOffer[]
+  /** Where its words are in the text, with the "on" or "at" that leads each stretch. */
+  places: { start: number; end: number }[]
+}
+
+const LOOKED_AT = LIMITS.title + LIMITS.note
+const FURTHEST_YEARS = 20
+const MOST_OFFERS = 3
+const leadsIn = oneOf('on at by about the for in')
+
+function placesOf(tokens: Token[], { parts }: Mention): NamedTime['places'] {
+  return parts.map(({ from, to }) => {
+    let first = from
+    while (from - first < 3 && leadsIn(tokens[first - 1])) first--
+    return { start: tokens[first]!.start, end: tokens[to - 1]!.end }
+  })
+}
+
+/** Settles what the way of writing says about a mention's clock. */
+function asWritten(tokens: Token[], { when, parts }: Mention, vocabulary: Vocabulary): When {
+  const { clock } = when
+  if (!clock) return when
+  // The hour in another time zone is left to the user.
+  if (parts.some(({ to }) => tokens[to]?.word === 'zone')) {
+    return { ...when, clock: undefined, part: undefined, guess: clock }
+  }
+  const isInFigures = parts.some(({ from, to }) =>
+    tokens
+      .slice(from, to)
+      .some(
+        (token, at, all) =>
+          token.kind === 'figures' || (token.word === 'h' && !isSpelled(all[at - 1] ?? token))
+      )
+  )
+  const isExact =
+    vocabulary.writes24Hours && isInFigures && clock.hour >= 6 && when.part === undefined
+  return isExact ? { ...when, clock: { ...clock, eitherHalf: false } } : when
+}
+
+/** The moments still to come that a text names, the likeliest to be wanted first. */
+export function findTimes(text: string, { now, locale, writtenAt }: Reading): NamedTime[] {
+  const vocabulary = vocabularyFor(locale)
+  const tokens = tokenize(text.slice(0, LOOKED_AT), vocabulary)
+  return findMentions(tokens).flatMap(mention => {
+    const when = asWritten(tokens, mention, vocabulary)
+    const words = around(tokens, mention.from, mention.to).flat()
+    const origin = dayjs(when.repeats ? now : (writtenAt ?? now))
+    const times = readingsOf(when, origin, { words, writes24Hours: vocabulary.writes24Hours })
+    const isAhead = (time?: dayjs.Dayjs): boolean =>
+      time !== undefined && time.valueOf() > now && time.year() < origin.year() + FURTHEST_YEARS
+    // Once the likeliest reading has gone by, the others are not put in its place.
+    if (!isAhead(times[0])) return []
+    const needsTime = when.guess && !when.clock && when.part === undefined
+    const offers = (needsTime ? times.slice(0, 1) : times.filter(isAhead)).map(time => ({
+      fireAt: time.toISOString(),
+      ...(when.repeats && { once: true as const }),
+      ...(needsTime && { needsTime: true as const }),
+    }))
+    return [{ offers, places: placesOf(tokens, mention) }]
+  })
+}
+
 /** The future times that a text names, likeliest first. */
-export function offerTimes(text: string, { now, locale, writtenAt }: Reading): TimeOffer[] {
-  const fireAt = offerTime(text, writtenAt ? Date.parse(writtenAt) : now, locale)
-  return fireAt && Date.parse(fireAt) > now ? [{ fireAt }] : []
+export function offerTimes(text: string, reading: Reading): TimeOffer[] {
+  const named = findTimes(text, reading)
+  const offers = [
+    ...named.map(each => each.offers[0]!),
+    ...named.flatMap(each => each.offers.slice(1)),
+  ]
+  const best: TimeOffer[] = []
+  for (const offer of offers) {
+    if (best.length < MOST_OFFERS && best.every(each => each.fireAt !== offer.fireAt))
+      best.push(offer)
+  }
+  return best
 }

@@ -1,0 +1,190 @@
+import { areAdjacent, findPhrases } from './phrases'
+import { around, cueBefore, isLabelled, isSentenceEnd, oneOf } from './surroundings'
+import type { Token } from './tokens'
+import { fitTogether, isShort, namesDay, type Phrase, type When } from './when'
+
+/** Everything that a text says about one moment. */
+export interface Mention extends Phrase {
+  /** The stretches of words that it was read from, which may stand apart. */
+  parts: Phrase[]
+}
+
+const isRangeMark = oneOf('- to until through')
+const isListMark = oneOf('and or & , /')
+const isMove = oneOf(`
+  move moved moves moving change changed reschedule rescheduled switch switched swap swapped
+  postpone postponed pushed`)
+const isPastTense = oneOf(`
+  was were went came had did paid sent bought ordered took saw enjoyed raised happened arrived
+  finished posted emailed rang called phoned handed received started attended visited`)
+const isPresentTense = oneOf(`
+  , - : will ll be is are due must need needs should can see so but and then if remember remind
+  please chase call ring check get collect pick return to`)
+const isSlice = oneOf('start end middle half rest')
+const looksAhead = oneOf('by for until before due to')
+
+function joinNeighbours(tokens: Token[], phrases: Phrase[]): Mention[] {
+  const mentions: Mention[] = []
+  for (const { when, from, to } of phrases) {
+    const phrase = { when, from, to }
+    const last = mentions.at(-1)
+    const startsRange =
+      last &&
+      namesDay(last.when) &&
+      namesDay(when) &&
+      tokens.slice(last.to, from).some(token => token.word === 'to' || token.word === 'until')
+    if (
+      last &&
+      !startsRange &&
+      areAdjacent(tokens, last, phrase, true) &&
+      fitTogether(last.when, when)
+    ) {
+      last.when = { ...last.when, ...when }
+      last.to = last.parts[0]!.to = to
+    } else mentions.push({ ...phrase, parts: [phrase] })
+  }
+  return mentions
+}
+
+const isMoved = (tokens: Token[], { from, to }: Phrase): boolean =>
+  around(tokens, from, to).flat().some(isMove)
+
+/** "Mon 15 to Fri 19 Feb, 9am" starts on one day, and its days share the month and the time. */
+function joinRanges(tokens: Token[], mentions: Mention[]): Mention[] {
+  return mentions.filter((mention, index) => {
+    const first = mentions[index - 1]
+    if (!first || mention.from - first.to > 2) return true
+    const mark = tokens[first.to]!
+    const isRange = isRangeMark(mark) && !isMoved(tokens, mention)
+    if (!isRange && !isListMark(mark)) return true
+    const [a, b] = [first.when, mention.when]
+    if (!namesDay(a) || !namesDay(b)) return !isRange || namesDay(b)
+    if (a.date !== undefined && b.date !== undefined && a.date < b.date) a.month ??= b.month
+    if (mark.word !== ',') a.clock ??= b.clock
+    a.repeats ??= b.repeats
+    return (
+      !isRange ||
+      (mark.word === '-' &&
+        !mark.isGlued &&
+        (a.weekday === undefined) !== (b.weekday === undefined))
+    )
+  })
+}
+
+/** "Not Friday", "since Monday", "photos from Saturday" and "we went on Sunday" are not plans. */
+function isRuledOut(tokens: Token[], { when, from, to }: Mention): boolean {
+  const [before] = around(tokens, from, to)
+  const cue = before.find(token => !/^(?:on|at|the)$/.test(token.word))
+  if (when.isPast || cue?.word === 'not' || cue?.word === 'since') return true
+  const isAhead = when.which === 'next' || when.which === 'coming' || (when.ahead?.amount ?? 0) > 0
+  if (isAhead || when.year !== undefined || looksAhead(cue)) return false
+  const isBareWeekday = when.weekday !== undefined && !when.date && !when.clock && !when.repeats
+  if (cue?.word === 'from' && isBareWeekday && !isRangeMark(tokens[to])) return true
+  const tense = before.find(token => isPastTense(token) || isPresentTense(token))
+  const isWanted =
+    tense && /^(?:be|get|needs?)$/.test(before[before.indexOf(tense) + 1]?.word ?? '')
+  const thanks = before.some(
+    (token, at) =>
+      /^thanks?$/.test(token.word) &&
+      before.slice(0, at).some(each => each.word === 'for') &&
+      !before.slice(0, at).some(isPresentTense)
+  )
+  return thanks || (isPastTense(tense) && !isWanted && !(when.clock && !namesDay(when)))
+}
+
+/**
+ * Whether a word that would change the day was left unread beside it, as in "3 Fridays from now" or
+ * "the start of this week". A part of a phrase is worse than none.
+ */
+function leavesWordsOver(tokens: Token[], { when, from, to }: Mention, read: Set<number>): boolean {
+  if (!namesDay(when) || (when.date !== undefined && when.month !== undefined)) return false
+  const unread = (at: number): Token | undefined => (read.has(at) ? undefined : tokens[at])
+  const [before, after] = [unread(from - 1), unread(to)]
+  const isPartOf = before?.word === 'of' && isSlice(unread(from - 2))
+  const isCounted =
+    before?.kind === 'number' && (when.repeats || when.isPeriod) && !isLabelled(tokens, from - 1)
+  const isYear = after?.kind === 'number' && after.value > 1900 && after.value < 2100
+  const isMonth = when.ahead?.unit === 'year' && before?.kind === 'month'
+  return (
+    isPartOf ||
+    isYear ||
+    isMonth ||
+    !!isCounted ||
+    before?.word === 'closest' ||
+    after?.word === 'ago'
+  )
+}
+
+const hasDay = ({ when }: Mention): boolean => namesDay(when) || when.shift !== undefined
+const takesTime = ({ ahead }: When): boolean => !ahead || !isShort(ahead)
+
+/** A day and its hour may stand apart, as in "Tomorrow dentist at 4" or on an invitation. */
+function joinLooseTimes(tokens: Token[], mentions: Mention[]): Mention[] {
+  const dated = mentions.filter(mention => hasDay(mention) && takesTime(mention.when))
+  const sentenceOf: number[] = []
+  tokens.forEach((_, at) =>
+    sentenceOf.push((sentenceOf[at - 1] ?? 0) + Number(isSentenceEnd(tokens[at - 1])))
+  )
+  let next = 0
+  return mentions.flatMap((loose): Mention[] => {
+    if (loose === dated[next]) next++
+    if (hasDay(loose)) return [loose]
+    const near = [dated[next - 1], dated[next]].filter(day => day !== undefined)
+    const inSentence = near.filter(day => sentenceOf[day.from] === sentenceOf[loose.from])
+    const day =
+      inSentence.find(each => !each.when.clock && tokens[each.to]?.word !== "'s") ??
+      inSentence[0] ??
+      near.find(each => !each.when.isVague)
+    if (!day) return [loose]
+    const isTaken = day.when.clock ? !!loose.when.clock : !loose.when.clock && !!day.when.part
+    if (isTaken || (loose.when.clock && tokens[day.to]?.word === "'s" && loose.from < day.from)) {
+      return [{ ...loose, when: isTaken ? { ...day.when, ...loose.when } : loose.when }]
+    }
+    day.when = { ...loose.when, ...day.when }
+    day.parts.push(...loose.parts)
+    return []
+  })
+}
+
+/** "Friday" and "15 Jan" in one sentence, or "Tuesday" and "next week", are one day. */
+function joinHalves(tokens: Token[], mentions: Mention[]): Mention[] {
+  return mentions.filter((mention, index) => {
+    const first = mentions[index - 1]
+    if (!first || tokens.slice(first.to, mention.from).some(isSentenceEnd)) return true
+    const completes = (period: When, day: When): boolean =>
+      (period.isPeriod &&
+        period.ahead?.unit === 'week' &&
+        day.weekday !== undefined &&
+        !day.date) ||
+      (period.date === undefined &&
+        (period.month !== undefined || period.ahead?.unit === 'month') &&
+        day.date !== undefined)
+    const [a, b] = [first.when, mention.when]
+    if (!fitTogether(a, b) || !(completes(a, b) || completes(b, a))) return true
+    first.when = { ...a, ...b }
+    first.parts.push(...mention.parts)
+    return false
+  })
+}
+
+/** In "Move Tuesday's class to Friday", Friday comes first. */
+function standing(tokens: Token[], mention: Mention): number {
+  if (cueBefore(tokens, mention.from)?.word === 'to' && isMoved(tokens, mention)) return 0
+  return tokens[mention.to]?.word === "'s" ? 2 : 1
+}
+
+/** The moments that a text names, the likeliest to be wanted first. */
+export function findMentions(tokens: Token[]): Mention[] {
+  const phrases = findPhrases(tokens)
+  if (phrases.length === 0) return []
+  const joined = joinHalves(tokens, joinRanges(tokens, joinNeighbours(tokens, phrases)))
+  const read = new Set(phrases.flatMap(({ from, to }) => [from, to - 1]))
+  const planned = joined.filter(mention => !isRuledOut(tokens, mention))
+  for (const mention of planned) {
+    if (leavesWordsOver(tokens, mention, read)) mention.when.isVague = true
+  }
+  return joinLooseTimes(tokens, planned)
+    .map(mention => ({ mention, place: standing(tokens, mention) }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ mention }) => mention)
+}
