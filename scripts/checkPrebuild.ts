@@ -2,6 +2,7 @@
 import { rmSync } from 'node:fs'
 import { checkAndroid } from './prebuild/checkAndroid'
 import { checkIos } from './prebuild/checkIos'
+import { checkPatches } from './prebuild/checkPatches'
 import { prebuild, scratchFolder } from './prebuild/project'
 
 async function main(): Promise<void> {
@@ -11,6 +12,7 @@ async function main(): Promise<void> {
       const project = prebuild(folder, { firebase })
       checkIos(project)
       await checkAndroid(project)
+      await checkPatches(project)
       console.log(`The native projects are right ${firebase ? 'with' : 'without'} Firebase.`)
     } finally {
       rmSync(folder, { recursive: true })

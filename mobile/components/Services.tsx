@@ -1,13 +1,22 @@
 import { openThought } from '@/hooks/navigation'
+import { t } from '@/lib/i18n'
 import { watchShares } from '@/lib/share/incomingShares'
+import type { ShareHandlers } from '@/lib/share/types'
 import { receiveShare, usePendingShares } from '@/stores/incoming'
+import { notifyProblem } from '@/stores/notice'
 import { startClock } from '@/stores/records'
-import { watchImages } from '@/stores/scan'
+import { receiveImages, watchImages } from '@/stores/scan'
 import { startServices } from '@/stores/startServices'
 import { useEffect } from 'react'
 import { CaptureSheet } from './capture/CaptureSheet'
 import { openScan } from './scan/openScan'
 import { closeAllSheets, openSheet } from './ui/sheetStack'
+
+const SHARE_HANDLERS: ShareHandlers = {
+  onText: receiveShare,
+  onImages: receiveImages,
+  onUnreadable: () => notifyProblem(t('system.shareUnreadable')),
+}
 
 function openFromNotification(id: string): void {
   closeAllSheets()
@@ -17,7 +26,7 @@ function openFromNotification(id: string): void {
 /** The work that goes on behind the screens. */
 export function Services(): null {
   useEffect(startClock, [])
-  useEffect(() => watchShares(receiveShare), [])
+  useEffect(() => watchShares(SHARE_HANDLERS), [])
   useEffect(() => watchImages(openScan), [])
   useEffect(() => startServices(openFromNotification), [])
 

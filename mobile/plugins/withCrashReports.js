@@ -9,10 +9,5 @@ module.exports = function withCrashReports(config) {
 
   config.ios.googleServicesFile = FIREBASE_FILES.ios
   config.android.googleServicesFile = FIREBASE_FILES.android
-  return withPlugins(config, [
-    '@react-native-firebase/app',
-    '@react-native-firebase/crashlytics',
-    // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-  ])
+  return withPlugins(config, ['@react-native-firebase/app', '@react-native-firebase/crashlytics'])
 }

@@ -44,7 +44,8 @@ function checkEntryPoints(manifest: Manifest): void {
   assert.deepEqual(filters, [
     ['android.intent.action.MAIN'],
     ['android.intent.action.VIEW', 'thoughts'],
-    ['android.intent.action.SEND', 'text/plain'],
+    ['android.intent.action.SEND', 'text/plain', 'image/*'],
+    ['android.intent.action.SEND_MULTIPLE', 'image/*'],
   ])
   assert.ok(
     JSON.stringify(manifest.manifest.queries).includes('android.speech.RecognitionService'),

@@ -41,6 +41,26 @@ function checkApp(project: Project): void {
   })
 }
 
+function checkScenes(project: Project): void {
+  const info = readPlist(project, `${APP}/Info.plist`)
+  const { UIApplicationSupportsMultipleScenes, UISceneConfigurations } =
+    info.UIApplicationSceneManifest
+  // Two windows on an iPad would share one navigator and one stack of sheets.
+  assert.equal(UIApplicationSupportsMultipleScenes, false)
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate')
+  // An iPad shows an app beside another only if it turns every way.
+  assert.equal(info['UISupportedInterfaceOrientations~ipad'].length, 4)
+  assert.equal(info.UIRequiresFullScreen, false)
+
+  // The scene starts React Native, and hands addresses and the root view back to these.
+  const delegate = project.read(`${APP}/AppDelegate.swift`)
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/)
+  assert.doesNotMatch(delegate, /startReactNative|UIWindow\(/)
+  assert.match(delegate, /super\.application\(app, open: url/)
+  assert.match(delegate, /RNBootSplash\.initWithStoryboard/)
+}
+
 function checkShareExtension(project: Project): void {
   const info = readPlist(project, `${EXTENSION}/ShareExtension-Info.plist`)
   assert.equal(info.CFBundleDisplayName, 'Thoughts')
@@ -48,6 +68,7 @@ function checkShareExtension(project: Project): void {
     NSExtensionActivationSupportsText: true,
     NSExtensionActivationSupportsWebURLWithMaxCount: 1,
     NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+    NSExtensionActivationSupportsImageWithMaxCount: 10,
   })
   assert.deepEqual(readPlist(project, `${EXTENSION}/ShareExtension.entitlements`), {
     'com.apple.security.application-groups': [APP_GROUP],
@@ -92,6 +113,7 @@ function checkLibraries(project: Project): void {
 
 export function checkIos(project: Project): void {
   checkApp(project)
+  checkScenes(project)
   checkShareExtension(project)
   checkSplash(project)
   checkLibraries(project)

@@ -5,7 +5,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, symlinkSync, writeFileSy
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-const REPO = join(__dirname, '../..')
+export const REPO = join(__dirname, '../..')
 const SOURCES = ['app.config.ts', 'package.json', 'react-native.config.js', 'plugins', 'assets']
 
 /** Put in place of the owner's, to show that the one line in app.config.ts reaches everything. */

@@ -1,69 +1,74 @@
-import type { SharedContent } from '@thoughts/core/capture/text/share'
-import { addEventListener, getLinkingURL } from 'expo-linking'
-import { getShareExtensionKey, ShareIntentModule } from 'expo-share-intent'
-import { AppState, Platform } from 'react-native'
-import { rememberHandled, wasHandled } from './handledShares'
-import { isShareAddress } from './shareAddress'
-import { readSharePayload } from './sharePayload'
+import { File, Paths } from 'expo-file-system'
+import { ShareIntentModule } from 'expo-share-intent'
+import { AppState } from 'react-native'
+import { handOver } from './handOver'
 import type { WatchShares } from './types'
 
-// The library's hook is not used: it forgets a share when the app goes inactive.
-const inbound = ShareIntentModule!
+interface SharedFile {
+  contentUri?: string
+  /** Usually a copy in the cache, under the sender's name for the file. */
+  filePath?: string | null
+}
 
-/** The extension leaves the share in one slot, then opens an address that is new each time. */
-const watchOnIos: WatchShares = onShare => {
-  const seen = new Set<string>()
-  let reading: Promise<unknown> = Promise.resolve()
+interface Payload {
+  text?: string
+  meta?: { title?: string }
+  /** Beside a single file, the library lists a stray pair of strings. */
+  files?: SharedFile[]
+}
 
-  function collect(address: string | null): void {
-    // The native module crashes on an address that names no kind of share.
-    if (!address || !isShareAddress(address) || !/#(?:text|weburl|media|file)$/.test(address))
-      return
-    if (seen.has(address)) return
-    seen.add(address)
-    // One at a time, or the slot could be read twice before it is cleared.
-    reading = reading.then(() => inbound.getShareIntent(address))
+/** The text that came with an image, which plugins/withAndroidShares.js leaves in a file. */
+function takeCaption(): string {
+  const file = new File(Paths.cache, 'shared-caption')
+  if (!file.exists) return ''
+  const text = file.textSync()
+  file.delete()
+  return text
+}
+
+function imageUris(files: SharedFile[]): string[] {
+  return files.flatMap(({ contentUri, filePath }, index) => {
+    if (!contentUri) return []
+    const copy = `file://${filePath?.split('/').map(encodeURIComponent).join('/')}`
+    // Of several files with one name, only the last is left in the cache.
+    const isOverwritten = files.slice(index + 1).some(later => later.filePath === filePath)
+    return copy.startsWith(Paths.cache.uri) && !isOverwritten ? copy : contentUri
+  })
+}
+
+/**
+ * Android. The activity holds each share until it is asked for, and is resumed after each one.
+ * The library's hook is not used: it forgets a share when the app goes inactive.
+ */
+export const watchShares: WatchShares = handlers => {
+  const inbound = ShareIntentModule!
+
+  function withoutImages(): void {
+    const text = takeCaption()
+    if (text) handlers.onText({ text })
+    handlers.onUnreadable()
+  }
+
+  async function collect(): Promise<void> {
+    if (!inbound.hasShareIntent('')) return
+    try {
+      // The module drops the intent itself once it has sent it.
+      await inbound.getShareIntent('')
+    } catch {
+      withoutImages()
+    }
   }
 
   const subscriptions = [
     inbound.addListener('onChange', ({ value }) => {
-      // A cleared slot stays cleared, so nothing is ever replayed.
-      onShare(readSharePayload(value), { maybeReplay: false })
-      void inbound.clearShareIntent(getShareExtensionKey())
+      const { text, meta, files } = value as Payload
+      if (files) handOver(handlers, { text: takeCaption() }, imageUris(files))
+      else handlers.onText({ title: meta?.title, text })
     }),
-    addEventListener('url', ({ url }) => collect(url)),
+    // After any other error the module either carries on or has no share.
+    inbound.addListener('onError', ({ value }) => value.startsWith('empty uri') && withoutImages()),
+    AppState.addEventListener('change', state => state === 'active' && void collect()),
   ]
-  collect(getLinkingURL())
+  void collect()
   return () => subscriptions.forEach(subscription => subscription.remove())
 }
-
-/** A share to the open app is sent at once; one that created the activity waits to be asked for. */
-const watchOnAndroid: WatchShares = onShare => {
-  let awaitsLaunchShare = false
-
-  function collect(): void {
-    if (!inbound.hasShareIntent(getShareExtensionKey())) return
-    awaitsLaunchShare = true
-    // The module drops the intent itself once it has sent it.
-    inbound.getShareIntent('')
-  }
-
-  function deliver(content: SharedContent): void {
-    const atLaunch = awaitsLaunchShare
-    awaitsLaunchShare = false
-    onShare(content, { maybeReplay: atLaunch && wasHandled(content) })
-    rememberHandled(content, atLaunch)
-  }
-
-  const subscriptions = [
-    inbound.addListener('onChange', ({ value }) => deliver(readSharePayload(value))),
-    // Its errors all mean a share with neither plain text nor a file.
-    inbound.addListener('onError', () => deliver({})),
-    // The activity can be created again while this code keeps running.
-    AppState.addEventListener('change', state => state === 'active' && collect()),
-  ]
-  collect()
-  return () => subscriptions.forEach(subscription => subscription.remove())
-}
-
-export const watchShares: WatchShares = Platform.OS === 'ios' ? watchOnIos : watchOnAndroid

@@ -1,9 +1,12 @@
 import type { SharedContent } from '@thoughts/core/capture/text/share'
 
-/**
- * Reports each share once, the one that launched the app included, until the returned function is
- * called. `onShare` must store the share before it returns: the system's copy is cleared next.
- */
-export type WatchShares = (
-  onShare: (content: SharedContent, arrival: { maybeReplay: boolean }) => void
-) => () => void
+/** Each must store what it is given before it returns: the system's copy is cleared next. */
+export interface ShareHandlers {
+  onText(content: SharedContent): void
+  onImages(uris: string[]): void
+  /** The other app's file couldn't be opened. */
+  onUnreadable(): void
+}
+
+/** Reports each share once, the one that launched the app included, until it is stopped. */
+export type WatchShares = (handlers: ShareHandlers) => () => void
