@@ -18,6 +18,13 @@ function isJustSet(change: Change): boolean {
   return change.after.updatedAt >= iso(now - JUST_NOW) && change.after.fireAt > iso(now)
 }
 
+/** An alarm leaves the system's list when it rings, so one that is past and still there never did. */
+async function ringMissed(): Promise<void> {
+  for (const { thoughtId, fireAt, title } of await deviceNotifier.pending()) {
+    if (fireAt <= iso(context.now())) await deviceNotifier.schedule(thoughtId, fireAt, title)
+  }
+}
+
 /** Keeps the system's notifications in step with the records until it is stopped. */
 export function startReminders(handlers: {
   onOpen(thoughtId: string): void
@@ -42,6 +49,7 @@ export function startReminders(handlers: {
     // Android lists alarms that a force stop has dropped, and keeps inexact ones inexact, so a
     // launch or a change of access schedules them all again.
     await syncAlarms(context, deviceNotifier, { afresh: changed })
+    if (changed && permission === 'granted') await ringMissed()
   }
 
   const refreshNow = (): void => void refresh().catch(crashLogger.record)
