@@ -3,10 +3,20 @@ import { getCalendars } from 'expo-localization'
 import { t } from './i18n'
 import { deviceLocale } from './locale'
 
+const formats = new Map<unknown, Intl.DateTimeFormat>()
+
 /** Building a formatter costs milliseconds, so each is built on first use and kept. */
 function formatter(options: () => Intl.DateTimeFormatOptions): (date: Date) => string {
-  let format: Intl.DateTimeFormat | undefined
-  return date => (format ??= new Intl.DateTimeFormat(deviceLocale, options())).format(date)
+  return date => {
+    if (!formats.has(options))
+      formats.set(options, new Intl.DateTimeFormat(deviceLocale, options()))
+    return formats.get(options)!.format(date)
+  }
+}
+
+/** A formatter keeps the time zone and the 24-hour switch that it was built with. */
+export function forgetFormats(): void {
+  formats.clear()
 }
 
 const weekday = formatter(() => ({ weekday: 'short' }))
@@ -37,11 +47,12 @@ export function formatPastDay(time: string, now: number): string {
   return ago > 1 && ago < 7 ? fullWeekday(date) : calendarDate(date, now)
 }
 
-/** To follow "back": "tomorrow", "Saturday", "Wed 20 Jan". */
+/** To follow "back": "at 21:30", "tomorrow", "Saturday", "Wed 20 Jan". */
 export function formatReturnDay(time: string, now: number): string {
   const date = new Date(time)
   const ahead = daysAhead(date, now)
-  if (ahead <= 1) return t(ahead === 1 ? 'common.tomorrow' : 'common.today').toLowerCase()
+  if (ahead <= 0) return t('common.at', { time: formatClock(time) })
+  if (ahead === 1) return t('common.tomorrow').toLowerCase()
   return ahead < 7 ? fullWeekday(date) : calendarDate(date, now)
 }
 
@@ -49,7 +60,7 @@ export function formatDate(time: string, now: number): string {
   const date = new Date(time)
   const ahead = daysAhead(date, now)
   if (ahead === 0) return t('common.today')
-  return ahead > 0 && ahead < 7 ? weekday(date) : calendarDate(date, now)
+  return Math.abs(ahead) < 7 ? weekday(date) : calendarDate(date, now)
 }
 
 export function formatClock(time: string): string {

@@ -7,6 +7,7 @@ import { startReminders } from '@/lib/reminders/reminderService'
 import { startSync } from '@/lib/sync/syncService'
 import { speech } from '@/lib/voice/speech'
 import { offerTimes } from '@thoughts/core/capture/times/offeredTime'
+import { followClockSettings } from './clockSettings'
 import { refreshClock } from './records'
 import { useServices } from './services'
 import { startSuggesting } from './suggestions'
@@ -22,6 +23,7 @@ export function startServices(openThought: (id: string) => void): Stop {
   const set = useServices.setState
   const parts: (() => Promise<Stop | void> | Stop | void)[] = [
     keepOffline,
+    followClockSettings,
     async () => set({ voiceSupported: await speech.isSupported(deviceLocale) }),
     () => {
       const reminders = startReminders({

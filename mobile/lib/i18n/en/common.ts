@@ -11,6 +11,7 @@ export const common = {
   today: 'Today',
   yesterday: 'Yesterday',
   tomorrow: 'Tomorrow',
+  at: 'at {{time}}',
   openSettings: 'Open Settings',
   thoughts_one: '{{count, number}} thought',
   thoughts_other: '{{count, number}} thoughts',
