@@ -1,6 +1,7 @@
 import { afterPaint } from '@/lib/afterPaint'
 import { context } from '@/lib/context'
 import { crashLogger } from '@/lib/crash/crashLogger'
+import { inSlices } from '@/lib/inSlices'
 import { deviceLocale } from '@/lib/locale'
 import { keepOffline } from '@/lib/offline/keepOffline'
 import { startReminders } from '@/lib/reminders/reminderService'
@@ -39,7 +40,7 @@ export function startServices(openThought: (id: string) => void): Stop {
     // The first reading builds its vocabulary, which would stall the first keystroke.
     () => void offerTimes('tomorrow at 5', { now: context.now(), locale: deviceLocale }),
     startSuggesting,
-    () => context.repository.purgeTombstones(),
+    () => inSlices(context.repository.tidy()),
     () => {
       const sync = startSync(syncStatus => set({ syncStatus }))
       set({ sync })

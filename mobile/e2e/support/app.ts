@@ -1,6 +1,6 @@
 import { expect, test as base, type Locator, type Page } from '@playwright/test'
 import { duration, SAME_SPOT } from '../../constants/motion'
-import { NOW, seed, storedRecords } from './records'
+import { readStored, NOW, seed, storedRecords } from './records'
 
 export { expect }
 
@@ -137,16 +137,7 @@ export class App {
     this.reviewRows.getByRole('textbox').evaluateAll(fields => fields.map(({ value }) => value))
 
   /** Records that are stored and not deleted, newest first. */
-  stored = (kind = 'thought') =>
-    this.page.evaluate(
-      prefix =>
-        Object.keys(localStorage)
-          .filter(key => key.startsWith(prefix))
-          .map(key => JSON.parse(localStorage[key]))
-          .filter(record => record.deletedAt === null)
-          .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-      `thoughts\\${kind}/`
-    )
+  stored = (kind = 'thought') => readStored(this.page, kind)
 
   /** Leaves no room for another byte. */
   fillStorage = () =>

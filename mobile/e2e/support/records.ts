@@ -1,7 +1,7 @@
 import { newThought } from '@thoughts/core/model/records'
 import { iso, MINUTE } from '@thoughts/core/model/time'
 import { reminderIdFor } from '@thoughts/core/reminders/reminder'
-import { encodeRecord, keyOf } from '@thoughts/core/storage/codec'
+import { decodeRecord, encodeRecord, keyOf } from '@thoughts/core/storage/codec'
 import { randomUUID } from 'node:crypto'
 
 /** Wednesday 6 January 2027, 10:00 in London. */
@@ -64,14 +64,13 @@ export async function seed(page, entries) {
 }
 
 /** Records that are stored and not deleted, finished ones included, newest first. */
-export function readStored(page, kind = 'thought') {
-  return page.evaluate(
-    prefix =>
-      Object.keys(localStorage)
-        .filter(key => key.startsWith(prefix))
-        .map(key => JSON.parse(localStorage[key]))
-        .filter(record => record.deletedAt === null)
-        .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    `thoughts\\${kind}/`
+export async function readStored(page, kind = 'thought') {
+  const entries = await page.evaluate(
+    mark => Object.entries(localStorage).filter(([key]) => key.includes(mark)),
+    `\\${kind}/`
   )
+  return entries
+    .map(([key, text]) => decodeRecord(kind, key.split('/')[1], text))
+    .filter(record => record.deletedAt === null)
+    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))
 }

@@ -1,8 +1,13 @@
 import { UserError } from '@thoughts/core/model/userError'
-import type { KeyValueStore } from '@thoughts/core/ports/keyValueStore'
+import {
+  addressOf,
+  MAIN,
+  type DeviceStorage,
+  type Section,
+} from '@thoughts/core/ports/keyValueStore'
 import { openMmkv, STORE_ID } from './mmkv'
 
-const PREFIX = `${STORE_ID}\\`
+const OUR_KEY = new RegExp(`^${STORE_ID}(?:\\.(\\w+))?\\\\(.+)`)
 
 function isBlocked(): boolean {
   try {
@@ -13,22 +18,26 @@ function isBlocked(): boolean {
 }
 
 // MMKV would carry on in memory, and every "saved" thought would vanish with the tab.
-const blockedStore: Omit<KeyValueStore, 'onOutsideChange'> = {
+const blocked: Section = {
   keys: () => [],
   get: () => undefined,
   set() {
     throw new UserError('storageBlocked')
   },
   remove() {},
+  compact() {},
 }
 
-export const deviceStore: KeyValueStore = {
-  ...(isBlocked() ? blockedStore : openMmkv({})),
+export const deviceStore: DeviceStorage = {
+  ...(isBlocked() ? { ...blocked, section: () => blocked } : openMmkv({})),
+  reserveSize: 256 * 1024,
   onOutsideChange(listener) {
     const subscription = new AbortController()
     const { signal } = subscription
     const onStorage = ({ key }: StorageEvent): void => {
-      if (key === null || key.startsWith(PREFIX)) listener(key && key.slice(PREFIX.length))
+      if (key === null) return listener(null)
+      const [, section = MAIN, name] = OUR_KEY.exec(key) ?? []
+      if (name) listener(addressOf(section, name))
     }
     window.addEventListener('storage', onStorage, { signal })
     // A page that comes back from the back-forward cache missed the events in between.

@@ -16,6 +16,7 @@ const EVENTS: Record<CloudKVChangeReason, CloudEvent> = {
 }
 
 export const iCloudStore: CloudStore = {
+  quota: 1024 * 1024,
   isSignedIn: () => CloudStorage.isCloudAvailable(),
 
   async readAll() {
@@ -34,6 +35,8 @@ export const iCloudStore: CloudStore = {
       throw error
     }
   },
+
+  remove: key => CloudKVStorage.removeItem(key),
 
   subscribe(listener) {
     const onChange = ({ reason }: CloudKVExternalChangeEvent): void => listener(EVENTS[reason])

@@ -12,7 +12,7 @@ function stateOf(reminder: Reminder, thought: Thought, now: string): Reminder['s
 
 /** Fields are named one by one, so that an internal field can never slip into the file. */
 export function exportBackup({ repository, now }: Context): string {
-  const { boards, reminders } = readCatalog(repository)
+  const { boards, findReminder } = readCatalog(repository)
   const thoughts = repository.list('thought').sort(newestFirst)
   const exportedAt = iso(now())
   const file = {
@@ -44,7 +44,7 @@ export function exportBackup({ repository, now }: Context): string {
       deletedAt: null,
     })),
     reminders: thoughts.flatMap(thought => {
-      const reminder = reminders.get(thought.id)
+      const reminder = findReminder(thought.id)
       if (!reminder) return []
       const { id, thoughtId, fireAt } = reminder
       const state = stateOf(reminder, thought, exportedAt)

@@ -1,4 +1,4 @@
-import type { Kind, Records, Reminder, Thought } from '../model/records'
+import { newThought, type Kind, type Records, type Reminder, type Thought } from '../model/records'
 import { UserError } from '../model/userError'
 import type { Context } from '../ports/context'
 import type { LocalRepository } from '../ports/repository'
@@ -73,7 +73,7 @@ export function planRestore({ repository }: Context, backup: Backup): RestorePla
       // The file has no edit counters. Counting its text as typed here means that sync can set it
       // beside another device's text, but never drop it unseen.
       const edits = { [repository.editorId()]: 1 }
-      writes.push({ kind: 'thought', record: { ...thought, lastSurfacedAt, edits } })
+      writes.push({ kind: 'thought', record: newThought({ ...thought, lastSurfacedAt, edits }) })
     }
     counts[!local ? 'thoughts' : wins || reminder ? 'updated' : 'unchanged']++
   }

@@ -5,34 +5,73 @@ export type BoardColor = (typeof BOARD_COLORS)[number]
 export type Source = (typeof SOURCES)[number]
 
 // Every time is an ISO string in UTC, with milliseconds.
-type Stamps = { id: string; updatedAt: string; deletedAt: string | null }
+type Common = { id: string; updatedAt: string; deletedAt: string | null }
 
 /** Per device, how often it changed a thought's title, note or link. Sync reads it. */
-type EditCounts = Record<string, number>
+export type EditCounts = Record<string, number>
 
-export type Board = Stamps & {
+/** What can be changed by itself, and is merged by itself. `completedAt` goes with `status`. */
+const TEXT_PARTS = ['title', 'note', 'link'] as const
+export const PARTS = [
+  ...TEXT_PARTS,
+  'boardId',
+  'status',
+  'snoozeUntil',
+  'notNowCount',
+  'deletedAt',
+] as const
+export type Part = (typeof PARTS)[number]
+
+/** A part's last change. Text also says whose edit it was, and what that device had seen. */
+export type Stamp = [at: string] | [at: string, editor: string, count: number, context: string]
+
+/** What the repository and sync keep about a thought. No action sets it, and no backup has it. */
+export interface Bookkeeping {
+  edits: EditCounts
+  /** A part that has none is as it was first saved, or as it was imported. */
+  stamps: Partial<Record<Part, Stamp>>
+  /** Digests of texts and Boards that it had, by which a backup's are known to be out of date. */
+  former: string[]
+  /** When a version without stamps was written: one in format 1, with its counts, or a backup's. */
+  imported: [at: string, edits: EditCounts | null] | null
+  /** One for each time that it entered iCloud as open. See `sync/tickets.ts`. */
+  tickets: string[]
+  /**
+   * Stays on the device. `reopened` waits for a new ticket. `presumedDone` was closed elsewhere,
+   * and iCloud doesn't say how.
+   */
+  standing: 'reopened' | 'presumedDone' | null
+}
+
+export function noBookkeeping(): Bookkeeping {
+  return { edits: {}, stamps: {}, former: [], imported: null, tickets: [], standing: null }
+}
+
+export type Board = Common & {
   name: string
   color: BoardColor
   sortOrder: number
   createdAt: string
+  /** On a deleted Board: the one of the same name that sync folded it into. */
+  sameAs?: string | null
 }
 
-export type Thought = Stamps & {
-  title: string
-  note: string
-  link: string | null
-  boardId: string | null
-  status: 'active' | 'done'
-  snoozeUntil: string | null
-  notNowCount: number
-  lastSurfacedAt: string | null
-  source: Source
-  completedAt: string | null
-  createdAt: string
-  edits: EditCounts
-}
+export type Thought = Common &
+  Bookkeeping & {
+    title: string
+    note: string
+    link: string | null
+    boardId: string | null
+    status: 'active' | 'done'
+    snoozeUntil: string | null
+    notNowCount: number
+    lastSurfacedAt: string | null
+    source: Source
+    completedAt: string | null
+    createdAt: string
+  }
 
-export type Reminder = Stamps & {
+export type Reminder = Common & {
   thoughtId: string
   fireAt: string
   notificationId: string | null
@@ -40,7 +79,13 @@ export type Reminder = Stamps & {
 }
 
 /** What is left of a purged tombstone: enough to stop a long-offline device from reviving it. */
-export type PurgeMarker = { id: string; purged: true; updatedAt: string; edits: EditCounts }
+export type PurgeMarker = Pick<Bookkeeping, 'edits' | 'tickets'> & {
+  id: string
+  purged: true
+  updatedAt: string
+  /** The rank of a thought's deletion, which only a later Put back beats. */
+  rank: string
+}
 
 export type ThoughtText = Pick<Thought, 'title' | 'note' | 'link'>
 
@@ -54,6 +99,10 @@ export type Stored<K extends Kind> = Records[K] | PurgeMarker
 
 export const KINDS: readonly Kind[] = ['board', 'thought', 'reminder']
 
+export function isText(part: Part): part is keyof ThoughtText {
+  return (TEXT_PARTS as readonly Part[]).includes(part)
+}
+
 export function isPurged(stored: Stored<Kind>): stored is PurgeMarker {
   return 'purged' in stored
 }
@@ -61,6 +110,11 @@ export function isPurged(stored: Stored<Kind>): stored is PurgeMarker {
 /** The record as the user knows it: undefined once it is deleted. */
 export function visible<K extends Kind>(stored: Stored<K> | undefined): Records[K] | undefined {
   return stored && !isPurged(stored) && stored.deletedAt === null ? stored : undefined
+}
+
+/** Neither finished nor deleted. */
+export function isOpen(stored: Stored<'thought'> | undefined): boolean {
+  return visible<'thought'>(stored)?.status === 'active'
 }
 
 export function sameText(a: ThoughtText, b: ThoughtText): boolean {
@@ -82,7 +136,7 @@ export function newThought(
     completedAt: null,
     updatedAt: fields.createdAt,
     deletedAt: null,
-    edits: {},
+    ...noBookkeeping(),
     ...fields,
   }
 }

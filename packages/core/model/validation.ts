@@ -14,11 +14,21 @@ import {
 type Check = (value: unknown) => boolean
 type Checks<T> = Record<keyof T, Check>
 
-const STORED_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/
+const STORED_TIME =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/
+
+/** Engines disagree about month 13 and 30 February, so the calendar is checked here. */
+export function isStoredTime(text: string): boolean {
+  if (!STORED_TIME.test(text)) return false
+  const day = Number(text.slice(8, 10))
+  if (day <= 28) return true
+  const lastOfMonth = Date.UTC(Number(text.slice(0, 4)), Number(text.slice(5, 7)), 0)
+  return day <= new Date(lastOfMonth).getUTCDate()
+}
 
 const string: Check = value => typeof value === 'string'
 const number: Check = value => typeof value === 'number'
-const time: Check = value => typeof value === 'string' && STORED_TIME.test(value)
+const time: Check = value => typeof value === 'string' && isStoredTime(value)
 const link: Check = value => typeof value === 'string' && isWebLink(value)
 const counts: Check = value =>
   typeof value === 'object' && value !== null && Object.values(value).every(number)
@@ -35,18 +45,29 @@ const text =
   value =>
     typeof value === 'string' && value.length >= min && value.length <= max
 
-const stamps = { id: string, updatedAt: time, deletedAt: orNull(time) }
+const stamp: Check = value =>
+  Array.isArray(value) &&
+  time(value[0]) &&
+  (value.length === 1 || (string(value[1]) && number(value[2]) && string(value[3])))
+const strings: Check = value => Array.isArray(value) && value.every(string)
+const stamps: Check = value =>
+  typeof value === 'object' && value !== null && Object.values(value).every(stamp)
+const imported: Check = value =>
+  Array.isArray(value) && time(value[0]) && (value[1] === null || counts(value[1]))
 
-export const FIELD_CHECKS: { [K in Kind]: Checks<Records[K]> } = {
+const common = { id: string, updatedAt: time, deletedAt: orNull(time) }
+
+export const FIELD_CHECKS: { [K in Kind]: Checks<Required<Records[K]>> } = {
   board: {
-    ...stamps,
+    ...common,
     name: text(1, LIMITS.boardName),
     color: oneOf(BOARD_COLORS),
     sortOrder: number,
     createdAt: time,
+    sameAs: orNull(string),
   },
   thought: {
-    ...stamps,
+    ...common,
     title: text(1, LIMITS.title),
     note: text(0, LIMITS.note),
     link: orNull(link),
@@ -59,9 +80,14 @@ export const FIELD_CHECKS: { [K in Kind]: Checks<Records[K]> } = {
     completedAt: orNull(time),
     createdAt: time,
     edits: counts,
+    stamps,
+    former: strings,
+    imported: orNull(imported),
+    tickets: strings,
+    standing: oneOf([null, 'reopened', 'presumedDone']),
   },
   reminder: {
-    ...stamps,
+    ...common,
     thoughtId: string,
     fireAt: time,
     notificationId: orNull(string),
@@ -74,6 +100,8 @@ const MARKER_CHECKS: Checks<PurgeMarker> = {
   purged: oneOf([true]),
   updatedAt: time,
   edits: counts,
+  tickets: strings,
+  rank: string,
 }
 
 /** The record that a value holds, without any other fields, or undefined if one is wrong. */

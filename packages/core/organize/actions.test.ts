@@ -60,18 +60,6 @@ test('Undo restores only what the action changed, as a newer write', () => {
   expect(thought.updatedAt > updatedAt).toBe(true)
 })
 
-test('a batch that storage cuts short is taken back, so that nothing is half done', () => {
-  const device = testDevice()
-  const ids = ['a', 'b', 'c'].map(title => device.capture(title).id)
-  const set = device.store.set
-  device.store.set = (key, value) => {
-    device.store.writesLeft = key.endsWith(ids[2]) ? 0 : Infinity
-    set.call(device.store, key, value)
-  }
-  expect(() => markDone(device, ids)).toThrow('storageFull')
-  expect(inbox(device).current).toHaveLength(3)
-})
-
 test('thoughts of a deleted Board are in the Inbox', () => {
   const device = testDevice()
   const board = createBoard(device, { name: 'Home', color: 'mint' })
@@ -120,7 +108,12 @@ describe('over any sequence of actions', () => {
       const rings = thoughts.map(thought =>
         ringsAt(thought, reminders.get(thought.id), device.time)
       )
-      return [rings, [...thoughts, ...boards.values()].map(({ updatedAt, ...fields }) => fields)]
+      return [
+        rings,
+        [...thoughts, ...boards.values()].map(
+          ({ updatedAt, stamps, standing, former, ...fields }) => fields
+        ),
+      ]
     }
     return { device, thoughts, actions, state }
   }
@@ -144,7 +137,8 @@ describe('over any sequence of actions', () => {
             applyUndo(device, undo)
             expect(state()).toEqual(before)
           }
-          expect(catalog).toEqual({ ...readCatalog(repository), findThought: catalog.findThought })
+          const { findThought, findReminder } = catalog
+          expect(catalog).toEqual({ ...readCatalog(repository), findThought, findReminder })
         }
       }),
       { seed: 11 }

@@ -1,8 +1,10 @@
-import type { Board, Reminder, Thought } from '../model/records'
+import { isOpen, type Board, type Reminder, type Thought } from '../model/records'
+import { withReplaced } from '../model/sortedList'
 import { compareText } from '../model/time'
-import type { Change, Repository } from '../ports/repository'
+import type { Change, LocalRepository } from '../ports/repository'
+import { reminderIdFor } from '../reminders/reminder'
 
-/** An immutable view of everything not deleted. Parts that a write didn't touch keep identity. */
+/** An immutable view of what is open. Parts that a write didn't touch keep their identity. */
 export interface Catalog {
   /** The open ones, newest first. The others are in `History`. */
   thoughts: readonly Thought[]
@@ -12,81 +14,80 @@ export interface Catalog {
   findThought(id: string): Thought | undefined
   /** By id, iterating in the user's order. */
   boards: ReadonlyMap<string, Board>
-  /** By the id of their thought. */
+  /** By the id of their thought. A finished thought's may be missing. */
   reminders: ReadonlyMap<string, Reminder>
+  /** Finds a finished thought's too. */
+  findReminder(thoughtId: string): Reminder | undefined
 }
 
 export function newestFirst(a: Thought, b: Thought): number {
   return compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id)
 }
 
-function readBoards(repository: Repository): Catalog['boards'] {
+function readBoards(repository: LocalRepository): Catalog['boards'] {
   const boards = repository
     .list('board')
     .sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.id, b.id))
   return new Map(boards.map(board => [board.id, board]))
 }
 
-function readReminders(repository: Repository): Catalog['reminders'] {
+function readReminders(repository: LocalRepository): Catalog['reminders'] {
   return new Map(repository.list('reminder').map(reminder => [reminder.thoughtId, reminder]))
 }
 
-const isOpen = (thought: Thought): boolean => thought.status === 'active'
-
-function countFinished(repository: Repository): Catalog['finishedCounts'] {
+function countFinished(repository: LocalRepository): Catalog['finishedCounts'] {
   const counts = new Map<string | null, number>()
-  for (const { boardId, status } of repository.list('thought')) {
-    const place = boardId && repository.get('board', boardId) ? boardId : null
-    if (status === 'done') counts.set(place, (counts.get(place) ?? 0) + 1)
-  }
+  repository.finishedCounts().forEach((count, boardId) => {
+    const place = boardId !== null && repository.get('board', boardId) ? boardId : null
+    counts.set(place, (counts.get(place) ?? 0) + count)
+  })
   return counts
 }
 
-export function readCatalog(repository: Repository): Catalog {
+export function readCatalog(repository: LocalRepository): Catalog {
   return {
-    thoughts: repository.list('thought').filter(isOpen).sort(newestFirst),
+    thoughts: repository.listOpen().sort(newestFirst),
     finishedCounts: countFinished(repository),
     findThought: id => repository.get('thought', id),
     boards: readBoards(repository),
     reminders: readReminders(repository),
+    findReminder: thoughtId => repository.get('reminder', reminderIdFor(thoughtId)),
   }
 }
 
-function mergeThoughts(
-  sorted: readonly Thought[],
-  changedIds: Set<string>,
-  repository: Repository
-): Thought[] {
-  const fresh = [...changedIds]
-    .flatMap(id => repository.get('thought', id) ?? [])
-    .filter(isOpen)
-    .sort(newestFirst)
-  const merged: Thought[] = []
-  let next = 0
-  for (const thought of sorted) {
-    if (changedIds.has(thought.id)) continue
-    while (next < fresh.length && newestFirst(fresh[next]!, thought) < 0)
-      merged.push(fresh[next++]!)
-    merged.push(thought)
+/** The id of each thought that the changes touch, with the thought as it was before them. */
+export function changedThoughts(changes: readonly Change[]): Map<string, Thought | undefined> {
+  const earlier = new Map<string, Thought | undefined>()
+  for (const change of changes) {
+    if (change.kind === 'thought' && !earlier.has(change.id)) earlier.set(change.id, change.before)
   }
-  return merged.concat(fresh.slice(next))
+  return earlier
 }
 
 export function updateCatalog(
   catalog: Catalog,
   changes: readonly Change[],
-  repository: Repository
+  repository: LocalRepository
 ): Catalog {
   const touched = (kind: Change['kind']): boolean => changes.some(change => change.kind === kind)
-  const thoughtIds = new Set(changes.filter(({ kind }) => kind === 'thought').map(({ id }) => id))
+  const earlier = changedThoughts(changes)
+  const wereOpen = [...earlier.values()].filter(isOpen) as Thought[]
+  const areOpen = [...earlier.keys()].map(catalog.findThought).filter(isOpen) as Thought[]
+  // A thought that comes back out of history brings its reminder along.
+  const reminderReturned = areOpen.some(
+    ({ id }) => !isOpen(earlier.get(id)) && catalog.findReminder(id) !== catalog.reminders.get(id)
+  )
+  const counts = countFinished(repository)
+  const sameCounts =
+    counts.size === catalog.finishedCounts.size &&
+    [...counts].every(([place, count]) => catalog.finishedCounts.get(place) === count)
   return {
     ...catalog,
-    thoughts: touched('thought')
-      ? mergeThoughts(catalog.thoughts, thoughtIds, repository)
-      : catalog.thoughts,
-    finishedCounts: countFinished(repository),
+    thoughts: withReplaced(catalog.thoughts, wereOpen, areOpen, newestFirst),
+    finishedCounts: sameCounts ? catalog.finishedCounts : counts,
     boards: touched('board') ? readBoards(repository) : catalog.boards,
-    reminders: touched('reminder') ? readReminders(repository) : catalog.reminders,
+    reminders:
+      touched('reminder') || reminderReturned ? readReminders(repository) : catalog.reminders,
   }
 }
 
@@ -97,8 +98,8 @@ export function boardOf(boards: Catalog['boards'], item: { boardId: string | nul
 
 export function countActiveByBoard({ thoughts }: Catalog): Map<string, number> {
   const counts = new Map<string, number>()
-  for (const { boardId, status } of thoughts) {
-    if (boardId !== null && status === 'active') counts.set(boardId, (counts.get(boardId) ?? 0) + 1)
+  for (const { boardId } of thoughts) {
+    if (boardId !== null) counts.set(boardId, (counts.get(boardId) ?? 0) + 1)
   }
   return counts
 }

@@ -1,4 +1,4 @@
-import { isPurged, type Kind, type Records } from '../model/records'
+import { isPurged, noBookkeeping, type Kind, type Records } from '../model/records'
 import { iso } from '../model/time'
 import type { Context } from '../ports/context'
 import type { Change } from '../ports/repository'
@@ -11,7 +11,7 @@ export type UndoPatch = {
 export const UNDO_WINDOW = 5000
 
 /** The repository sets these on every write. */
-const BOOKKEEPING = ['updatedAt', 'edits']
+const BOOKKEEPING = ['updatedAt', ...Object.keys(noBookkeeping())]
 
 function differingFields<T extends object>(fields: Partial<T>, record: T): Partial<T> {
   const differing = Object.entries(fields).filter(

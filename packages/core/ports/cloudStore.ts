@@ -10,8 +10,11 @@ export type CloudEvent =
 
 /** The device's copy of a key-value store that the system carries between devices, in its own time. */
 export interface CloudStore {
+  /** How many bytes its keys and values may take together. */
+  readonly quota: number
   isSignedIn(): Promise<boolean>
   readAll(): Promise<Record<string, string>>
   write(key: string, value: string): Promise<'written' | 'overQuota'>
+  remove(key: string): Promise<void>
   subscribe(listener: (event: CloudEvent) => void): () => void
 }

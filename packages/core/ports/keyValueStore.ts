@@ -7,3 +7,27 @@ export interface KeyValueStore {
   /** Writes made elsewhere, such as in another browser tab. `null` means any key may differ. */
   onOutsideChange(listener: (key: string | null) => void): () => void
 }
+
+export interface Section extends Omit<KeyValueStore, 'onOutsideChange'> {
+  /** Gives the room of removed values back to the device. */
+  compact(): void
+}
+
+/** The store that a launch reads, and further ones that cost nothing until they are opened. */
+export interface DeviceStorage extends KeyValueStore, Section {
+  /** An outside change to one of its keys is reported as `addressOf(name, key)`. */
+  section(name: string): Section
+  /** How many characters to hold back, so that Done and Delete work when all else is full. */
+  reserveSize: number
+}
+
+export const MAIN = ''
+
+export function addressOf(section: string, key: string): string {
+  return section === MAIN ? key : `@${section}/${key}`
+}
+
+export function splitAddress(address: string): [section: string, key: string] {
+  const slash = address.indexOf('/')
+  return address[0] === '@' ? [address.slice(1, slash), address.slice(slash + 1)] : [MAIN, address]
+}

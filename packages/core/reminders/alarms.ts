@@ -1,3 +1,4 @@
+import { shownTitle } from '../capture/text/linkTitle'
 import { compareText, DAY, iso } from '../model/time'
 import type { Context } from '../ports/context'
 import type { Alarm, Notifier } from '../ports/notifier'
@@ -17,7 +18,7 @@ function nearestAlarms(repository: Repository, now: number): Wanted[] {
     .flatMap(reminder => {
       const thought = repository.get('thought', reminder.thoughtId)
       const fireAt = thought && ringsAt(thought, reminder, now)
-      return fireAt ? { thoughtId: thought.id, fireAt, title: thought.title } : []
+      return fireAt ? { thoughtId: thought.id, fireAt, title: shownTitle(thought) } : []
     })
     .sort((a, b) => compareText(a.fireAt, b.fireAt) || compareText(a.thoughtId, b.thoughtId))
     .slice(0, MOST_PENDING)
@@ -89,6 +90,8 @@ export function affectsAlarms(
   { kind, id, before, after }: Change
 ): boolean {
   if (kind !== 'thought') return kind === 'reminder'
-  const changed = before?.title !== after?.title || before?.status !== after?.status
+  const changed =
+    (before && shownTitle(before)) !== (after && shownTitle(after)) ||
+    before?.status !== after?.status
   return changed && repository.get('reminder', reminderIdFor(id)) !== undefined
 }

@@ -1,4 +1,4 @@
-import type { Reminder, Thought } from '../model/records'
+import { isPurged, type Reminder, type Stored, type Thought } from '../model/records'
 import { UserError } from '../model/userError'
 import { iso } from '../model/time'
 import { asOneAction, type UndoPatch } from '../organize/undo'
@@ -8,6 +8,11 @@ import type { Context } from '../ports/context'
 export function reminderIdFor(thoughtId: string): string {
   const head = (~parseInt(thoughtId.slice(0, 8), 16) >>> 0).toString(16).padStart(8, '0')
   return head + thoughtId.slice(8)
+}
+
+/** A marker no longer names its thought, but deriving the id again gives it back. */
+export function thoughtIdOf(reminder: Stored<'reminder'>): string {
+  return isPurged(reminder) ? reminderIdFor(reminder.id) : reminder.thoughtId
 }
 
 /**

@@ -1,7 +1,37 @@
-import { KINDS, type Kind, type Stored } from '../model/records'
+import { isPurged, KINDS, type Kind, type Records, type Stored } from '../model/records'
 import { toStored } from '../model/validation'
+import { fromFormat1 } from './format1'
 
-const FORMAT_VERSION = 1
+const FORMAT_VERSION = 2
+const PURGED = 'purged'
+
+// A record is a JSON array: the version, then these. Field names would double its size.
+const FIELDS: { [K in Kind]: (keyof Records[K])[] } = {
+  board: ['updatedAt', 'deletedAt', 'name', 'color', 'sortOrder', 'createdAt', 'sameAs'],
+  thought: [
+    'updatedAt',
+    'deletedAt',
+    'title',
+    'note',
+    'link',
+    'boardId',
+    'status',
+    'snoozeUntil',
+    'notNowCount',
+    'lastSurfacedAt',
+    'source',
+    'completedAt',
+    'createdAt',
+    'edits',
+    'stamps',
+    'former',
+    'imported',
+    'tickets',
+    'standing',
+  ],
+  reminder: ['updatedAt', 'deletedAt', 'thoughtId', 'fireAt', 'notificationId', 'state'],
+}
+const MARKER_FIELDS = ['updatedAt', 'edits', 'tickets', 'rank']
 
 export function keyOf(kind: Kind, id: string): string {
   return `${kind}/${id}`
@@ -14,15 +44,36 @@ export function parseKey(key: string): { kind: Kind; id: string } | undefined {
 }
 
 export function encodeRecord(stored: Stored<Kind>): string {
-  return JSON.stringify({ v: FORMAT_VERSION, ...stored })
+  const values = (fields: string[]): unknown[] => fields.map(field => stored[field as 'id'])
+  if (isPurged(stored)) return JSON.stringify([FORMAT_VERSION, PURGED, ...values(MARKER_FIELDS)])
+  const kind = 'title' in stored ? 'thought' : 'name' in stored ? 'board' : 'reminder'
+  return JSON.stringify([FORMAT_VERSION, ...values(FIELDS[kind])])
 }
 
-/** Undefined for a value that is damaged or in a format this release doesn't know. */
-export function decodeRecord<K extends Kind>(kind: K, text: string): Stored<K> | undefined {
+function fromRow<K extends Kind>(kind: K, id: string, row: unknown[]): Stored<K> | undefined {
+  const purged = row[1] === PURGED
+  const value: Record<string, unknown> = { id, purged }
+  const fields = purged ? MARKER_FIELDS : (FIELDS[kind] as string[])
+  fields.forEach((field, index) => (value[field] = row[index + (purged ? 2 : 1)]))
+  return toStored(kind, value)
+}
+
+export function isFormat1(text: string): boolean {
+  return text[0] === '{'
+}
+
+export function decodeRecord<K extends Kind>(
+  kind: K,
+  id: string,
+  text: string
+): Stored<K> | 'damaged' | 'newerFormat' {
   try {
     const value = JSON.parse(text)
-    return value.v === FORMAT_VERSION ? toStored(kind, value) : undefined
+    const version = value[0] ?? value.v
+    if (version > FORMAT_VERSION) return 'newerFormat'
+    if (version === FORMAT_VERSION) return fromRow(kind, id, value) ?? 'damaged'
+    return (version === 1 && value.id === id && fromFormat1(kind, value)) || 'damaged'
   } catch {
-    return undefined
+    return 'damaged'
   }
 }

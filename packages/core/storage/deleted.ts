@@ -1,12 +1,26 @@
-import { isPurged, type Thought } from '../model/records'
-import type { Context } from '../ports/context'
+import { isPurged, type Kind, type Thought } from '../model/records'
+import { markerFor } from '../model/stamps'
+import { inGroups } from '../model/steps'
 import { asOneAction, type UndoPatch } from '../organize/undo'
+import type { Context } from '../ports/context'
+import type { LocalRepository } from '../ports/repository'
+import { reminderIdFor } from '../reminders/reminder'
+
+// Few enough for the reserve, so that any number can be erased from full storage.
+const ERASED_AT_A_TIME = 25
 
 function deletedAmong({ repository }: Context, ids: readonly string[]): Thought[] {
   return ids.flatMap(id => {
     const stored = repository.getStored('thought', id)
     return stored && !isPurged(stored) && stored.deletedAt !== null ? stored : []
   })
+}
+
+/** Cuts a record down to a marker. Deleting a thought left its reminder for Undo; it goes now. */
+export function purge(repository: LocalRepository, kind: Kind, id: string): void {
+  const stored = repository.getStored(kind, id)
+  if (stored && !isPurged(stored)) repository.putVerbatim(kind, markerFor(stored))
+  if (kind === 'thought') purge(repository, 'reminder', reminderIdFor(id))
 }
 
 /** Each thought returns as it was: in its Board, open or finished, with its reminder. */
@@ -20,9 +34,10 @@ export function putBack(context: Context, ids: readonly string[]): UndoPatch[] {
 
 /** Erases deleted thoughts without waiting for their 30 days. It can't be undone. */
 export function deleteNow(context: Context, ids: readonly string[]): void {
-  context.repository.transaction(() => {
-    for (const { id, updatedAt, edits } of deletedAmong(context, ids)) {
-      context.repository.putVerbatim('thought', { id, purged: true, updatedAt, edits })
+  const { repository } = context
+  repository.batch(() => {
+    for (const group of inGroups(deletedAmong(context, ids), ERASED_AT_A_TIME)) {
+      repository.transaction(() => group.forEach(({ id }) => purge(repository, 'thought', id)))
     }
   })
 }

@@ -28,13 +28,17 @@ test('only a change of title, note or link counts as a text edit', () => {
   const saved = capture('Milk')
   const filed = repository.put('thought', { ...saved, status: 'done' })
   const noted = repository.put('thought', { ...filed, note: 'two pints' })
-  expect([saved, filed, noted].map(({ edits }) => edits[repository.deviceId])).toEqual([1, 1, 2])
+  expect([saved, filed, noted].map(({ edits }) => edits[repository.deviceId])).toEqual([
+    undefined,
+    undefined,
+    1,
+  ])
 })
 
 test.each([
   ['damaged', () => '{"v":1,"id":'],
   ['of the wrong shape', thought => JSON.stringify({ v: 1, ...thought, title: 7 })],
-  ['in a newer format', thought => JSON.stringify({ v: 2, ...thought })],
+  ['in a newer format', thought => JSON.stringify({ v: 3, ...thought })],
 ])('a record that is %s is set aside and never overwritten', (_, spoil) => {
   const device = testDevice()
   const [spoiled, sound] = [device.capture('One'), device.capture('Two')]
@@ -79,7 +83,14 @@ test('a tombstone loses its content after 30 days and keeps its id, time and cou
   device.time += 2 * DAY
   device.repository.purgeTombstones()
   device.restart()
-  expect(device.repository.getStored('thought', id)).toEqual({ id, purged: true, updatedAt, edits })
+  expect(device.repository.getStored('thought', id)).toEqual({
+    id,
+    purged: true,
+    updatedAt,
+    edits,
+    tickets: [],
+    rank: `1${updatedAt}`,
+  })
 })
 
 test('a reminder is purged with its thought, and not before', () => {

@@ -1,167 +1,109 @@
 import {
+  isOpen,
   isPurged,
-  KINDS,
-  sameText,
   visible,
   type Kind,
   type Records,
   type Stored,
   type Thought,
 } from '../model/records'
+import { withStamps } from '../model/stamps'
+import { atOnce } from '../model/steps'
+import { iso } from '../model/time'
 import { UserError } from '../model/userError'
-import { DAY, iso } from '../model/time'
 import type { Clock } from '../ports/context'
-import type { KeyValueStore } from '../ports/keyValueStore'
-import type { Change, LocalRepository } from '../ports/repository'
-import { decodeRecord, encodeRecord, keyOf, parseKey } from './codec'
+import type { DeviceStorage } from '../ports/keyValueStore'
+import type { LocalRepository } from '../ports/repository'
+import { reminderIdFor, thoughtIdOf } from '../reminders/reminder'
+import { keyOf } from './codec'
+import { openJournal } from './journal'
+import { openRecordStore } from './recordStore'
+import { HISTORY_SECTIONS } from './sections'
+import { purgeExpired, tidy } from './tidy'
+import { openTransactions } from './transactions'
 
-const TOMBSTONE_LIFE = 30 * DAY
 // Leaves room between two edits for the writes that a merge makes.
 const STAMP_STEP = 10
 
-/** One JSON record per key, read once at launch and then served from memory. */
+/** One record per key. What is open is read at launch, and the rest when it is asked for. */
 export function openRepository(
-  store: KeyValueStore,
+  storage: DeviceStorage,
   now: Clock,
   deviceId: string,
   editorId = (): string => deviceId
 ): LocalRepository {
-  const tables: { [K in Kind]: Map<string, Stored<K>> } = {
-    board: new Map(),
-    thought: new Map(),
-    reminder: new Map(),
-  }
-  const unreadable = new Set<string>()
-  const listeners = new Set<(changes: Change[]) => void>()
-  let pending: Change[] | null = null
-  const replaced = new WeakMap<Change, Stored<Kind> | undefined>()
+  const journal = openJournal(storage)
+  const records = openRecordStore(journal)
+  const { batch, transaction, subscribe, write, announce } = openTransactions(records)
+  journal.onOutsideChange(addresses => announce(records.reread(addresses)))
 
-  function batch<T>(writes: () => T): T {
-    if (pending) return writes()
-    const changes: Change[] = (pending = [])
-    try {
-      return writes()
-    } finally {
-      pending = null
-      if (changes.length > 0) listeners.forEach(listener => listener(changes))
-    }
+  function getStored<K extends Kind>(kind: K, id: string): Stored<K> | undefined {
+    return records.main[kind].get(id) ?? (records.find(kind, id)?.stored as Stored<K> | undefined)
   }
 
-  function remember<K extends Kind>(kind: K, id: string, stored: Stored<K> | undefined): void {
-    const table = tables[kind]
-    const change = { kind, id, before: visible(table.get(id)), after: visible(stored) } as Change
-    if (pending?.push(change)) replaced.set(change, table.get(id))
-    if (stored) table.set(id, stored)
-    else table.delete(id)
+  function listStored<K extends Kind>(kind: K): Stored<K>[] {
+    if (kind !== 'board') atOnce(records.read(HISTORY_SECTIONS))
+    return [...records.main[kind].values(), ...records.archive[kind].values()]
   }
 
-  function read(key: string): void {
-    const place = parseKey(key)
-    if (!place) return
-    const text = store.get(key)
-    const decoded = text === undefined ? undefined : decodeRecord(place.kind, text)
-    const stored = decoded?.id === place.id ? decoded : undefined
-    if (text !== undefined && !stored) unreadable.add(key)
-    else if (unreadable.size > 0) unreadable.delete(key)
-    remember(place.kind, place.id, stored)
-  }
-
-  function putVerbatim<K extends Kind>(kind: K, stored: Stored<K>): void {
-    const key = keyOf(kind, stored.id)
-    if (unreadable.has(key)) throw new UserError('recordUnreadable')
-    store.set(key, encodeRecord(stored))
-    batch(() => remember(kind, stored.id, stored))
-  }
-
-  function transaction(writes: () => void): Change[] {
-    return batch(() => {
-      const [changes, start] = [pending!, pending!.length]
-      try {
-        writes()
-        return changes.slice(start)
-      } catch (error) {
-        for (const change of changes.slice(start).reverse()) rollBack(change)
-        changes.length = start
-        throw error
-      }
+  /** A thought takes its reminder into history, and out again. */
+  function placeThought(stored: Stored<'thought'>, archived: boolean): void {
+    const moves = archived !== (records.find('thought', stored.id)?.archived ?? false)
+    const reminder = moves && records.find('reminder', reminderIdFor(stored.id))
+    transaction(() => {
+      write('thought', { stored, archived })
+      if (reminder) write('reminder', { stored: reminder.stored, archived })
     })
   }
 
-  function rollBack(change: Change): void {
-    const [{ kind, id }, earlier] = [change, replaced.get(change)]
-    if (earlier) store.set(keyOf(kind, id), encodeRecord(earlier))
-    else store.remove(keyOf(kind, id))
-    remember(kind, id, earlier)
-  }
-
-  function countEdit(thought: Thought): Thought['edits'] {
-    const previous = tables.thought.get(thought.id)
-    if (previous && !isPurged(previous) && sameText(previous, thought)) return previous.edits
-    const editor = editorId()
-    return { ...previous?.edits, [editor]: (previous?.edits[editor] ?? 0) + 1 }
+  function putVerbatim(kind: Kind, stored: Stored<Kind>): void {
+    if (kind === 'thought') {
+      const thought = stored as Stored<'thought'>
+      // What was open until now stays where it is, so that Done is one write. Tidying moves it.
+      return placeThought(thought, !isOpen(thought) && !records.main.thought.has(stored.id))
+    }
+    const thought =
+      kind === 'reminder' && records.find('thought', thoughtIdOf(stored as Stored<'reminder'>))
+    write(kind, { stored, archived: thought ? thought.archived : false })
   }
 
   function put<K extends Kind>(kind: K, record: Records[K]): Records[K] {
-    const previous = tables[kind].get(record.id)
+    const previous = getStored(kind, record.id)
+    if (records.unreadable.has(keyOf(kind, record.id))) throw new UserError('recordUnreadable')
     const earliest = previous ? Date.parse(previous.updatedAt) + STAMP_STEP : 0
-    const stamped = { ...record, updatedAt: iso(Math.max(now(), earliest)) }
-    if ('edits' in stamped) stamped.edits = countEdit(stamped)
+    let stamped: Records[Kind] = { ...record, updatedAt: iso(Math.max(now(), earliest)) }
+    if ('stamps' in stamped) {
+      stamped = withStamps(stamped, previous as Stored<'thought'> | undefined, editorId)
+    }
     putVerbatim(kind, stamped)
-    return stamped
+    return stamped as Records[K]
   }
 
-  function purgeTombstones(): void {
-    const cutoff = iso(now() - TOMBSTONE_LIFE)
-    const hasExpired = (record: Records[Kind]): boolean => {
-      if (record.deletedAt !== null && record.deletedAt < cutoff) return true
-      // Deleting a thought leaves its reminder alone, for Undo. They go together here.
-      const thought = 'thoughtId' in record ? tables.thought.get(record.thoughtId) : undefined
-      return thought !== undefined && isPurged(thought)
-    }
-    for (const kind of KINDS) {
-      for (const stored of tables[kind].values()) {
-        if (isPurged(stored) || !hasExpired(stored)) continue
-        const edits = 'edits' in stored ? stored.edits : {}
-        putVerbatim(kind, { id: stored.id, purged: true, updatedAt: stored.updatedAt, edits })
-      }
-    }
-  }
-
-  const knownKeys = (): string[] =>
-    KINDS.flatMap(kind => [...tables[kind].keys()].map(id => keyOf(kind, id)))
-
-  store.keys().forEach(read)
-  store.onOutsideChange(key =>
-    batch(() => new Set(key === null ? [...knownKeys(), ...store.keys()] : [key]).forEach(read))
-  )
-
-  return {
+  const repository: LocalRepository = {
     deviceId,
     editorId,
     list<K extends Kind>(kind: K) {
-      const records: Records[K][] = []
-      tables[kind].forEach(stored => {
-        const record = visible<K>(stored)
-        if (record) records.push(record)
-      })
-      return records
+      const stored = kind === 'thought' ? listStored(kind) : [...records.main[kind].values()]
+      return stored.filter(each => !isPurged(each) && each.deletedAt === null) as Records[K][]
     },
-    get: (kind, id) => visible(tables[kind].get(id)),
+    listOpen: () => [...records.main.thought.values()].filter(isOpen) as Thought[],
+    get: (kind, id) => visible(getStored(kind, id)),
     put,
     softDelete(kind, id) {
-      const record = visible(tables[kind].get(id))
+      const record = visible(getStored(kind, id))
       if (record) put(kind, { ...record, deletedAt: iso(now()) })
     },
-    purgeTombstones: () => batch(purgeTombstones),
-    listStored: kind => [...tables[kind].values()],
-    getStored: (kind, id) => tables[kind].get(id),
+    purgeTombstones: () => batch(() => atOnce(purgeExpired(repository, records, now()))),
+    listStored,
+    getStored,
+    finishedCounts: records.finishedCounts,
+    readAll: () => records.read(HISTORY_SECTIONS),
+    tidy: () => tidy({ repository, storage, journal, records, placeThought }, now()),
     putVerbatim,
     batch,
     transaction,
-    subscribe(listener) {
-      listeners.add(listener)
-      return () => listeners.delete(listener)
-    },
-    unreadableCount: () => unreadable.size,
+    subscribe,
+    unreadableCount: () => records.unreadable.size,
   }
+  return repository
 }

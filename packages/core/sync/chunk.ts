@@ -50,7 +50,12 @@ export function packChunk(entries: readonly Entry[]): string {
       .sort((a, b) => compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id))
     return [rows.filter(row => !isPurged(row)), rows.filter(isPurged)]
       .filter(group => group.length > 0)
-      .map(group => toTable(kind, group))
+      .map(group =>
+        toTable(
+          kind,
+          group.map(row => ({ ...row }))
+        )
+      )
   })
   const packed = btoa(strFromU8(deflateSync(strToU8(JSON.stringify(tables))), true))
   return digest(packed) + packed

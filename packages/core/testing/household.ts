@@ -1,6 +1,7 @@
 import type { Draft } from '../capture/draft'
-import type { Thought } from '../model/records'
+import { KINDS, type Thought } from '../model/records'
 import { revise } from '../organize/undo'
+import { encodeRecord } from '../storage/codec'
 import type { TestDevice } from './device'
 import { fakeCloud, type FakeCloud } from './fakeCloud'
 import { settle, syncedDevice, type SyncedDevice } from './syncedDevice'
@@ -30,5 +31,12 @@ export function textsOn(device: TestDevice): string[] {
   return device.repository
     .list('thought')
     .map(({ title, note }) => (note ? `${title}: ${note}` : title))
+    .sort()
+}
+
+/** Every record as it is stored, history included, in one order. */
+export function recordsOn({ repository }: TestDevice): string[] {
+  return KINDS.flatMap(kind => repository.listStored(kind))
+    .map(stored => stored.id + encodeRecord(stored))
     .sort()
 }

@@ -1,0 +1,100 @@
+import * as v from 'valibot'
+import { UserError } from '../model/userError'
+import { MAIN, splitAddress, type DeviceStorage, type Section } from '../ports/keyValueStore'
+import { withReserve } from './reserve'
+import { readValue } from './storedValue'
+
+const KEY = 'journal'
+
+/** By address. Null removes a value. */
+export type Writes = ReadonlyMap<string, string | null>
+
+/**
+ * Gives storage transactions. Several writes are first stored as one value, which commits them,
+ * and then copied to their keys. Until all are copied, that value overrules the keys.
+ */
+export interface Journal {
+  keys(section: string): string[]
+  get(address: string): string | undefined
+  /** Throws only if nothing was written. `urgent` writes may use the reserve. */
+  commit(writes: Writes, urgent?: boolean): void
+  /** Copies what an earlier commit could not. */
+  catchUp(): void
+  /** Null means that any address may differ. */
+  onOutsideChange(listener: (addresses: string[] | null) => void): void
+}
+
+export function openJournal(storage: DeviceStorage): Journal {
+  const sectionOf = (name: string): Section => (name === MAIN ? storage : storage.section(name))
+  let waiting = read()
+
+  function read(): Writes {
+    if (storage.get(KEY) === undefined) return new Map()
+    return new Map(readValue(storage, KEY, v.array(v.tuple([v.string(), v.nullable(v.string())]))))
+  }
+
+  function write(address: string, value: string | null): void {
+    const [name, key] = splitAddress(address)
+    const section = sectionOf(name)
+    if (value !== null) return section.set(key, value)
+    section.remove(key)
+    // On a phone, removing is a write too, and fails without a word.
+    if (section.get(key) !== undefined) throw new UserError('storageFull')
+  }
+
+  function copyWaiting(): void {
+    try {
+      // Removals first: they make room.
+      waiting.forEach((value, address) => value === null && write(address, value))
+      waiting.forEach((value, address) => value !== null && write(address, value))
+      write(KEY, null)
+      waiting = new Map()
+    } catch {
+      // They are committed all the same, and the next write or launch tries again.
+    }
+  }
+
+  function catchUp(): void {
+    waiting = read()
+    if (waiting.size > 0) copyWaiting()
+  }
+
+  function commit(writes: Writes): void {
+    catchUp()
+    if (waiting.size + writes.size <= 1) return writes.forEach((value, key) => write(key, value))
+    const all = new Map([...waiting, ...writes])
+    storage.set(KEY, JSON.stringify([...all]))
+    waiting = all
+    copyWaiting()
+  }
+
+  return {
+    keys(section) {
+      const uncopied = [...waiting.keys()].map(splitAddress).filter(([name]) => name === section)
+      return sectionOf(section)
+        .keys()
+        .concat(uncopied.map(([, key]) => key))
+    },
+    get(address) {
+      if (waiting.has(address)) return waiting.get(address) ?? undefined
+      const [name, key] = splitAddress(address)
+      return sectionOf(name).get(key)
+    },
+    commit(writes, urgent = false) {
+      try {
+        commit(writes)
+      } catch (error) {
+        if (!urgent) throw error
+        return withReserve(storage, () => commit(writes))
+      }
+      if (urgent && waiting.size > 0) withReserve(storage, catchUp)
+    },
+    catchUp,
+    onOutsideChange(listener) {
+      storage.onOutsideChange(address => {
+        if (address === KEY || address === null) waiting = read()
+        listener(address === null ? null : address === KEY ? [...waiting.keys()] : [address])
+      })
+    },
+  }
+}
