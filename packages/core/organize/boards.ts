@@ -44,7 +44,7 @@ export function initialOf(name: string): string {
   return first?.segment.toUpperCase() ?? ''
 }
 
-const NEWEST_SHOWN = 3
+const NEWEST_SHOWN = 2
 
 /** By Board, how many of these thoughts it holds and the first few of them. */
 export function summarizeBoards(

@@ -22,15 +22,17 @@ const NATIONAL = String.raw`\(?0[1-9]${digits(7, 8)}`
 const NORTH_AMERICAN = String.raw`(?:1[ .-])?(?:\([2-9]\d\d\) ?|[2-9]\d\d[ .-])\d{3}[ .-]\d{4}`
 const PHONE_WORD = String.raw`\b(?:call|ring|text|phone|tel|telephone|mobile|cell|whatsapp)\b`
 const AFTER_PHONE_WORD = String.raw`(?<=${PHONE_WORD}[^\d\n,;]{0,24})[2-9]${digits(6, 8)}`
-const DATE_OR_TIME = [
+// Dates, times, hours of opening and rows of small numbers.
+const OTHER_FIGURES = [
   String.raw`\d\d?([./-])\d\d?\1(?:\d{4}|\d\d(?!\1?\d))`,
   String.raw`\d\d? \d\d? (?:19|20)\d\d\b`,
   String.raw`(?:19|20)\d\d[./-]\d`,
   String.raw`\d\d?[.:/]\d\d?(?![.\d])`,
   String.raw`[0-2]\d[0-5]\d ?[-–] ?[0-2]\d[0-5]\d(?![ -]?\d{3})`,
+  String.raw`(?:\d\d ){5}\d\d\b`,
 ].join('|')
 const PHONE = new RegExp(
-  String.raw`(?<![\p{L}\d#+_]|\p{Sc} ?|\d[.,:/-])(?=[(+\d])(?!${DATE_OR_TIME})` +
+  String.raw`(?<![\p{L}\d#+_]|\p{Sc} ?|\d[.,:/-])(?=[(+\d])(?!${OTHER_FIGURES})` +
     `(?:${INTERNATIONAL}|${NATIONAL}|${NORTH_AMERICAN}|${AFTER_PHONE_WORD})` +
     String.raw`(?![\p{L}\d%]|[.,:]\d\d?\b| ?(?:\p{Sc}|(?:eur|euros?|gbp|usd|pounds|dollars)\b))`,
   'giu'

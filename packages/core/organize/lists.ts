@@ -14,6 +14,8 @@ function withLink({ title, link }: Thought): string {
 
 /** A plain list for another app. Pasted into Quick Capture, it gives these titles and links again. */
 export function asPlainList(thoughts: readonly Thought[]): string {
+  const [only] = thoughts
+  if (thoughts.length === 1 && !countChecklist(only!.note)) return withLink(only!)
   const linesOf = (thought: Thought): string[] => [
     `- ${thought.status === 'done' ? '[x] ' : ''}${withLink(thought)}`,
     ...readChecklist(thought.note).map(item => `  - ${writeChecklist([item])}`),

@@ -24,10 +24,10 @@ test('a reminder due within a day comes first, then the longest unseen, then the
   ).toEqual(['due', 'never', 'seenLastWeek'])
 })
 
-test('a reminder that has rung, or is over a day away, gives no priority', () => {
+test('a reminder that has just rung comes first too, and one over a day away does not', () => {
   expect(
-    shownFrom({ a: {}, rung: { remindAt: inHours(0) }, far: { remindAt: inHours(24.1) }, b: {} })
-  ).toEqual(['a', 'rung', 'far'])
+    shownFrom({ a: {}, b: {}, rung: { remindAt: inHours(0) }, far: { remindAt: inHours(24.1) } })
+  ).toEqual(['rung', 'a', 'b'])
 })
 
 test('done, deleted and snoozed thoughts are left out', () => {
