@@ -33,6 +33,7 @@ export function useThoughtEditor(thought: Thought): ThoughtEditor {
 
   const change = (patch: Partial<EditFields>): void => {
     const next = { ...fields, ...patch }
+    if (next.title === shownTitle(opened)) next.title = opened.title
     const text = attempt(() => textFromFields(next, opened.title), setProblem)
     if (!text) return
     setTyped(next)

@@ -2,13 +2,13 @@ import { radius, roomForText, size, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
 import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Board, Thought } from '@thoughts/core/model/records'
-import { initialOf } from '@thoughts/core/organize/boards'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
-import { themed, usePalette } from '../ui/theme'
+import { themed } from '../ui/theme'
+import { BoardMark } from './BoardMark'
 
 interface Props {
   board: Board
@@ -16,10 +16,9 @@ interface Props {
   newest?: readonly Thought[]
 }
 
-/** The swatches are all of one family, so a tile is also known by its initial and by what it holds. */
-export function BoardTile({ board: { id, name, color }, count = 0, newest }: Props): ReactNode {
+export function BoardTile({ board, count = 0, newest }: Props): ReactNode {
   const styles = useStyles()
-  const palette = usePalette()
+  const { id, name } = board
   const thoughts = t('common.thoughts', { count })
   return (
     <View style={styles.cell}>
@@ -29,21 +28,17 @@ export function BoardTile({ board: { id, name, color }, count = 0, newest }: Pro
         style={styles.tile}
       >
         <View style={styles.top}>
-          <View style={[styles.dot, { backgroundColor: palette[color] }]}>
-            <Text variant="heading" tone="page">
-              {initialOf(name)}
-            </Text>
-          </View>
+          <BoardMark board={board} />
           <Text variant="meta" tone="soft">
             {thoughts}
           </Text>
         </View>
         <Text variant="title">{name}</Text>
-        {newest && (
-          <Text variant="meta" tone="soft" numberOfLines={2}>
-            {newest.map(shownTitle).join(' · ')}
+        {newest?.map(thought => (
+          <Text key={thought.id} variant="meta" tone="soft" numberOfLines={1}>
+            {shownTitle(thought)}
           </Text>
-        )}
+        ))}
       </Tap>
     </View>
   )
@@ -67,12 +62,5 @@ const useStyles = themed(palette => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingBottom: space.sm,
-  },
-  dot: {
-    width: roomForText(size.chip),
-    height: roomForText(size.chip),
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
   },
 }))

@@ -86,8 +86,9 @@ export function BoardChips({
         const on = chooses ? board !== undefined && board.id === value : undefined
         return (
           <Chip
-            // By place, so that a starter and the Board it becomes are one control.
-            key={place}
+            // By place, so that a starter and the Board it becomes are one control. A suggestion is
+            // mounted anew, since only then does it report where it is.
+            key={line && isSuggested ? `suggested ${place}` : place}
             text={name}
             label={t(isSuggested ? 'boards.fileInSuggested' : 'boards.fileIn', { board: name })}
             leading={<Dot tone={board?.color ?? 'outline'} hollow={!board} />}
@@ -116,7 +117,7 @@ export function BoardChips({
       />
     </>
   )
-  if (!line) return <View style={styles.wrap}>{chips}</View>
+  if (!line) return <View style={[styles.wrap, large && styles.airy]}>{chips}</View>
   return (
     <ScrollView
       ref={scroller}
@@ -136,6 +137,7 @@ const LEAD_IN = 220
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  airy: { rowGap: space.xs },
   scroller: { flexGrow: 0, flexShrink: 0 },
   line: { gap: space.sm, paddingHorizontal: gutter },
 })

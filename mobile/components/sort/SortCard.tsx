@@ -25,17 +25,18 @@ export function SortCard({ thought }: { thought: Thought }): ReactNode {
       <FieldScroll contentContainerStyle={styles.area}>
         <View testID="sort-card" role="group" aria-label={shownTitle(thought)} style={styles.card}>
           <TextFields editor={editor} />
-          {link && (
-            <Chip
-              small
-              text={domainOf(link)}
-              label={t('thought.openLink', { domain: domainOf(link) })}
-              leading={<Icon glyph={ExternalLink} size="small" tone="accent" />}
-              onPress={() => openElsewhere(link)}
-              style={styles.link}
-            />
-          )}
-          <ReminderChips small thought={thought} />
+          <ReminderChips small thought={thought}>
+            {link && (
+              <Chip
+                small
+                text={domainOf(link)}
+                label={t('thought.openLink', { domain: domainOf(link) })}
+                leading={<Icon glyph={ExternalLink} size="small" tone="accent" />}
+                onPress={() => openElsewhere(link)}
+                style={styles.link}
+              />
+            )}
+          </ReminderChips>
         </View>
       </FieldScroll>
     </>
@@ -56,5 +57,5 @@ const useStyles = themed(palette => ({
     borderRadius: radius.lg,
     backgroundColor: palette.card,
   },
-  link: { alignSelf: 'flex-start', flexShrink: 1 },
+  link: { flexShrink: 1 },
 }))

@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n'
 import type { SortProgress } from '@thoughts/core/organize/sorting'
 import Leaf from 'lucide-react-native/icons/leaf'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { Text } from '../ui/Text'
@@ -29,14 +29,21 @@ export function SortEnding({ outcomes, onLeave }: Props): ReactNode {
       title={t(isClear ? 'sort.finished' : 'sort.finishedForNow')}
       hint={settled.join(' · ') || (isClear ? t('sort.finishedHint') : undefined)}
     >
-      {remaining.map(line => (
-        <Text key={line} variant="detail" tone="soft" style={styles.line}>
-          {line}
-        </Text>
-      ))}
+      {!isClear && (
+        <View style={styles.remaining}>
+          {remaining.map(line => (
+            <Text key={line} variant="detail" tone="soft" style={styles.line}>
+              {line}
+            </Text>
+          ))}
+        </View>
+      )}
       <Button kind="washed" label={t('sort.leave')} onPress={onLeave} />
     </EmptyState>
   )
 }
 
-const styles = StyleSheet.create({ line: { textAlign: 'center', paddingBottom: space.xs } })
+const styles = StyleSheet.create({
+  remaining: { paddingBottom: space.lg },
+  line: { textAlign: 'center' },
+})

@@ -24,7 +24,7 @@ interface Props {
   groups: ThoughtGroups
   boardId: string | null
   empty: EmptyLook
-  /** A line under the header. */
+  /** A line under the header, for as long as there are current rows. */
   strip?: ReactNode
   /** The header, which Select mode replaces. */
   children: ReactNode
@@ -59,7 +59,7 @@ export function GroupedThoughts({ groups, boardId, empty, strip, children }: Pro
   return (
     <>
       {selecting ? <SelectionHeader shown={selectable} /> : children}
-      {strip}
+      {listed.current.length > 0 && strip}
       <View style={styles.fill}>
         <ThoughtList
           withOffers={inInbox}

@@ -35,7 +35,7 @@ export function MergeSheet({ thoughts, boardId }: Props): ReactNode {
   }
   return (
     <TitledSheet
-      title={t('inbox.merge')}
+      title={t('inbox.mergeHeading')}
       footer={<Button kind="filled" label={t('common.save')} onPress={save} />}
     >
       <Field

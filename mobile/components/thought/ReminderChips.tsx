@@ -4,6 +4,7 @@ import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { changeReminder, takeOfferedTime } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
+import { timedWords } from '@thoughts/core/organize/namedTimes'
 import { ringsAt } from '@thoughts/core/reminders/reminder'
 import { lastRing } from '@thoughts/core/resurface/due'
 import { useDeferredValue, type ReactNode } from 'react'
@@ -14,23 +15,25 @@ import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Message } from '../ui/Message'
 import { useReminder } from './SmallPrint'
 
-/** A thought's reminder, and the times that its words name, counted from when it was captured. */
-export function ReminderChips({
-  thought,
-  small,
-}: {
+interface Props {
   thought: Thought
   small?: boolean
-}): ReactNode {
-  const { id, title, note, createdAt } = thought
+  /** Chips to put first on the same lines. */
+  children?: ReactNode
+}
+
+/** A thought's reminder, and the times that its words name, counted from when it was captured. */
+export function ReminderChips({ thought, small, children }: Props): ReactNode {
+  const { id, createdAt } = thought
   const now = useRecords(state => state.now)
   const reminder = useReminder(thought)
   const ringTime = ringsAt(thought, reminder, now)
   const rang = lastRing(thought, reminder, now)
-  const words = useDeferredValue(`${title}\n${note}`)
+  const words = timedWords(useDeferredValue(thought))
   return (
     <>
       <View style={styles.chips}>
+        {children}
         <ReminderChip small={small} time={ringTime} onChange={time => changeReminder(id, time)} />
         <OfferedTimes
           small={small}

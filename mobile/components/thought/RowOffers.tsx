@@ -1,17 +1,15 @@
 import { gutter, roomForText, space } from '@/constants/scales'
-import { afterPaint } from '@/lib/afterPaint'
 import { t } from '@/lib/i18n'
-import { deviceLocale } from '@/lib/locale'
 import { useRecords } from '@/stores/records'
 import { useSuggestedBoardId } from '@/stores/suggestions'
-import { runCommand, takeOfferedTime } from '@/stores/thoughtCommands'
-import { offerTimes } from '@thoughts/core/capture/times/offeredTime'
+import { runCommand } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
-import { useEffect, useState, type ReactNode } from 'react'
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { OfferedTimes } from '../reminder/OfferedTimes'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
+import { ROW_INDENT } from './rowMetrics'
+import { useRowTimes } from './useRowTimes'
 
 interface Props {
   thought: Thought
@@ -42,44 +40,14 @@ function BoardOffer(props: { id: string; boardId: string; ticked?: boolean }): R
   )
 }
 
-/** For each thought that has been read, its words that name a time ahead, or null. */
-const timedWords = new WeakMap<Thought, string | null>()
-
-/** The title goes first by itself: a part of a message has the other parts' dates in its note. */
-function readTimedWords(thought: Thought): string | null {
-  const { title, note, createdAt } = thought
-  const options = { now: useRecords.getState().now, locale: deviceLocale, writtenAt: createdAt }
-  const candidates = note ? [title, `${title}\n${note}`] : [title]
-  const words = candidates.find(text => offerTimes(text, options).length > 0) ?? null
-  timedWords.set(thought, words)
-  return words
-}
-
-/** Times are read after the row is on screen, and only a row that has one is drawn again. */
-export function SuggestedTimes({
-  thought,
-  ticked,
-  style,
-}: Props & { style: StyleProp<ViewStyle> }): ReactNode {
-  const [words, setWords] = useState(timedWords.get(thought) ?? null)
-  useEffect(
-    () =>
-      afterPaint(() => {
-        const known = timedWords.get(thought)
-        setWords(known === undefined ? readTimedWords(thought) : known)
-      }),
-    [thought]
-  )
-  if (words === null) return null
+export function SuggestedTimes({ thought, ticked }: Props): ReactNode {
+  const chips = useRowTimes(thought)
   return (
-    <View style={[styles.times, style, ticked && styles.resting]}>
-      <OfferedTimes
-        small
-        text={words}
-        writtenAt={thought.createdAt}
-        onPick={fireAt => takeOfferedTime(thought.id, fireAt)}
-      />
-    </View>
+    chips && (
+      <View aria-hidden={ticked} style={[styles.times, ticked && styles.resting]}>
+        {chips}
+      </View>
+    )
   )
 }
 
@@ -91,6 +59,6 @@ const styles = StyleSheet.create({
     marginLeft: -space.sm,
     marginRight: gutter,
   },
-  times: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  times: { width: '100%', paddingLeft: ROW_INDENT, paddingRight: gutter },
   resting: { opacity: 0, pointerEvents: 'none' },
 })

@@ -84,12 +84,6 @@ export function SelectionActions({
         style={styles.more}
         contentContainerStyle={styles.moreContent}
       >
-        {hasDone && !onlyDone && (
-          <Button glyph={reopen.glyph} label={reopen.label} onPress={reopen.run} />
-        )}
-        {active.some(snoozedAt(now)) && (
-          <Button glyph={Sunrise} label={t('thought.bringBack')} onPress={action('bringBack')} />
-        )}
         <Button
           glyph={Copy}
           label={t('inbox.copy')}
@@ -102,6 +96,13 @@ export function SelectionActions({
           disabled={ids.length < 2}
           onPress={() => openSheet(<MergeSheet thoughts={selected} boardId={boardId} />)}
         />
+        {/* Last, so that nothing moves when they come and go. */}
+        {active.some(snoozedAt(now)) && (
+          <Button glyph={Sunrise} label={t('thought.bringBack')} onPress={action('bringBack')} />
+        )}
+        {hasDone && !onlyDone && (
+          <Button glyph={reopen.glyph} label={reopen.label} onPress={reopen.run} />
+        )}
       </ScrollView>
       <ActionBar
         disabled={ids.length === 0}
@@ -118,5 +119,5 @@ const useStyles = themed(palette => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: palette.hairline,
   },
-  moreContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm },
+  moreContent: { paddingHorizontal: space.sm },
 }))

@@ -1,4 +1,4 @@
-import { gutter, roomForText, size, space } from '@/constants/scales'
+import { gutter, roomForText } from '@/constants/scales'
 import { openThought } from '@/hooks/navigation'
 import { lightHaptic } from '@/lib/haptics'
 import { t } from '@/lib/i18n'
@@ -18,6 +18,7 @@ import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
 import { Excerpt, noteExcerpt } from './Excerpt'
+import { ROW_INDENT, ROW_PADDING } from './rowMetrics'
 import { SuggestedBoard, SuggestedTimes } from './RowOffers'
 import { SmallPrint, useReminder } from './SmallPrint'
 import { DONE, NOT_NOW } from './swipeActions'
@@ -124,17 +125,12 @@ export const ThoughtRow = memo(function ThoughtRow({
           </Tap>
         )}
         {offers && <SuggestedBoard thought={thought} ticked={ticked} />}
-        {offers && !reminder && (
-          <SuggestedTimes thought={thought} ticked={ticked} style={styles.times} />
-        )}
+        {offers && !reminder && <SuggestedTimes thought={thought} ticked={ticked} />}
         <View style={styles.rule} />
       </View>
     </Swipeable>
   )
 })
-
-const INDENT = gutter + size.check + space.md
-const PADDING = space.md + space.xs / 2
 
 const useStyles = themed(palette => ({
   row: {
@@ -149,9 +145,9 @@ const useStyles = themed(palette => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: roomForText(200),
-    paddingLeft: INDENT,
+    paddingLeft: ROW_INDENT,
     paddingRight: gutter,
-    paddingVertical: PADDING,
+    paddingVertical: ROW_PADDING,
   },
   deleted: { paddingLeft: gutter },
   pressed: { backgroundColor: palette.card },
@@ -161,15 +157,9 @@ const useStyles = themed(palette => ({
     position: 'absolute',
     top: 0,
     left: 0,
-    width: INDENT,
+    width: ROW_INDENT,
     paddingLeft: gutter,
-    paddingVertical: PADDING,
-  },
-  times: {
-    paddingLeft: INDENT,
-    paddingRight: gutter,
-    marginTop: -PADDING,
-    paddingBottom: space.xs,
+    paddingVertical: ROW_PADDING,
   },
   rule: {
     position: 'absolute',

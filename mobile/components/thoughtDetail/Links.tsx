@@ -10,7 +10,7 @@ import Link from 'lucide-react-native/icons/link'
 import Mail from 'lucide-react-native/icons/mail'
 import Phone from 'lucide-react-native/icons/phone'
 import { useDeferredValue, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native'
 import { openElsewhere } from '../thought/openElsewhere'
 import { Chip } from '../ui/Chip'
 import { Field } from '../ui/Field'
@@ -24,7 +24,9 @@ export function LinkLine({ editor: { fields, change } }: { editor: ThoughtEditor
   return (
     <>
       <View style={styles.line}>
-        <Icon glyph={Link} />
+        <View style={styles.mark}>
+          <Icon glyph={Link} />
+        </View>
         <Field
           variant="detail"
           label={t('thought.link')}
@@ -34,7 +36,7 @@ export function LinkLine({ editor: { fields, change } }: { editor: ThoughtEditor
           autoCorrect={false}
           value={fields.link}
           onChangeText={text => change({ link: text })}
-          style={styles.fill}
+          style={[styles.fill, styles.address]}
         />
         {link && (
           <Chip
@@ -63,7 +65,9 @@ export function ContactLines({ thought }: { thought: Thought }): ReactNode {
       onPress={() => openElsewhere(href)}
       style={styles.line}
     >
-      <Icon glyph={GLYPHS[kind]} tone="accent" />
+      <View style={styles.mark}>
+        <Icon glyph={GLYPHS[kind]} tone="accent" />
+      </View>
       <Text variant="detail" tone="accent" numberOfLines={1} style={styles.fill}>
         {text}
       </Text>
@@ -73,5 +77,8 @@ export function ContactLines({ thought }: { thought: Thought }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  mark: { width: size.check, alignItems: 'center' },
   fill: { flex: 1 },
+  // A browser would cut a long address in the middle of a letter.
+  address: Platform.select({ web: { textOverflow: 'ellipsis' } as TextStyle, default: {} }),
 })
