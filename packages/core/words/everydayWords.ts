@@ -1,5 +1,9 @@
 import { admin } from './topics/admin'
+import { animals } from './topics/animals'
+import { belongings } from './topics/belongings'
 import { children } from './topics/children'
+import { clubs } from './topics/clubs'
+import { community } from './topics/community'
 import { health } from './topics/health'
 import { home } from './topics/home'
 import { leisure } from './topics/leisure'
@@ -8,7 +12,10 @@ import { work } from './topics/work'
 
 // Everyday English by topic, model-written. In the lists, _ joins the words of a phrase.
 // They are large, so nothing that runs at launch may import this module except with `import()`.
-const LISTS = { ...shopping, ...children, ...health, ...home, ...admin, ...work, ...leisure }
+const LISTS = {
+  ...{ ...shopping, ...belongings, ...children, ...clubs, ...health, ...animals },
+  ...{ ...home, ...admin, ...work, ...leisure, ...community },
+}
 
 export type Topic = keyof typeof LISTS
 

@@ -1,6 +1,6 @@
 import { BOARD_KINDS } from './boardKinds'
 import { everydayWords, TOPICS } from './everydayWords'
-import { GRAMMAR_WORDS, TASK_WORDS } from './plainWords'
+import { FILLER_WORDS, GRAMMAR_WORDS, NAMES_LIKE_WORDS, TASK_WORDS } from './plainWords'
 import { oneSlipApart, singular } from './spelling'
 
 /** How much of something each topic makes up, by the topic's place in `TOPICS`. Adds up to 1. */
@@ -17,6 +17,9 @@ export interface Lexicon {
   shopping: readonly number[]
   isGrammar(word: string): boolean
   isTaskWord(word: string): boolean
+  /** These two are for the words of a Board's name. */
+  isFiller(word: string): boolean
+  mayBeName(word: string): boolean
   /** What each sort of Board usually holds. */
   kinds: readonly TopicShares[]
   kindsNamed(words: readonly string[]): readonly TopicShares[] | undefined
@@ -81,6 +84,8 @@ export function* buildLexicon(): Generator<void, Lexicon> {
     shopping: [TOPICS.indexOf('food'), TOPICS.indexOf('householdSupplies')],
     isGrammar: word => grammar.has(word),
     isTaskWord: word => tasks.has(word),
+    isFiller: word => FILLER_WORDS.includes(word),
+    mayBeName: word => NAMES_LIKE_WORDS.includes(word),
     kinds,
     kindsNamed: words => named.get(keyOf(words)),
   }

@@ -21,3 +21,16 @@ export const TASK_WORDS = list(`
   note order organise organize phone pick plan prep print put remember remind reply research
   reschedule return ring schedule see send set sign sort start take talk tell text think try update
   use want wants write`)
+
+/** Children and pets are called these, so a Board named Poppy or Biscuit is not about the thing. */
+export const NAMES_LIKE_WORDS = list(`
+  alexa aria basil bean berry biscuit brownie cherry chip clementine cookie daisy dahlia drew faith
+  fern ginger grant honey iris ivy jasmine jersey kit lily maple mark max miles milo muffin nugget
+  olive oreo paris peanut pepper pickle poppy pumpkin reed rose rosemary sage sonny sydney teddy
+  tia waffle`)
+
+/** In a Board's name these give way to any other word: "Garden jobs" is about the garden. */
+export const FILLER_WORDS = list(`
+  admin bits general idea ideas important inbox jobs later life list lists misc notes odd other
+  plan planning plans prep project projects random reminders someday stuff tasks things todo
+  training urgent waiting`)

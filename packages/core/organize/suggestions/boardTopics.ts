@@ -1,10 +1,17 @@
 import type { Lexicon, TopicShares } from '../../words/lexicon'
-import { cluesOfWords, type Clue } from './clues'
+import type { Clue } from './clues'
+import { isIncidental } from './textWords'
 
 // What is assumed of a Board, counted in thoughts. As real ones are filed, they outweigh it.
 const FROM_ITS_NAME = 10
 const FROM_BOARDS_LIKE_IT = 10
 const ABOUT_ANYTHING = 6
+
+/** A "Kitchen reno" is a reno, and has little to do with cooking. */
+const BEFORE_LAST_WORD = 0.4
+/** How much a name promises that is no known sort of Board, but an everyday word, or not even that. */
+const FROM_VOCABULARY = 0.6
+const FROM_A_GUESS = 0.5
 
 /** The power that favours the topic which most of a text's words share. */
 const AGREEMENT = 2.5
@@ -25,23 +32,35 @@ export function topicsOfText(clues: readonly Clue[]): [topic: number, share: num
   return [...votes].map(([topic, vote]) => [topic, vote ** AGREEMENT / total])
 }
 
-/** What a Board's name promises. All zeros where it says nothing, as with a person's name. */
-export function topicsOfName(words: readonly string[], lexicon: Lexicon): TopicShares {
-  const amounts = new Array<number>(lexicon.topicCount).fill(0)
+function topicsOfWords(words: readonly string[], lexicon: Lexicon): number[] | undefined {
+  let amounts = new Array<number>(lexicon.topicCount).fill(0)
   for (let at = 0; at < words.length; at++) {
     const word = words.slice(at, at + 1)
     const ofPair = at + 1 < words.length ? lexicon.kindsNamed(words.slice(at, at + 2)) : undefined
-    const kinds = ofPair ?? lexicon.kindsNamed(word) ?? []
+    const kinds = ofPair ?? lexicon.kindsNamed(word)
     if (ofPair) at++
-    for (const kind of kinds)
-      kind.forEach((share, topic) => (amounts[topic]! += share / kinds.length))
-    if (kinds.length > 0) continue
-    for (const [topic, share] of topicsOfText(cluesOfWords(word, lexicon))) {
-      amounts[topic]! += share / 2
+    if (kinds) {
+      amounts = amounts.map(
+        (amount, topic) =>
+          amount * BEFORE_LAST_WORD + sum(kinds.map(kind => kind[topic]!)) / kinds.length
+      )
+    } else if (!lexicon.mayBeName(word[0]!)) {
+      const topics = lexicon.topicsOf(word)
+      topics?.forEach(topic => (amounts[topic]! += FROM_VOCABULARY / topics.length))
     }
   }
-  const total = Math.max(1, sum(amounts))
-  return amounts.map(amount => amount / total)
+  const total = sum(amounts)
+  return total > 0 ? amounts.map(amount => amount / Math.max(1, total)) : undefined
+}
+
+/** What a Board's name promises. The shares add up to less than 1 where that is a guess. */
+export function topicsOfName(name: readonly string[], lexicon: Lexicon): TopicShares {
+  const telling = name.filter(word => !lexicon.isFiller(word))
+  const known = topicsOfWords(telling, lexicon) ?? topicsOfWords(name, lexicon)
+  if (known) return known
+  // A word that nobody knows is most often a child's name.
+  const isPlain = telling.every(word => lexicon.isGrammar(word) || isIncidental(word))
+  return lexicon.kindsNamed([isPlain ? 'misc' : 'child'])![0]!.map(share => share * FROM_A_GUESS)
 }
 
 /** The topics that usually come with these: a Board of food soon holds washing powder too. */

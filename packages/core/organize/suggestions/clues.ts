@@ -72,7 +72,7 @@ function clueOfWord(word: string, leads: boolean, lexicon: Lexicon): Clue | unde
   return { key, ...(WORTH_BY_LENGTH[word.length] ?? OTHER_WORD) }
 }
 
-export function cluesOfWords(words: readonly string[], lexicon: Lexicon): Clue[] {
+function cluesOfWords(words: readonly string[], lexicon: Lexicon): Clue[] {
   const clues: Clue[] = []
   let phraseEnd = 0
   words.forEach((word, at) => {

@@ -17,7 +17,7 @@ export interface BoardProfile {
 
 // Scores are log odds. "None of these Boards" is scored too, and has to be beaten.
 // The values were fitted to the tuning households, to be silent rather than wrong.
-const SURE = 0.65
+const SURE = 0.69
 const CLUE_WEIGHT = 1.6
 const NAME_WEIGHT = 4
 const TOPIC_WEIGHT = 0.5
@@ -33,7 +33,7 @@ const MOST_OTHER_WORDS = 4
 const NONE_LIFT = 0.5
 const NONE_AT_FIRST = -0.2
 /** Once Boards have shown what they hold, a shared topic alone is a weaker reason. */
-const NONE_ONCE_SETTLED = { withTopics: 2.45, wordsAlone: 0.4 }
+const NONE_ONCE_SETTLED = { withTopics: 2.25, wordsAlone: 0.3 }
 const SETTLED_SIZE = 30
 /** Added to each Board's size, so that two thoughts don't make a habit. */
 const IMAGINED_THOUGHTS = 5
@@ -86,7 +86,7 @@ export function likeliestBoard(reading: Reading, boards: readonly BoardProfile[]
   const scores = clueScores(reading.clues, boards, meanSize)
 
   const caution = NONE_ONCE_SETTLED[about.length > 0 ? 'withTopics' : 'wordsAlone']
-  scores[boards.length]! += NONE_AT_FIRST + caution * Math.min(1, meanSize / SETTLED_SIZE)
+  scores[boards.length]! += NONE_AT_FIRST + caution * Math.min(1, meanSize / SETTLED_SIZE) ** 2
   boards.forEach((board, place) => {
     const fit = about.reduce((total, [topic, share]) => total + share * board.lift[topic]!, 0)
     scores[place]! +=

@@ -30,7 +30,7 @@ test.each([
   expect(household(FAMILY).boardFor(title)).toBe(board)
 })
 
-test.each(['Shave for Sunday', 'Haircut Sun', 'Collect it Dec 11', 'Vet 10am', 'Rent in December'])(
+test.each(['Shave for Sunday', 'Haircut Sun', 'Tattoo Dec 11', 'Vet 10am', 'Rent in December'])(
   'a shared day, hour or number is no reason to suggest a Board for %j',
   title => {
     const Football = ['Match Sunday 10am', 'Sunday lift', 'Final Sun Dec 11', 'Subs in December']
@@ -131,4 +131,18 @@ test.each([
   ['Renew passport', null],
 ])('on the first day, %j is suggested for %s', (title, board) => {
   expect(household({ Groceries: [], House: [], Kids: [], '🎄': [] }).boardFor(title)).toBe(board)
+})
+
+test.each([
+  [['Kitchen reno', 'Meals'], 'Chicken casserole', 'Meals'],
+  [['Garden jobs', 'Clients'], 'Send the invoice', 'Clients'],
+  [['Puppy training', 'Gym'], 'Leg day', 'Gym'],
+  [['Life admin', 'Garden'], 'Renew passport', 'Life admin'],
+  [['Biscuit', 'Groceries'], 'Bread', 'Groceries'],
+  [['Poppy', 'Garden'], 'Spelling homework', 'Poppy'],
+  [['Poppy', 'Harper'], 'Spelling homework', null],
+  [['Someday', 'Garden'], 'Spelling homework', null],
+  [['Kids', 'Alfie football'], 'Ballet shoes', 'Kids'],
+])('among the empty Boards %j, %j is suggested for %s', (names, title, board) => {
+  expect(household(Object.fromEntries(names.map(name => [name, []]))).boardFor(title)).toBe(board)
 })

@@ -1,40 +1,37 @@
 export const children = {
   school: `
-    school teacher class classroom homework reading reading_log reading_record reading_book book_bag
-    spelling phonics times_table math maths science english history geography french spanish hindi
-    afrikaans biology chemistry physics algebra worksheet workbook textbook exercise_book essay
-    diorama volcano science_fair show_and_tell permission permission_slip consent_form school_trip
-    field_trip excursion incursion residential parents_evening parent_teacher ptm pta pto p&c sgb
-    governor head_teacher headteacher principal school_office counselor senco iep ehcp report_card
+    school teacher class classroom homework reading reading_log reading_record reading_book
+    book_bag spelling phonics times_table math science english history geography french spanish
+    hindi afrikaans biology chemistry physics algebra worksheet workbook textbook exercise_book
+    essay diorama volcano science_fair show_and_tell permission permission_slip consent_form
+    school_trip field_trip excursion incursion residential parents_evening parent_teacher ptm pta
+    pto p&c sgb governor head_teacher principal school_office counselor senco iep ehcp report_card
     school_report term half_term semester inset_day pupil_free_day pupil student grade year_group
-    reception kindergarten primary secondary elementary middle_school high_school sixth_form uniform
-    blazer school_shoe jumper pe pe_kit gym_kit plimsoll name_label name_tag backpack schoolbag
-    rucksack lunchbox lunch_box packed_lunch tiffin water_bottle lunch_money dinner_money
-    school_dinner canteen tuckshop tuck_shop cafeteria parentpay parentmail classdojo seesaw arbor
-    google_classroom school_fee tuition tutor kumon school_bus school_run carpool drop_off pickup
-    assembly nativity school_play concert sports_day athletics_carnival world_book_day book_week
-    book_fair bake_sale cake_sale fete school_fair raffle fundraiser sponsor_form non_uniform mufti
-    civvies spirit_week picture_day school_photo yearbook newsletter absence sick_note attendance
-    detention lost_property enrol enroll enrolment admission open_day catchment exam revision revise
-    mock gcse a_level sats naplan hsc vce matric cbse icse eleven_plus unit_test annual_day
-    timetable pencil pencil_case crayon felt_tip glue_stick eraser ruler sharpener calculator
-    protractor geometry_box chart_paper flashcard recorder library_book costume prom graduation
-    back_to_school after_school breakfast_club mrs miss homeroom form_tutor teaching_assistant
-    class_rep room_parent class_list class_party class_photo class_teacher teacher_gift school_app
-    school_bag school_supply school_lunch school_holiday school_disco school_camp school_place
-    school_nurse school_council school_diary school_uniform term_date parent_portal parent_evening
-    meet_the_teacher curriculum curriculum_night orientation transition_day open_evening
-    entrance_exam grammar_school bursary scholarship prospectus transcript transfer_certificate
-    marksheet hall_ticket admit_card board_exam pre_board past_paper practice_paper study_guide sat
-    psat gpa midterm finals coaching olympiad spelling_bee spelling_list spelling_test sight_word
-    tricky_word word_list handwriting cursive comprehension literacy numeracy fraction
-    multiplication division geometry arithmetic number_bond mathletics reading_eggs tt_rockstars
-    sparx ixl khan_academy home_reader reader reading_diary book_report home_learning
-    holiday_homework assignment oral debate recitation elocution evs sst sanskrit isizulu german
-    pshe stem robotics scrapbook junk_modelling shoebox class_bear harvest_festival easter_bonnet
-    christmas_jumper_day red_nose_day children_in_need pyjama_day crazy_hair_day dress_up_day
-    free_dress harmony_day heritage_day swimming_carnival fun_run walkathon readathon prize_giving
-    prizegiving speech_day leavers homecoming matric_dance tombola scholastic box_top booklist
+    reception kindergarten primary secondary elementary middle_school high_school uniform blazer
+    school_shoe jumper pe pe_kit gym_kit plimsoll name_label name_tag backpack schoolbag rucksack
+    lunchbox packed_lunch tiffin water_bottle lunch_money dinner_money school_dinner canteen
+    tuckshop cafeteria parentpay parentmail classdojo seesaw arbor google_classroom school_fee
+    tuition tutor kumon school_bus school_run carpool drop_off pickup assembly nativity
+    school_play concert sports_day athletics_carnival world_book_day book_week book_fair bake_sale
+    cake_sale fete school_fair raffle fundraiser sponsor_form non_uniform mufti civvies
+    spirit_week picture_day school_photo yearbook newsletter absence sick_note attendance
+    detention lost_property enrol enroll enrolment admission open_day catchment naplan cbse icse
+    unit_test annual_day timetable pencil pencil_case crayon felt_tip glue_stick eraser ruler
+    sharpener calculator protractor geometry_box chart_paper flashcard recorder library_book
+    costume graduation back_to_school after_school breakfast_club mrs miss homeroom form_tutor
+    teaching_assistant class_rep room_parent class_list class_party class_photo class_teacher
+    teacher_gift school_app school_supply school_lunch school_holiday school_disco school_camp
+    school_place school_nurse school_council school_diary school_uniform term_date parent_portal
+    parent_evening meet_the_teacher curriculum curriculum_night orientation transition_day
+    open_evening grammar_school transfer_certificate marksheet coaching olympiad spelling_bee
+    spelling_list spelling_test sight_word tricky_word word_list handwriting cursive comprehension
+    literacy numeracy fraction multiplication division geometry arithmetic number_bond mathletics
+    reading_eggs tt_rockstars sparx ixl khan_academy home_reader reader reading_diary book_report
+    home_learning holiday_homework assignment oral debate recitation elocution evs sst sanskrit
+    isizulu german pshe stem robotics scrapbook junk_modelling shoebox class_bear harvest_festival
+    easter_bonnet christmas_jumper_day red_nose_day children_in_need pyjama_day crazy_hair_day
+    dress_up_day free_dress harmony_day heritage_day swimming_carnival fun_run walkathon readathon
+    prize_giving speech_day leavers homecoming matric_dance tombola scholastic box_top booklist
     book_cover contact_paper pinafore polo_shirt gingham_dress summer_dress book_pack library_bag
     art_smock swimming_kit sports_kit house_shirt locker chromebook homework_diary coloured_pencil
     composition_book index_card bus_pass lunch_order lunch_account hot_lunch school_meal
@@ -42,76 +39,72 @@ export const children = {
     early_dismissal early_pickup late_slip snow_day teacher_workday absence_note emergency_contact
     medical_form trip_money progress_report parentsquare schoology powerschool infinite_campus
     skoolbag flexischools qkr tapestry satchel ofsted eyfs ks1 ks2 504_plan dyslexia
-    learning_support homeschool pre_k prefect year_1 year_2 year_3 year_4 year_5 year_6 year_7 ms mr
-    sir maam madam teacher_meeting hw homework_club sight_words school_tour school_concert
-    school_gate school_email school_website school_form school_money school_trousers school_jumper
+    learning_support homeschool pre_k prefect year_1 year_2 year_3 year_4 year_5 year_6 year_7 ms
+    mr sir maam madam teacher_meeting hw homework_club school_tour school_concert school_gate
+    school_email school_website school_form school_money school_trousers school_jumper
     school_shirt school_hat school_dress school_sock kinder kindy grade_1 grade_2 grade_3 grade_4
-    grade_5 grade_6 grade_7 first_grade second_grade third_grade year_8 year_9 year_10 year_11 p1 p2
-    p3 p4 p5 p6 p7 junior_infants senior_infants early_release half_day pd_day pa_day pro_d
+    grade_5 grade_6 grade_7 first_grade second_grade third_grade year_8 year_9 year_10 year_11 p1
+    p2 p3 p4 p5 p6 p7 junior_infants senior_infants early_release half_day pd_day pa_day pro_d
     curriculum_day in_service staff_development_day teacher_only_day lost_and_found gold_coin
     pizza_day pizza_lunch indoor_shoe hot_lunch_order agenda_book chaperone parent_helper
     parent_volunteer room_mom class_mum class_whatsapp class_gift class_trip class_assembly
     class_snack classmate teacher_appreciation compass seqta sentral aladdin schoolcloud
-    school_gateway sims classcharts class_dojo purple_mash numbots rockstars bug_club reading_level
-    book_band guided_reading spellings dictation tables sums long_division algebra_test
-    social_studies history_project science_project art_project model_volcano egypt roman viking
-    tudor solar_system worksheet_due topic_homework mental_maths psle o_level junior_cert
-    leaving_cert ncea sace waec kcse remedial enrichment gifted cca co_curricular parents_night
+    school_gateway sims classcharts purple_mash numbots rockstars bug_club reading_level book_band
+    guided_reading dictation tables sums long_division algebra_test social_studies history_project
+    science_project art_project model_volcano egypt roman viking tudor solar_system worksheet_due
+    topic_homework mental_maths remedial enrichment gifted cca co_curricular parents_night
     open_house back_to_school_night sports_uniform pe_bag pe_shoes daps gym_shoes lunch_bag
     drink_bottle name_tape iron_on_label uniform_shop second_hand_uniform donation_day odd_socks
     own_clothes comic_relief pudsey anzac_assembly 100th_day valentines_for_class carol_service
-    harvest end_of_term start_of_term last_day_of_school first_day_of_school school_closed no_school
-    school_admission school_application school_registration trip_form trip_payment consent
-    photo_order photo_consent headphones_for_class head_lice nit`,
-  study: `
-    study course college university uni lecture lecturer professor seminar tutorial module
-    assignment coursework dissertation thesis essay exam revise revision note citation bibliography
-    reference research chapter syllabus degree diploma certificate scholarship bursary ucas fafsa
-    student_loan campus dorm learn learning practice vocabulary grammar duolingo udemy coursera cpd
-    webinar ielts jee neet`,
+    harvest end_of_term start_of_term last_day_of_school first_day_of_school school_closed
+    no_school school_admission school_application school_registration trip_form trip_payment
+    consent photo_order photo_consent headphones_for_class head_lice nit exam revision revise slip
+    sign_slip reply_slip excursion_note permission_note school_note note_for_teacher
+    homework_journal reading_group reading_minutes math_facts multiplication_facts parents_eve
+    teacher_conference conferences grandparents_day residential_trip cake_stall school_raffle
+    school_cardigan lost_jumper lost_cardigan school_tie poster_board trifold project_board
+    book_rental voluntary_contribution school_contribution stationery_list supply_list aide
+    teacher_aide sna sen_review speech_assessment ed_psych school_disco_ticket hat_day civvies_day
+    bus_form spelling_words tingxie`,
   childcare: `
     baby toddler kid child childcare nursery daycare creche preschool kindy playgroup playschool
-    childminder nanny au_pair babysitter sitter babysit ayah aftercare nappy diaper pull_up pampers
-    huggies wipe baby_wipe nappy_cream sudocrem formula aptamil bottle teat steriliser dummy
-    pacifier bib muslin sippy_cup weaning baby_food pouch high_chair pram pushchair buggy stroller
-    cot crib bassinet car_seat booster_seat sling baby_monitor stair_gate babygrow onesie potty
-    potty_training teething nap bedtime bath_time health_visitor midwife antenatal maternity
-    breast_pump newborn playdate sleepover soft_play playground toy teddy lego sticker reward_chart
-    pocket_money tooth_fairy spare_clothes funded_hours kids children son daughter boys girls twins
-    little_one key_worker keyworker settling_in nursery_fee daycare_fee childcare_subsidy ccs ecce
-    child_care infant tummy_time sleep_regression sleep_sack sleeping_suit sleepsuit swaddle
-    white_noise night_feed breastfeeding lactation solids puree_pouch teether rattle play_mat
-    playpen bouncer baby_carrier changing_mat changing_bag diaper_bag nappy_bag travel_cot portacot
-    moses_basket baby_gate baby_class baby_sensory rhyme_time story_time storytime toddler_group
-    mothers_group red_book plunket growth_chart milestone_check toilet_training night_light
-    bedtime_story screen_time roblox minecraft pokemon barbie bluey peppa paw_patrol play_doh
-    playdough slime scooter balance_bike chore_chart allowance wobbly_tooth outgrown grown_out
-    too_small next_size play_date teen teenager tween`,
-  kidsClubsSport: `
-    club sport practice training lesson match game fixture tournament league team coach referee
-    umpire season registration kit jersey football soccer footy rugby cricket netball hockey
-    basketball baseball softball t_ball little_league volleyball lacrosse tennis badminton afl
-    auskick nippers athletics little_athletics cross_country swim swimming swim_lesson gala goggle
-    swim_cap gymnastics leotard ballet dance tap_shoe recital cheer karate judo taekwondo grading
-    skating horse_riding pony boot cleat shin_pad shin_guard mouthguard gumshield helmet bat racket
-    racquet ball scout cub beaver brownies guides rainbows badge cadet drama choir band orchestra
-    rehearsal piano violin guitar drum flute clarinet cello music_lesson chess holiday_club
-    summer_camp extramural snack_duty lift_share tryout medal trophy spond teamsnap kids_club
-    after_school_club match_fee match_day away_game home_game semi_final playoff training_kit
-    football_boot footy_boot gum_shield goalie_glove batting_glove mitt hockey_stick cricket_bat
-    tutu ballet_shoe dance_class dance_show eisteddfod gi jiu_jitsu boxing fencing climbing rowing
-    sailing surfing diving water_polo table_tennis swim_meet swim_team swim_school squad
-    half_time_orange team_photo girl_scout boy_scout cub_camp woggle duke_of_edinburgh dofe
-    youth_club art_class coding_club stagecoach audition sheet_music abrsm music_exam saxophone
-    trumpet keyboard bharatanatyam kathak abacus subs hurling camogie gaa gaelic feis irish_dancing
-    highland_dancing tin_whistle ringette curling figure_skating skate skate_sharpening ice_time
-    rink arena pitch oval field_hockey flag_football touch_football softball_glove wrestling archery
-    trampolining parkour cheerleading acro hip_hop jazz_class musical_theatre drama_club lego_club
-    chess_club swimming_lesson swim_class swimming_bag swim_nappy piano_lesson piano_practice
-    violin_lesson guitar_lesson reed rosin viola trombone tabla carnatic music_practice
-    dance_recital dance_costume competition comp regionals nationals carnival scrimmage warm_up
-    kickoff_time team_snack snack_parent team_fee club_fee signups sign_ups rec_league travel_team
-    under_8s u7 u8 u9 u10 u11 u12 u13 u14 u15 belt_test belt_exam dojo sensei scouts joeys sparks
-    pack_meeting jamboree camp_registration day_camp football_kit goalkeeper goalie
-    oranges_for_half_time`,
+    childminder nanny au_pair babysitter sitter babysit ayah aftercare nappy diaper pull_up
+    pampers huggies wipe baby_wipe nappy_cream sudocrem formula aptamil bottle teat steriliser
+    dummy pacifier bib muslin sippy_cup weaning baby_food pouch high_chair pram pushchair buggy
+    stroller cot crib bassinet car_seat booster_seat sling baby_monitor stair_gate babygrow onesie
+    potty potty_training teething nap bedtime bath_time health_visitor midwife antenatal maternity
+    breast_pump newborn playdate sleepover soft_play playground toy teddy lego sticker
+    reward_chart pocket_money tooth_fairy spare_clothes funded_hours children son daughter boys
+    girls twins little_one key_worker settling_in nursery_fee daycare_fee childcare_subsidy ccs
+    ecce infant tummy_time sleep_regression sleep_sack sleeping_suit sleepsuit swaddle white_noise
+    night_feed breastfeeding lactation solids puree_pouch teether rattle play_mat playpen bouncer
+    baby_carrier changing_mat changing_bag diaper_bag nappy_bag travel_cot portacot moses_basket
+    baby_gate baby_class baby_sensory rhyme_time story_time toddler_group mothers_group red_book
+    plunket growth_chart milestone_check toilet_training night_light bedtime_story screen_time
+    roblox minecraft pokemon barbie bluey peppa paw_patrol play_doh playdough slime scooter
+    balance_bike chore_chart allowance wobbly_tooth outgrown grown_out too_small next_size teen
+    teenager tween weigh_in well_baby baby_check month_check month_appt month_appointment
+    year_check year_checkup month_shots month_vaccines pediatrician paediatrician phn
+    maternal_health pump pump_parts pumping expressed_milk breast_milk milk_bags nipple
+    nipple_cream nursing_bra nursing_pads latch tongue_tie colic gripe_water burp burp_cloth
+    cradle_cap nappy_rash diaper_rash diaper_cream diaper_pail purees baby_led finger_food
+    wake_window sleep_training night_weaning crawling baby_proof toddler_bed bed_rail snoo bumbo
+    jumperoo baby_bath baby_book baby_clothes baby_names baby_swim earlyon drop_in mat_leave
+    maternity_leave parental_leave paternity register_birth hospital_bag birth_plan doula
+    nct_class anomaly_scan due_date postpartum postnatal daycare_tour daycare_waitlist nursery_bag
+    extra_clothes change_of_clothes lovey comforter_toy training_pants kohanga
+    kindergarten_enrolment`,
+  exams: `
+    exam revision revise mock gcse a_level hsc vce matric eleven_plus entrance_exam hall_ticket
+    admit_card board_exam pre_board past_paper practice_paper study_guide psat gpa midterm finals
+    o_level junior_cert leaving_cert ncea sace waec kcse psle sixth_form prom prospectus
+    transcript scholarship bursary mock_exam prelim trials exam_timetable exam_fee exam_paper
+    exam_entry study_timetable study_plan study_leave evening_study revision_guide revision_card
+    flashcard grinds tutor tuition coaching_class oral aural practical coursework nea
+    predicted_grade results_day remark resit cao ucas common_app personal_statement college_essay
+    college_tour college_visit campus_tour open_day recommendation_letter rec_letter fafsa susi
+    nsfas atar uac qtac jamb sat_prep act_prep sat_score ap_exam ap ib guidance_counsellor
+    guidance_counselor careers_advisor work_experience subject_choice options_evening
+    accommodation digs halls student_finance biology chemistry physics maths higher_level
+    calculator debs formal assessment_book`,
 }
