@@ -1,10 +1,15 @@
-import { newId } from '@/lib/newId'
 import { deviceLocale } from '@/lib/locale'
+import { newId } from '@/lib/newId'
 import { speech } from '@/lib/voice/speech'
-import { startDictation, type Dictation } from '@thoughts/core/capture/voice/dictation'
+import { currentReader } from '@/stores/captureCommands'
 import type { Draft } from '@thoughts/core/capture/draft'
-import { withSpokenPhrases } from '@thoughts/core/capture/voice/spoken'
-import { useEffect, useEffectEvent, useState } from 'react'
+import {
+  startDictation,
+  type Dictation,
+  type Microphone,
+} from '@thoughts/core/capture/voice/dictation'
+import { withPhrases } from '@thoughts/core/capture/voice/exactWords'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 
 interface Handlers {
@@ -13,41 +18,60 @@ interface Handlers {
   onEnd(problem: Dictation['problem']): void
 }
 
-/** Listens for as long as the component is mounted, adding to the draft as it was at the start. */
-export function useDictation(draft: Draft, { onDraft, onEnd }: Handlers): Dictation {
-  const [typed] = useState(draft)
-  const [dictation, setDictation] = useState<Dictation>({
-    status: 'starting',
-    phrases: [],
-    level: 0,
-    problem: null,
-  })
-  const keep = useEffectEvent((phrases: string[]) =>
-    onDraft(withSpokenPhrases(typed, phrases, newId))
-  )
+const STARTING: Dictation = { status: 'starting', phrases: [], level: 0, problem: null }
+
+// Its word lists are large, so it loads while the user speaks.
+const loadRequests = (): Promise<typeof import('@thoughts/core/capture/voice/spoken')> =>
+  import('@thoughts/core/capture/voice/spoken')
+
+/** Listens for as long as the component is mounted, adding to `typed`, which must not change. */
+export function useDictation(
+  typed: Draft,
+  { onDraft, onEnd }: Handlers
+): Dictation & { stop(): void } {
+  const [dictation, setDictation] = useState(STARTING)
+  const microphone = useRef<Microphone>(null)
+  const keep = useEffectEvent(onDraft)
   const end = useEffectEvent(onEnd)
 
   useEffect(() => {
-    let kept: string[] | undefined
+    let last = STARTING
     let leaving = false
-    let listening = false
-    const session = startDictation(speech, deviceLocale, state => {
+    let understand: ((phrases: string[]) => Draft) | undefined
+    // Should it fail to load, the words stay just as they were heard.
+    const loaded = loadRequests().then(
+      ({ withSpokenRequests }) => {
+        understand = phrases => withSpokenRequests(typed, phrases, currentReader())
+      },
+      () => {}
+    )
+    const finish = ({ phrases, problem }: Dictation): void => {
       if (leaving) return
-      listening = state.status === 'listening'
+      if (understand && phrases.length > 0) keep(understand(phrases))
+      end(problem)
+    }
+    const started = startDictation(speech, deviceLocale, state => {
+      if (leaving) return
+      const hasNewWords = state.phrases !== last.phrases && state.phrases.length > 0
+      last = state
       setDictation(state)
-      if (state.phrases !== kept && state.phrases.length > 0) keep((kept = state.phrases))
-      if (state.status === 'stopped') end(state.problem)
+      if (hasNewWords) keep(withPhrases(typed, state.phrases, newId))
+      if (state.status !== 'stopped') return
+      if (state.phrases.length > 0) void loaded.then(() => finish(state))
+      else finish(state)
     })
+    microphone.current = started
     // Android's permission prompt also sends the app to the background, before any listening.
     const background = AppState.addEventListener('change', state => {
-      if (state === 'background' && listening) session.stop()
+      // Timers don't run in the background, so nothing could end a wait for the last words.
+      if (state === 'background' && last.status !== 'starting') started.abort()
     })
     return () => {
       leaving = true
       background.remove()
-      session.stop()
+      started.abort()
     }
-  }, [])
+  }, [typed])
 
-  return dictation
+  return { ...dictation, stop: () => microphone.current?.stop() }
 }

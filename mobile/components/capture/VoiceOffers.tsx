@@ -1,27 +1,63 @@
-import type { Draft } from '@thoughts/core/capture/draft'
 import { t } from '@/lib/i18n'
+import { newId } from '@/lib/newId'
+import { currentReader } from '@/stores/captureCommands'
+import type { Draft } from '@thoughts/core/capture/draft'
+import { countParts } from '@thoughts/core/capture/split'
+import { spokenOf, withExactWords, withSpokenParts } from '@thoughts/core/capture/voice/exactWords'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
+import { OfferedTime } from '../reminder/OfferedTimes'
 import { Chip } from '../ui/Chip'
 import { Icon } from '../ui/Icon'
-import type { spokenSchema } from '@thoughts/core/capture/voice/spokenSchema'
-import type { InferOutput } from 'valibot'
+import { Text } from '../ui/Text'
 
 interface Props {
-  draft: Draft & { spoken?: InferOutput<typeof spokenSchema> }
+  draft: Draft
   onDraft(draft: Draft): void
 }
 
-/** The way back from what was made of the spoken words to the words themselves. */
-export function VoiceOffers({ draft: { spoken, ...draft }, onDraft }: Props): ReactNode {
+/** What else the spoken words may have meant, and the way back to the words themselves. */
+export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
+  const spoken = spokenOf(draft)
+  if (!spoken) return null
+  const { parts, times, once, isReworded } = spoken
+  // Where the recognizer wrote commas, the sheet offers the split itself.
+  const canSplit = parts.length > 1 && countParts(draft, currentReader()) < 2
+  const split = t('capture.split', { count: parts.length })
+  const isAsSaid = draft.remindAt !== null && times.includes(draft.remindAt)
+  const otherTimes = isAsSaid ? times.filter(time => time !== draft.remindAt) : []
   return (
-    spoken && (
-      <Chip
-        text={t('voice.exactWords')}
-        label={t('voice.exactWords')}
-        leading={<Icon glyph={Undo2} size="small" />}
-        onPress={() => onDraft({ ...draft, ...spoken, rows: null })}
-      />
-    )
+    <>
+      {once && (isAsSaid || draft.rows) && (
+        <Text variant="label" tone="soft">
+          {t('voice.once')}
+        </Text>
+      )}
+      {otherTimes.map(fireAt => (
+        <OfferedTime
+          key={fireAt}
+          offer={{ fireAt }}
+          onPick={remindAt => onDraft({ ...draft, remindAt })}
+        />
+      ))}
+      {canSplit && (
+        <Chip
+          outlined
+          text={split}
+          label={split}
+          leading={<Icon glyph={ListChecks} size="small" tone="accent" />}
+          onPress={() => onDraft(withSpokenParts(draft, currentReader()))}
+        />
+      )}
+      {isReworded && (
+        <Chip
+          text={t('voice.exactWords')}
+          label={t('voice.exactWords')}
+          leading={<Icon glyph={Undo2} size="small" />}
+          onPress={() => onDraft(withExactWords(draft, newId))}
+        />
+      )}
+    </>
   )
 }

@@ -2,10 +2,12 @@ import { duration } from '@/constants/motion'
 import { gutter, radius, size, space } from '@/constants/scales'
 import { useDictation } from '@/hooks/useDictation'
 import { t } from '@/lib/i18n'
+import { deviceLocale } from '@/lib/locale'
 import type { Dictation } from '@thoughts/core/capture/voice/dictation'
 import type { Draft } from '@thoughts/core/capture/draft'
+import { wordsIn } from '@thoughts/core/capture/voice/exactWords'
 import Mic from 'lucide-react-native/icons/mic'
-import { useRef, type ReactNode } from 'react'
+import { useRef, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { settingsAction } from '../shell/settingsAction'
@@ -26,7 +28,9 @@ const MIC_SIZE = size.plus + space.lg
 export function VoicePanel({ draft, onDraft, onEnd }: Props): ReactNode {
   const styles = useStyles()
   const scroller = useRef<ScrollView>(null)
-  const { status, phrases, level } = useDictation(draft, { onDraft, onEnd })
+  const [typed] = useState(draft)
+  const { status, phrases, level, stop } = useDictation(typed, { onDraft, onEnd })
+  const earlier = wordsIn(typed)
   const swell = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(1 + level / 2, { duration: duration.press }) }],
   }))
@@ -37,6 +41,7 @@ export function VoicePanel({ draft, onDraft, onEnd }: Props): ReactNode {
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.words}
       >
+        {!!earlier && <Text tone="soft">{earlier}</Text>}
         <View role="log" aria-label={t('voice.transcript')}>
           {phrases.map((phrase, place) => (
             <Text key={place} variant="entry">
@@ -45,10 +50,15 @@ export function VoicePanel({ draft, onDraft, onEnd }: Props): ReactNode {
           ))}
         </View>
         <Text variant="detail" tone="soft">
-          {t(status === 'starting' ? 'voice.starting' : 'voice.listening')}
+          {t(`voice.${status === 'stopped' ? 'stopping' : status}`)}
         </Text>
+        {!earlier && phrases.length === 0 && deviceLocale.startsWith('en') && (
+          <Text variant="detail" tone="soft">
+            {t('voice.examples')}
+          </Text>
+        )}
       </ScrollView>
-      <Tap label={t('voice.stop')} onPress={() => onEnd(null)} style={styles.stop}>
+      <Tap label={t('voice.stop')} onPress={stop} style={styles.stop}>
         <View>
           <Animated.View style={[styles.halo, swell]} />
           <View style={styles.mic}>

@@ -29,6 +29,26 @@ function wordingOf({ fireAt, once, needsTime }: TimeOffer, now: number): string 
   return t(once ? 'reminder.offerOnce' : 'reminder.offer', { time: formatMoment(fireAt, now) })
 }
 
+type ChipProps = Pick<Props, 'small' | 'onPick'> & { offer: TimeOffer }
+
+export function OfferedTime({ offer, small, onPick }: ChipProps): ReactNode {
+  const wording = useRecords(({ now }) => wordingOf(offer, now))
+  const askForTime = (): void =>
+    openSheet(
+      <ReminderSheet time={null} day={offer.fireAt} onChange={time => time && onPick(time)} />
+    )
+  return (
+    <Chip
+      outlined
+      small={small}
+      text={wording}
+      label={wording}
+      leading={<Icon glyph={Bell} size="small" tone="accent" />}
+      onPress={offer.needsTime ? askForTime : () => onPick(offer.fireAt)}
+    />
+  )
+}
+
 /** The dashed "Remind me …" chips for the times that a text names. The parent lays them out. */
 export function OfferedTimes({ text, writtenAt, current = null, small, onPick }: Props): ReactNode {
   const now = useRecords(state => state.now)
@@ -44,25 +64,5 @@ export function OfferedTimes({ text, writtenAt, current = null, small, onPick }:
   return read(text)
     .filter(({ fireAt }) => !known.includes(fireAt))
     .slice(0, small ? MOST_IN_A_ROW : undefined)
-    .map(offer => (
-      <Chip
-        key={offer.fireAt}
-        outlined
-        small={small}
-        text={wordingOf(offer, now)}
-        label={wordingOf(offer, now)}
-        leading={<Icon glyph={Bell} size="small" tone="accent" />}
-        onPress={() =>
-          offer.needsTime
-            ? openSheet(
-                <ReminderSheet
-                  time={null}
-                  day={offer.fireAt}
-                  onChange={time => time && onPick(time)}
-                />
-              )
-            : onPick(offer.fireAt)
-        }
-      />
-    ))
+    .map(offer => <OfferedTime key={offer.fireAt} offer={offer} small={small} onPick={onPick} />)
 }

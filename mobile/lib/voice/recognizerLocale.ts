@@ -1,4 +1,5 @@
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
+import { Platform } from 'react-native'
 
 export interface RecognizerLocale {
   lang: string
@@ -31,12 +32,13 @@ function closest(listed: string[], locale: string): string | undefined {
 /** Null if the recognizer doesn't know the language. */
 export async function recognizerLocale(locale: string): Promise<RecognizerLocale | null> {
   const listed = await recognizer.getSupportedLocales({}).catch(() => null)
-  // Android lists nothing before version 13 or without an on-device model: that means unknown.
-  if (!listed?.locales.length) {
-    return recognizer.isRecognitionAvailable() ? { lang: locale, onDevice: false } : null
-  }
   // iOS calls every locale installed, and itself uses the network for those that aren't.
-  const installed = closest(listed.installedLocales, locale)
-  const lang = installed ?? closest(listed.locales, locale)
-  return lang ? { lang, onDevice: installed !== undefined } : null
+  const installed = closest(listed?.installedLocales ?? [], locale)
+  const lang = installed ?? closest(listed?.locales ?? [], locale)
+  if (lang) return { lang, onDevice: installed !== undefined }
+  // Android lists only its on-device recognizer's languages, and none before version 13.
+  const isListWhole = Platform.OS === 'ios' && listed?.locales.length
+  return !isListWhole && recognizer.isRecognitionAvailable()
+    ? { lang: locale, onDevice: false }
+    : null
 }

@@ -11,6 +11,7 @@ jest.mock(
 jest.mock('expo-speech-recognition/build/ExpoSpeechRecognitionModule', () => ({
   ExpoSpeechRecognitionModule: Object.assign(new globalThis.expo.EventEmitter(), {
     start: jest.fn(),
+    stop: jest.fn(),
     abort: jest.fn(),
     getSupportedLocales: jest.fn(),
     isRecognitionAvailable: jest.fn(),
@@ -32,29 +33,39 @@ const say = (transcript: string, isFinal = false) =>
   })
 function fail(error: string) {
   emit('error', { error, message: 'from the system' })
+  tearDown()
+}
+function tearDown() {
+  emit('audioend', { uri: null })
   emit('end')
+}
+function open() {
+  const order = isIos ? ['start', 'audiostart'] : ['audiostart', 'start']
+  order.forEach(name => emit(name, name === 'start' ? null : { uri: null }))
 }
 
 async function dictate(locale = 'en-GB') {
   let state: Dictation
-  const { stop } = startDictation(speech, locale, next => (state = next))
+  const microphone = startDictation(speech, locale, next => (state = next))
   await settle()
-  return { stop, state: () => state }
+  return { ...microphone, state: () => state }
 }
 
 beforeEach(() => {
   jest.useFakeTimers()
-  speech.stop()
+  speech.abort()
   jest.clearAllTimers()
   jest.clearAllMocks()
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(isIos ? '18.0' : 34)
   mockRequest.mockResolvedValue('granted')
+  // Both modules answer every abort in this way, whether or not they were listening.
+  native.abort.mockImplementation(() => void setTimeout(() => fail('aborted')))
   native.isRecognitionAvailable.mockReturnValue(true)
   native.getSupportedLocales.mockResolvedValue({ locales: LOCALES, installedLocales: LOCALES })
 })
 
 test('it asks permission, listens on the device, and gives the microphone and the audio back', async () => {
-  const { stop, state } = await dictate()
+  const { abort, state } = await dictate()
   expect(mockRequest.mock.calls.flat()).toEqual(
     isIos
       ? ['ios.permission.MICROPHONE', 'ios.permission.SPEECH_RECOGNITION']
@@ -72,16 +83,89 @@ test('it asks permission, listens on the device, and gives the microphone and th
   say(' call')
   say(' Call the vet', true)
   say('', true)
-  expect(stop().phrases).toEqual(['Buy stamps', 'Call the vet'])
+  expect(abort().phrases).toEqual(['Buy stamps', 'Call the vet'])
   expect(native.abort).toHaveBeenCalledTimes(1)
-  fail('aborted')
+  await settle()
   expect(native.setAudioSessionActiveIOS).toHaveBeenCalledTimes(isIos ? 1 : 0)
+})
+
+const WHOLE = 'Pick up Sam at half past three'
+
+// What follows `stop` in ExpoSpeechRecognizer.swift and in ExpoSpeechService.kt.
+const AFTER_STOP = isIos
+  ? {
+      'iOS 17 sends one final': () => say(WHOLE, true),
+      'iOS 18 sends a final, then an empty one': () => (say(WHOLE, true), say('', true)),
+      'iOS 18 sends a final twice': () => (say(WHOLE, true), say(` ${WHOLE}`, true)),
+      'an interim, then no match': () => (say(WHOLE), emit('nomatch')),
+      'an interim, then error 1110': () => (say(WHOLE), emit('error', { error: 'no-speech' })),
+    }
+  : {
+      'the last segment': () => (emit('speechend'), say(WHOLE, true)),
+      'a partial, then an empty segment': () => (say(WHOLE), emit('nomatch')),
+      'a partial, then ERROR_NO_MATCH': () => {
+        say(WHOLE)
+        emit('nomatch')
+        emit('error', { error: 'no-speech', code: 7 })
+      },
+      'a partial, then ERROR_CLIENT': () => (
+        say(WHOLE),
+        emit('error', { error: 'client', code: 5 })
+      ),
+    }
+
+test.each(Object.entries(AFTER_STOP))('Stop keeps the last words: %s', async (_, answer) => {
+  const { stop, state } = await dictate()
+  open()
+  emit('speechstart')
+  say('Pick up Sam at')
+  stop()
+  await settle(300)
+  expect([native.stop.mock.calls.length, native.abort.mock.calls.length]).toEqual([1, 0])
+  answer()
+  tearDown()
+  expect(state()).toMatchObject({ status: 'stopped', phrases: [WHOLE], problem: null })
+  await settle(2000)
+  expect(native.start).toHaveBeenCalledTimes(1)
+  expect(native.setAudioSessionActiveIOS.mock.calls.length > 0).toBe(isIos)
+})
+
+test('a recognizer that never answers Stop is aborted after a second', async () => {
+  const { stop, state } = await dictate()
+  open()
+  say('milk')
+  stop()
+  await settle(1000)
+  expect(state()).toMatchObject({ status: 'stopped', phrases: ['milk'], problem: null })
+  expect(native.abort).toHaveBeenCalledTimes(1)
+})
+
+test('a start that throws is a problem, and the next try works', async () => {
+  native.start.mockImplementationOnce(() => {
+    throw new Error('from the system')
+  })
+  expect((await dictate()).state()).toMatchObject({ status: 'stopped', problem: 'failed' })
+  await settle(10)
+  const { state } = await dictate()
+  open()
+  say('milk')
+  expect(state()).toMatchObject({ status: 'listening', phrases: ['milk'] })
+})
+
+test('a language that is not listed is left to the system’s recognizer on Android', async () => {
+  expect(await speech.isSupported('cy-GB')).toBe(!isIos)
+  const { state } = await dictate('cy-GB')
+  expect(native.start.mock.calls.flat()).toMatchObject(
+    isIos ? [] : [{ lang: 'cy-GB', requiresOnDeviceRecognition: false }]
+  )
+  if (!isIos) fail('language-not-supported')
+  expect(state().problem).toBe('language')
 })
 
 test("the last run's late events don't reach the next", async () => {
   const first = await dictate()
   emit('start')
-  first.stop()
+  first.abort()
   const second = await dictate()
   say('old words', true)
   fail('aborted')
@@ -143,7 +227,7 @@ test('a missing on-device model falls back once; failing again means dictation i
 test('with no list of locales and no continuous mode, as on Android 12, it restarts at each pause', async () => {
   if (!isIos) jest.spyOn(Platform, 'Version', 'get').mockReturnValue(31)
   native.getSupportedLocales.mockResolvedValue({ locales: [], installedLocales: [] })
-  const { stop } = await dictate('pl-PL')
+  const { abort } = await dictate('pl-PL')
   for (const word of ['mleko', 'chleb']) {
     expect(lastOptions()).toMatchObject({
       lang: 'pl-PL',
@@ -155,7 +239,7 @@ test('with no list of locales and no continuous mode, as on Android 12, it resta
     emit('end')
     await settle(500)
   }
-  expect(stop().phrases).toEqual(['mleko', 'chleb'])
+  expect(abort().phrases).toEqual(['mleko', 'chleb'])
 })
 
 test.each([
@@ -169,10 +253,12 @@ test.each([
 })
 
 test('support follows the list of locales, or without one whether there is a recognizer', async () => {
+  native.isRecognitionAvailable.mockReturnValue(false)
   expect([await speech.isSupported('en-DE'), await speech.isSupported('cy-GB')]).toEqual([
     true,
     false,
   ])
+  native.isRecognitionAvailable.mockReturnValue(true)
   native.getSupportedLocales.mockRejectedValue(new Error('error_14'))
   expect(await speech.isSupported('cy-GB')).toBe(true)
   native.isRecognitionAvailable.mockReturnValue(false)

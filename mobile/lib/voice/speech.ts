@@ -1,5 +1,8 @@
 import type { Speech, SpeechEvent, SpeechProblem } from '@thoughts/core/ports/speech'
-import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition'
+import {
+  ExpoSpeechRecognitionModule as recognizer,
+  type ExpoSpeechRecognitionOptions,
+} from 'expo-speech-recognition'
 import { Platform } from 'react-native'
 import { PERMISSIONS, request } from 'react-native-permissions'
 import { recognizerLocale, type RecognizerLocale } from './recognizerLocale'
@@ -25,23 +28,20 @@ const LOUDEST = 10
 
 let current: Run | undefined
 
-function stop(): void {
+function abort(): void {
   const wasStarted = current?.locale
   current = undefined
-  // Unlike `stop`, this doesn't hold on for a last result that may never come.
   if (wasStarted) recognizer.abort()
 }
 
 function end(run: Run, problem: SpeechProblem | null): void {
   if (run !== current) return
-  stop()
+  abort()
   run.onEvent({ type: 'end', problem })
 }
 
-function listen(run: Run, locale: RecognizerLocale): void {
-  if (run !== current) return
-  Object.assign(run, { locale, isListening: false })
-  recognizer.start({
+function optionsFor(locale: RecognizerLocale): ExpoSpeechRecognitionOptions {
+  return {
     lang: locale.lang,
     requiresOnDeviceRecognition: locale.onDevice,
     interimResults: true,
@@ -50,7 +50,17 @@ function listen(run: Run, locale: RecognizerLocale): void {
     continuous: Platform.OS !== 'android' || Platform.Version >= 33,
     iosTaskHint: 'dictation',
     volumeChangeEventOptions: { enabled: true, intervalMillis: 100 },
-  })
+  }
+}
+
+function listen(run: Run, locale: RecognizerLocale): void {
+  if (run !== current) return
+  Object.assign(run, { locale, isListening: false })
+  try {
+    recognizer.start(optionsFor(locale))
+  } catch {
+    end(run, 'failed')
+  }
 }
 
 async function begin(run: Run, wanted: string): Promise<void> {
@@ -61,7 +71,7 @@ async function begin(run: Run, wanted: string): Promise<void> {
   }
   const locale = await recognizerLocale(wanted)
   if (locale) listen(run, locale)
-  else end(run, 'failed')
+  else end(run, 'language')
 }
 
 recognizer.addListener('start', () => {
@@ -110,10 +120,14 @@ function letOtherAudioResume(): void {
 export const speech: Speech = {
   isSupported: async locale => (await recognizerLocale(locale)) !== null,
   start(locale, onEvent) {
-    stop()
+    abort()
     const run = { onEvent }
     current = run
     begin(run, locale).catch(() => end(run, 'failed'))
   },
-  stop,
+  stop() {
+    if (current?.isListening) recognizer.stop()
+    else if (current) end(current, null)
+  },
+  abort,
 }

@@ -8,6 +8,9 @@ class Recognizer extends EventTarget {
     recognizer = this
     this.isOn = true
   }
+  stop() {
+    this.isOn = false
+  }
   abort() {
     this.isOn = false
     this.send('error', { error: 'aborted' })
@@ -15,9 +18,11 @@ class Recognizer extends EventTarget {
   send(type: string, details = {}) {
     this.dispatchEvent(Object.assign(new Event(type), details))
   }
-  hear(...results: [transcript: string, isFinal: boolean][]) {
+  hear(...results: [transcript: string, isFinal: boolean, confidence?: number][]) {
     this.send('result', {
-      results: results.map(([transcript, isFinal]) => Object.assign([{ transcript }], { isFinal })),
+      results: results.map(([transcript, isFinal, confidence]) =>
+        Object.assign([{ transcript, confidence }], { isFinal })
+      ),
     })
   }
 }
@@ -48,8 +53,22 @@ test('an error ends the run once and releases the microphone', () => {
   expect(recognizer.isOn).toBe(false)
 })
 
-test('nothing follows a stop', () => {
+test('the last words follow a stop', () => {
   speech.stop()
+  expect(recognizer.isOn).toBe(false)
+  recognizer.hear(['at three', true])
+  recognizer.send('end')
+  expect(events()).toMatchObject([{ text: 'at three' }, { type: 'end', problem: null }])
+})
+
+test('on Android, a final with no confidence is still growing', () => {
+  Reflect.set(window, 'navigator', { userAgent: 'Mozilla/5.0 (Linux; Android 14) Chrome' })
+  recognizer.hear(['buy', true, 0], ['buy stamps', true, 0], ['buy stamps', true, 0.9])
+  expect(events().map(({ isFinal }) => isFinal)).toEqual([false, false, true])
+})
+
+test('nothing follows an abort', () => {
+  speech.abort()
   recognizer.hear(['late', true])
   expect([events(), recognizer.isOn]).toEqual([[], false])
 })

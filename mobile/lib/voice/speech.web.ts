@@ -9,6 +9,7 @@ interface BrowserRecognizer extends EventTarget {
   continuous: boolean
   interimResults: boolean
   start(): void
+  stop(): void
   abort(): void
 }
 
@@ -20,18 +21,23 @@ function recognizerClass(): (new () => BrowserRecognizer) | undefined {
 // from the microphone, which phones' browsers won't share with the recognizer.
 const SPEAKING_LEVEL = 0.6
 
-let release: (() => void) | undefined
+let current: { recognizer: BrowserRecognizer; subscription: AbortController } | undefined
 
-function stop(): void {
-  release?.()
-  release = undefined
+function abort(): void {
+  current?.subscription.abort()
+  current?.recognizer.abort()
+  current = undefined
 }
+
+/** Chrome on Android calls every growing result final, and gives those no confidence. */
+const isStillGrowing = (result: SpeechRecognitionResult): boolean =>
+  result[0]?.confidence === 0 && /Android/.test(navigator.userAgent)
 
 export const speech: Speech = {
   // Browsers don't list their languages.
   isSupported: async () => recognizerClass() !== undefined,
   start(lang, onEvent) {
-    stop()
+    abort()
     const Recognizer = recognizerClass()
     if (!Recognizer) return onEvent({ type: 'end', problem: 'failed' })
     const recognizer = Object.assign(new Recognizer(), {
@@ -40,14 +46,11 @@ export const speech: Speech = {
       interimResults: true,
     })
     const subscription = new AbortController()
-    release = () => {
-      subscription.abort()
-      recognizer.abort()
-    }
+    current = { recognizer, subscription }
     const on = <Details>(type: string, listener: (event: Details) => void): void =>
       recognizer.addEventListener(type, listener as EventListener, { signal: subscription.signal })
     const end = (problem: SpeechProblem | null): void => {
-      stop()
+      abort()
       onEvent({ type: 'end', problem })
     }
 
@@ -59,7 +62,7 @@ export const speech: Speech = {
         const text = result[0]?.transcript ?? ''
         if (result.isFinal) {
           finals++
-          onEvent({ type: 'transcript', text, isFinal: true })
+          onEvent({ type: 'transcript', text, isFinal: !isStillGrowing(result) })
         } else interim += text
       }
       if (interim) onEvent({ type: 'transcript', text: interim, isFinal: false })
@@ -70,5 +73,6 @@ export const speech: Speech = {
     on('end', () => end(null))
     recognizer.start()
   },
-  stop,
+  stop: () => current?.recognizer.stop(),
+  abort,
 }

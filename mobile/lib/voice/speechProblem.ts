@@ -4,6 +4,7 @@ import type { SpeechProblem } from '@thoughts/core/ports/speech'
 const PROBLEMS: Record<string, SpeechProblem> = {
   'not-allowed': 'denied',
   'service-not-allowed': 'dictationOff',
+  'language-not-supported': 'language',
   'no-speech': 'silence',
   'speech-timeout': 'silence',
   network: 'network',

@@ -1,5 +1,5 @@
 export type SpeechProblem =
-  'denied' | 'dictationOff' | 'silence' | 'network' | 'interrupted' | 'failed'
+  'denied' | 'dictationOff' | 'language' | 'silence' | 'network' | 'interrupted' | 'failed'
 
 export type SpeechEvent =
   | { type: 'listening' }
@@ -7,13 +7,15 @@ export type SpeechEvent =
   | { type: 'transcript'; text: string; isFinal: boolean }
   /** From 0 to 1. */
   | { type: 'level'; level: number }
-  /** The recognizer gave up by itself and has released the microphone. Nothing follows. */
+  /** The recognizer is done and has released the microphone. Nothing follows. */
   | { type: 'end'; problem: SpeechProblem | null }
 
 export interface Speech {
   isSupported(locale: string): Promise<boolean>
-  /** Asks for permission, then listens. Never throws: a failure arrives as an `end` event. */
+  /** Asks for permission, then listens. A failure may be thrown, or arrive as an `end` event. */
   start(locale: string, onEvent: (event: SpeechEvent) => void): void
-  /** Releases the microphone, even while still starting. No event follows. */
+  /** Asks for the words that were said but not yet reported. `end` should follow, and may not. */
   stop(): void
+  /** Releases the microphone, even while still starting. No event follows. */
+  abort(): void
 }

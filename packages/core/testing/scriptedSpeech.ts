@@ -3,7 +3,8 @@ import type { Speech, SpeechEvent } from '../ports/speech'
 export interface ScriptedSpeech extends Speech {
   holdsMicrophone: boolean
   starts: number
-  /** Reaches the last listener even after a stop, as a late event from a recognizer might. */
+  stops: number
+  /** Reaches the last listener even after an abort, as a late event from a recognizer might. */
   emit(event: SpeechEvent): void
   interim(text: string): void
   final(text: string): void
@@ -14,6 +15,7 @@ export function scriptedSpeech(locales: readonly string[] = ['en-GB']): Scripted
   const speech: ScriptedSpeech = {
     holdsMicrophone: false,
     starts: 0,
+    stops: 0,
     isSupported: async locale => locales.includes(locale),
     start(_locale, onEvent) {
       listener = onEvent
@@ -21,6 +23,9 @@ export function scriptedSpeech(locales: readonly string[] = ['en-GB']): Scripted
       speech.starts++
     },
     stop() {
+      speech.stops++
+    },
+    abort() {
       speech.holdsMicrophone = false
     },
     emit(event) {

@@ -9,13 +9,13 @@ const wait = (ms: number) => jest.advanceTimersByTime(ms)
 
 function begin(speech = scriptedSpeech()) {
   const states: Dictation[] = []
-  const { stop } = startDictation(speech, 'en-GB', state => states.push(state))
-  return { speech, stop, states, latest: () => states.at(-1)! }
+  const { stop, abort } = startDictation(speech, 'en-GB', state => states.push(state))
+  return { speech, stop, abort, states, latest: () => states.at(-1)! }
 }
 
 /** A number waits, a text ending in `|` is final, `end` ends the run, and the rest is interim. */
 function phrasesAfter(script: (string | number)[]): string[] {
-  const { speech, stop } = begin()
+  const { speech, abort } = begin()
   speech.emit({ type: 'listening' })
   for (const step of script) {
     if (typeof step === 'number') wait(step)
@@ -23,7 +23,7 @@ function phrasesAfter(script: (string | number)[]): string[] {
     else if (step.endsWith('|')) speech.final(step.slice(0, -1))
     else speech.interim(step)
   }
-  return stop().phrases
+  return abort().phrases
 }
 
 test.each<[string, (string | number)[], string[]]>([
@@ -66,11 +66,13 @@ test.each<[string, (string | number)[], string[]]>([
     ['milk|', 'eggs', 'eggs|', 'milk eggs|'],
     ['milk', 'eggs'],
   ],
+  ['finals that begin alike', ['milk|', 'milk chocolate|'], ['milk', 'milk chocolate']],
   [
-    'growing finals',
-    ['buy|', 'buy stamps|', 3000, 'buy stamps call|', 'buy stamps call the vet|'],
-    ['buy stamps', 'call the vet'],
+    'fresh starts on words that are nearly the same',
+    ['peas', 2000, 'pears', 2000, 'rice', 2000, 'ice'],
+    ['peas', 'pears', 'rice', 'ice'],
   ],
+  ['a fresh start on another word after a breath', ['peas', 900, 'milk'], ['peas', 'milk']],
   ['the same thing said twice', ['milk', 'milk|', 2000, 'milk', 'milk|'], ['milk', 'milk']],
   [
     'a phrase that begins with the one before',
@@ -119,10 +121,10 @@ test('no word is lost or doubled, whichever way the recognizer treats a pause', 
   fc.assert(property, { seed: 5, numRuns: 500 })
 })
 
-test('with no further event, Stop is immediate, keeps the words and allows a new start', () => {
+test('an abort is immediate, keeps the words and allows a new start', () => {
   const first = begin()
   first.speech.interim('collect the parcel')
-  expect(first.stop()).toEqual({
+  expect(first.abort()).toEqual({
     status: 'stopped',
     phrases: ['collect the parcel'],
     level: 0,
@@ -133,11 +135,60 @@ test('with no further event, Stop is immediate, keeps the words and allows a new
   expect(first.latest().phrases).toEqual(['collect the parcel'])
 
   const second = begin(first.speech)
-  first.stop()
+  first.abort()
   second.speech.interim('milk')
   expect(second.speech.holdsMicrophone).toBe(true)
   expect(second.latest()).toMatchObject({ status: 'listening', phrases: ['milk'] })
   expect(first.states.filter(state => state.status === 'stopped')).toHaveLength(1)
+})
+
+describe('Stop, while only part of a sentence has arrived,', () => {
+  function stopEarly() {
+    const dictation = begin()
+    dictation.speech.interim('pick up Sam at')
+    dictation.stop()
+    dictation.stop()
+    wait(400)
+    expect([dictation.latest().status, dictation.speech.stops]).toEqual(['stopping', 1])
+    return dictation
+  }
+
+  test('waits for the rest', () => {
+    const { speech, latest } = stopEarly()
+    speech.final('pick up Sam at half past three')
+    speech.emit({ type: 'end', problem: null })
+    expect(latest()).toMatchObject({
+      status: 'stopped',
+      phrases: ['pick up Sam at half past three'],
+    })
+  })
+
+  test('waits a second at most', () => {
+    const { speech, latest } = stopEarly()
+    speech.interim('pick up Sam at three')
+    wait(600)
+    expect(latest()).toMatchObject({ status: 'stopped', phrases: ['pick up Sam at three'] })
+    expect(speech.holdsMicrophone).toBe(false)
+  })
+
+  test('takes an error for the end, and does not start again', () => {
+    const { speech, latest } = stopEarly()
+    speech.emit({ type: 'end', problem: 'failed' })
+    wait(5000)
+    expect(latest()).toMatchObject({ phrases: ['pick up Sam at'], problem: null })
+    expect(speech.starts).toBe(1)
+  })
+})
+
+test('a recognizer that throws at the start is a problem, and the next try works', () => {
+  const speech = scriptedSpeech()
+  jest.spyOn(speech, 'start').mockImplementationOnce(() => {
+    throw new Error('InvalidStateError')
+  })
+  expect(begin(speech).latest()).toMatchObject({ status: 'stopped', problem: 'failed' })
+  const { latest } = begin(speech)
+  speech.interim('milk')
+  expect(latest()).toMatchObject({ status: 'listening', phrases: ['milk'] })
 })
 
 test('it waits for the permission prompt however long that takes, then shows the level', () => {

@@ -2,7 +2,7 @@ import type { Speech, SpeechEvent, SpeechProblem } from '../../ports/speech'
 import { hear, NOTHING_HEARD } from './transcript'
 
 export interface Dictation {
-  status: 'starting' | 'listening' | 'stopped'
+  status: 'starting' | 'listening' | 'stopping' | 'stopped'
   /** The finished ones, then the one in progress. */
   phrases: string[]
   /** From 0 to 1. */
@@ -10,6 +10,15 @@ export interface Dictation {
   problem: SpeechProblem | null
 }
 
+export interface Microphone {
+  /** Waits a moment for the last words. */
+  stop(): void
+  /** Keeps only the words that have arrived. */
+  abort(): Dictation
+}
+
+/** A recognizer's words trail the voice, so Stop is often tapped before the last have come. */
+const LAST_WORDS_MS = 1000
 /** Long enough to look in the fridge. */
 const SILENCE_MS = 15_000
 /** Android answers "busy" to a start that comes straight after an end. */
@@ -25,9 +34,9 @@ export function startDictation(
   speech: Speech,
   locale: string,
   onChange: (state: Dictation) => void
-): { stop(): Dictation } {
+): Microphone {
   let state: Dictation = { status: 'starting', phrases: [], level: 0, problem: null }
-  let silenceTimer: ReturnType<typeof setTimeout> | undefined
+  let endTimer: ReturnType<typeof setTimeout> | undefined
   let restartTimer: ReturnType<typeof setTimeout> | undefined
   let shortRuns = 0
 
@@ -38,27 +47,39 @@ export function startDictation(
 
   function finish(problem: SpeechProblem | null): Dictation {
     if (state.status === 'stopped') return state
-    clearTimeout(silenceTimer)
+    clearTimeout(endTimer)
     clearTimeout(restartTimer)
-    speech.stop()
+    speech.abort()
     update({ status: 'stopped', level: 0, problem })
     return state
   }
 
   function awaitWords(): void {
-    clearTimeout(silenceTimer)
-    silenceTimer = setTimeout(() => finish(state.phrases.length ? null : 'silence'), SILENCE_MS)
+    clearTimeout(endTimer)
+    endTimer = setTimeout(() => finish(state.phrases.length ? null : 'silence'), SILENCE_MS)
+  }
+
+  function stop(): void {
+    if (state.status === 'stopping') return
+    if (state.status !== 'listening' || restartTimer) return void finish(null)
+    clearTimeout(endTimer)
+    endTimer = setTimeout(() => finish(null), LAST_WORDS_MS)
+    update({ status: 'stopping', level: 0 })
+    speech.stop()
   }
 
   function listen(): void {
     const earlier = state.phrases
     const startedAt = Date.now()
     let transcript = NOTHING_HEARD
+    restartTimer = undefined
 
     function onEnd(problem: SpeechProblem | null): void {
       const wasShort = !transcript.phrases.length && Date.now() - startedAt < SHORT_RUN_MS
       shortRuns = wasShort ? shortRuns + 1 : 0
-      if ((problem && problem !== 'silence') || shortRuns >= MAX_SHORT_RUNS) {
+      // Recognizers answer a stop with errors of all kinds when no words were left.
+      if (state.status === 'stopping') finish(null)
+      else if ((problem && problem !== 'silence') || shortRuns >= MAX_SHORT_RUNS) {
         finish(problem ?? 'failed')
       } else {
         restartTimer = setTimeout(listen, RESTART_MS)
@@ -66,24 +87,35 @@ export function startDictation(
       }
     }
 
-    speech.start(locale, (event: SpeechEvent) => {
+    function onWords(text: string, isFinal: boolean): void {
+      const { changedAt } = transcript
+      transcript = hear(transcript, text, isFinal, Date.now())
+      const phrases = [...earlier, ...transcript.phrases]
+      if (state.status === 'stopping') return update({ phrases })
+      if (transcript.changedAt !== changedAt || state.status === 'starting') awaitWords()
+      update({ status: 'listening', phrases })
+    }
+
+    function onEvent(event: SpeechEvent): void {
       if (state.status === 'stopped') return
       if (event.type === 'end') onEnd(event.problem)
       else if (event.type === 'level') update({ level: event.level })
-      else if (event.type === 'transcript') {
-        const { changedAt } = transcript
-        transcript = hear(transcript, event.text, event.isFinal, Date.now())
-        if (transcript.changedAt !== changedAt || state.status === 'starting') awaitWords()
-        update({ status: 'listening', phrases: [...earlier, ...transcript.phrases] })
-      } else if (state.status === 'starting') {
+      else if (event.type === 'transcript') onWords(event.text, event.isFinal)
+      else if (state.status === 'starting') {
         // Not sooner: the permission prompt may stay open for any time.
         awaitWords()
         update({ status: 'listening' })
       }
-    })
+    }
+
+    try {
+      speech.start(locale, onEvent)
+    } catch {
+      finish('failed')
+    }
   }
 
   onChange(state)
   listen()
-  return { stop: () => finish(null) }
+  return { stop, abort: () => finish(null) }
 }

@@ -21,6 +21,7 @@ const PAUSE_MS = 1500
 const BREATH_MS = 700
 /** The share of letters that a recognizer may change and still mean the same words. */
 const REVISION = 0.3
+const UNLIKE = 0.7
 
 /**
  * After a pause, some recognizers close the utterance, some start afresh without saying so, and
@@ -36,7 +37,7 @@ export function hear(before: Transcript, heard: string, isFinal: boolean, now: n
     : startOfInterim(before, text, quietFor)
   const restated = before.phrases.slice(utteranceStart)
   // A final that adds a last word is late, not new.
-  const keepsLastBreak = quietFor >= PAUSE_MS && (!isFinal || before.isFinal)
+  const keepsLastBreak = quietFor >= PAUSE_MS && !isFinal
   const phrases = [
     ...before.phrases.slice(0, utteranceStart),
     ...splitAfter(text, keepsLastBreak ? restated : restated.slice(0, -1)),
@@ -61,10 +62,12 @@ function startOfInterim(before: Transcript, text: string, quietFor: number): num
   const utterance = phrases.slice(utteranceStart)
   const [had, has] = [lettersOf(utterance.join('')).length, lettersOf(text).length]
   const [hadWords, hasWords] = [utterance.join(' ').split(' ').length, text.split(' ').length]
+  // One word that is nearly the last is another item: "peas", then "pears".
+  const revision = hadWords > 1 ? REVISION : 0
   const isAfresh =
     quietFor >= PAUSE_MS
-      ? (hasWords < hadWords && has < had) || !startsWith(text, utterance, REVISION)
-      : quietFor >= BREATH_MS && has < had / 2
+      ? (hasWords < hadWords && has < had) || !startsWith(text, utterance, revision)
+      : quietFor >= BREATH_MS && (has < had / 2 || !startsWith(text, utterance, UNLIKE))
   return isAfresh ? phrases.length : utteranceStart
 }
 
@@ -74,10 +77,9 @@ function startOfFinal({ phrases, utteranceStart, isFinal }: Transcript, text: st
     utteranceStart > 0 &&
     alignWithStart(phrases.join(' '), text).changes < earlierLetters * REVISION
   if (restatesAll) return 0
-  // iOS can repeat its last final, and Chrome on Android calls every growing result final.
-  return !isFinal || startsWith(text, phrases.slice(utteranceStart), 0)
-    ? utteranceStart
-    : phrases.length
+  // iOS can repeat its last final.
+  const isRepeat = lettersOf(text) === lettersOf(phrases.slice(utteranceStart).join(''))
+  return !isFinal || isRepeat ? utteranceStart : phrases.length
 }
 
 /** Cuts the text where each of the earlier phrases ends in it. */
