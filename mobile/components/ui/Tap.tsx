@@ -14,8 +14,6 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
   /** What a screen reader says. Null lets the visible text speak. */
   label: string | null
   onPress(): void
-  /** @deprecated Every control counts a double tap as one. */
-  single?: boolean
   /** For a button that stays on, such as the chosen chip. */
   on?: boolean
   style?: StyleProp<ViewStyle>
@@ -50,7 +48,6 @@ export function Tap({
   label,
   onPress,
   onLongPress,
-  single: _,
   on,
   style,
   pressedStyle = styles.pressed,
@@ -75,5 +72,6 @@ export function Tap({
 
 const styles = StyleSheet.create({
   pressed: { transform: [{ scale: PRESSED_SCALE }], opacity: 0.8 },
-  disabled: { opacity: 0.45 },
+  // A browser would let a touch on a disabled button take the cursor from a field.
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
 })

@@ -7,8 +7,6 @@ interface Props<T> {
   items: readonly T[]
   /** Return a memoized row: an insertion calls this again for every row below it. */
   renderItem(item: T, index: number): ReactElement
-  /** @deprecated Rows no longer share views. */
-  kindOf?(item: T): string
   /** Its rows are text fields, and it is only as tall as they are. Otherwise they can be swiped. */
   editable?: boolean
   header?: ReactElement
@@ -27,7 +25,8 @@ const scrollFields = (props: ScrollViewProps): ReactElement<ScrollViewProps> => 
 const FIRST_ROWS = 12
 const SCREENS_MOUNTED = 3
 // Few enough that drawing them never holds up a tap.
-const ROWS_PER_BATCH = 6
+const ROWS_PER_BATCH = 3
+const BETWEEN_BATCHES = 16
 
 /** Each row has views of its own, in order, so no swipe or focus passes to another row. */
 export function VirtualList<T extends { id: string }>({
@@ -56,6 +55,7 @@ export function VirtualList<T extends { id: string }>({
       initialNumToRender={FIRST_ROWS}
       windowSize={SCREENS_MOUNTED}
       maxToRenderPerBatch={ROWS_PER_BATCH}
+      updateCellsBatchingPeriod={BETWEEN_BATCHES}
       // Android would detach a field that scrolls out of sight, and its keyboard would close.
       removeClippedSubviews={false}
       ListHeaderComponent={header}

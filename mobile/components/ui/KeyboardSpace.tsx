@@ -1,4 +1,0 @@
-/** @deprecated Every `Screen` keeps clear of the keyboard. */
-export function KeyboardSpace(): null {
-  return null
-}
