@@ -87,12 +87,13 @@ export class App {
     return { x: x + width / 2, y: y + height / 2 }
   }
 
-  /** A real touch: down, along `by` in small steps, an optional pause, and up. */
-  async touch(target: Locator, { by = [0, 0], hold = 0 }) {
+  /** A real touch: down, along `by` in small steps, and up, with a pause before or after the move. */
+  async touch(target: Locator, { by = [0, 0], hold = 0, holdFirst = 0 }) {
     const { x, y } = await this.centre(target)
     const cdp = await this.page.context().newCDPSession(this.page)
     const send = (type, touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints })
     await send('touchStart', [{ x, y }])
+    await this.page.waitForTimeout(holdFirst)
     for (let step = 1; step <= 8 && (by[0] || by[1]); step++) {
       await send('touchMove', [{ x: x + (by[0] * step) / 8, y: y + (by[1] * step) / 8 }])
     }
