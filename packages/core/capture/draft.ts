@@ -45,6 +45,8 @@ export const draftSchema = v.object({
   // Both go into the note of every row: what was typed as a note, and the text that the rows are from.
   listNote: v.optional(v.string()),
   message: v.optional(v.string()),
+  // Where the rows are whole lines of the message: the rest of it, for Keep as one.
+  aroundRows: v.optional(v.string()),
   spoken: v.optional(spokenSchema),
   pages: v.array(scannedPageSchema),
 })

@@ -1,34 +1,20 @@
 import { writeChecklist } from '../organize/checklist'
 import type { Draft, ReviewRow } from './draft'
-import { rowsToSave } from './review'
-import { openLetter } from './text/courtesies'
-import { linesOf } from './text/lines'
+import { rowsToSave, wordsOfRow } from './review'
 import { comparable, cutAt, joinLines, oneLine } from './text/plainText'
-import { isList } from './text/prose'
 
 type Text = Pick<Draft, 'title' | 'note'>
 
-const wordsOf = ({ text, link = '' }: ReviewRow): string => oneLine(`${text} ${link}`)
-
 /** The text as it was before it was cut into rows, with whatever was changed in them since. */
 function asProse({ title, note, message, listNote = '' }: Draft, rows: readonly ReviewRow[]): Text {
-  const lines = rowsToSave(rows).map(wordsOf)
+  const lines = rowsToSave(rows).map(wordsOfRow)
   const before = comparable(title + note)
   if (message) {
     const added = rowsToSave(rows).filter(row => !before.includes(comparable(row.text)))
-    return { title, note: joinLines(note, ...added.map(wordsOf)) }
+    return { title, note: joinLines(note, ...added.map(wordsOfRow)) }
   }
   if (comparable(lines.join('') + listNote) === before) return { title, note }
   return { title: lines[0] ?? '', note: joinLines(...lines.slice(1), listNote) }
-}
-
-/** What a message says around its list. */
-function aroundList(message: string): string {
-  const lines = linesOf(message)
-  const letter = openLetter(lines)
-  if (!isList(letter)) return message
-  const inBody = new Map(letter.body.map(({ index, text }) => [index, text]))
-  return joinLines(...lines.map(({ index, text }) => text.replace(inBody.get(index) ?? '', '')))
 }
 
 const [NAMED_IN_TITLE, SHORT_TITLE] = [3, 60]
@@ -41,7 +27,8 @@ function titleOfItems(items: readonly ReviewRow[]): string {
 }
 
 /** Lines that can be ticked. Rows that the user unticked stay out. */
-function asChecklist({ message, listNote = '' }: Draft, all: readonly ReviewRow[]): Text {
+function asChecklist(draft: Draft, all: readonly ReviewRow[]): Text {
+  const { message = '', aroundRows = message, listNote = '' } = draft
   const rows = all.filter(row => (row.checked || row.kind) && row.text.trim())
   const isHeading = (row?: ReviewRow): boolean => row?.kind === 'heading' && !row.checked
   // The first of several sections is not the title of them all.
@@ -49,19 +36,21 @@ function asChecklist({ message, listNote = '' }: Draft, all: readonly ReviewRow[
   const lines = rows
     .slice(hasTitle ? 1 : 0)
     .map(row =>
-      isHeading(row) ? row.text : writeChecklist([{ text: wordsOf(row), ticked: !row.checked }])
+      isHeading(row)
+        ? wordsOfRow(row)
+        : writeChecklist([{ text: wordsOfRow(row), ticked: !row.checked }])
     )
   return {
     title: hasTitle
-      ? rows[0]!.text.replace(/\s?[:：]$/, '')
+      ? wordsOfRow(rows[0]!).replace(/\s?[:：]$/, '')
       : titleOfItems(rows.filter(row => !isHeading(row))),
-    note: joinLines(...lines, message ? aroundList(message) : '', listNote),
+    note: joinLines(...lines, aroundRows, listNote),
   }
 }
 
 /** Leaves the review with one thought, which takes the soonest of the rows' reminders. */
 export function keepAsOne(draft: Draft): Draft {
-  const { rows, isProse, message, listNote, ...rest } = draft
+  const { rows, isProse, message, aroundRows, listNote, ...rest } = draft
   if (!rows) return draft
   const { title, note } = isProse ? asProse(draft, rows) : asChecklist(draft, rows)
   const kept = rowsToSave(rows)

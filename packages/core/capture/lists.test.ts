@@ -52,6 +52,7 @@ test.each([
     'Could you get these on the way home\nmilk\neggs',
     ['(Could you get these on the way home)', 'milk', 'eggs'],
   ],
+  ['- hat\n- coat\nNo sweets or drinks.', ['hat', 'coat', '(No sweets or drinks.)']],
   ['milk\nbin bags!\neggs', ['milk', '(bin bags!)', 'eggs']],
 ])('%j is the list %j', (text, rows) => {
   expect(shown(pasted(text))).toEqual(rows)
@@ -103,6 +104,15 @@ test('scanned lines keep what they came with, and are never joined', () => {
     { text: 'form and', checked: true, boardId: school, scan: [] },
     { text: 'pen', checked: false },
   ])
+})
+
+test('Markdown gives its words and its link, in a list and alone', () => {
+  const soup = { title: 'Soup', link: 'https://example.com/s' }
+  const saved = (text: string) => saveDraft(testDevice(), pasted(text)).thoughts
+  const list = `- [Soup](${soup.link})\n- **milk**`
+  expect(shown(pasted(list))).toEqual(['Soup', 'milk'])
+  expect(saved(list)).toMatchObject([soup, { title: 'milk', link: null }])
+  expect(saved('**milk**')).toMatchObject([{ title: 'milk' }])
 })
 
 test('a typed note stays a note when a list is pasted', () => {

@@ -77,9 +77,20 @@ test.each([
 test.each([
   'Bridge Street Dental\n14 High Street\nLeeds LS1 4AB',
   'Swimming gala\nWhen: Saturday 10am\nWhere: Town Pool',
+  'Your order has shipped!\nTrack it: https://example.com/t\nDelivery: Friday 8 January',
   'Cake sale\nFriday 15 January\n3.15pm\nMain hall',
 ])('%j describes one thing', text => {
   expect(pasted(text)).toMatchObject({ title: text.split('\n')[0], rows: null })
+})
+
+test('a title over a short note is no list, and over several lines it is their heading', () => {
+  expect(countParts({ title: 'Call the vet', note: 'about the booster' }, reader)).toBe(0)
+  const draft = splitDraft({ ...pasted('Party'), note: 'cake\ncandles' }, reader)
+  expect(draft.rows.map(({ text, checked }) => [text, checked])).toEqual([
+    ['Party', false],
+    ['cake', true],
+    ['candles', true],
+  ])
 })
 
 test('typing is never rearranged', () => {
@@ -117,6 +128,15 @@ test.each([
     'We are holding a cake sale. It is on Friday. The disco is on 5 February. It starts at 6pm.',
     ['We are holding a cake sale: It is on Friday', 'The disco is on 5 February, it starts at 6pm'],
   ],
+  [
+    'Retakes are Monday, January 11. The fair is Thursday, January 28 at 6:00 PM.',
+    ['Retakes are Monday, January 11', 'The fair is Thursday, January 28 at 6:00 PM'],
+  ],
+  [
+    'A few things for this term: kit is due Friday. Photos are on 20 January.',
+    ['Kit is due Friday', 'Photos are on 20 January'],
+  ],
+  ['Are you free on Thursday morning? Or Friday works too', []],
   ['buy stamps, £10 worth', []],
   ['Kids steel bottle, 350 ml, green', []],
   ['14 High Street, Leeds, LS1 4AB', []],

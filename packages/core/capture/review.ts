@@ -15,6 +15,10 @@ export function rowsToSave(rows: Rows): ReviewRow[] {
   return rows.filter(row => row.checked && row.text.trim() !== '')
 }
 
+export function wordsOfRow({ text, link = '' }: ReviewRow): string {
+  return oneLine(`${text} ${link}`)
+}
+
 export function changeRow(
   rows: Rows,
   id: string,
@@ -31,7 +35,7 @@ export function editRow(rows: Rows, id: string, text: string, reader: Reader): R
   const [first, ...more] = readPastedRows(clean, reader)
   const edited = (row: ReviewRow): ReviewRow[] => [
     // A row that had words stays what it was, whatever is now under it.
-    row.text ? { ...row, text: first?.text ?? '' } : { ...row, ...first, id },
+    row.text ? { ...row, text: first ? wordsOfRow(first) : '' } : { ...row, ...first, id },
     ...more.map(added => ({ boardId: row.boardId, ...added })),
   ]
   return withinRowLimit(rows.flatMap(row => (row.id === id ? edited(row) : row)))

@@ -35,7 +35,9 @@ function underHeading(items: ListItem[], { boards }: Reader): ListItem[] {
 
 function partsOf(text: Text, reader: Reader): Parts | null {
   const whole = wholeText(text)
-  const list = text.note && readText(whole, reader.boards.values()).list
+  // A title over a list is its heading, and a title over a line or two is no list.
+  const heading = whole === text.note.trim() ? '' : text.title
+  const { list } = readText(text.note, reader.boards.values(), heading)
   if (list) return list.items.length <= LIMITS.listRows ? list : null
   if (!fitsEveryNote(whole)) return null
 
@@ -62,9 +64,10 @@ export function countParts(text: Text, reader: Reader): number {
 export function splitDraft(draft: Draft, reader: Reader): Draft {
   const parts = partsOf(draft, reader)
   if (!parts) return draft
-  const { items, isProse, message } = parts
+  const { items, isProse, message, aroundRows } = parts
   // A link that is one of the parts is no longer the link of them all.
   const isInText = draft.link && isProse && wholeText(draft).includes(draft.link)
   const link = isInText ? null : draft.link
-  return withRows({ ...draft, link, isProse, message, listNote: undefined }, items, reader)
+  const split = { ...draft, link, isProse, message, aroundRows, listNote: undefined }
+  return withRows(split, items, reader)
 }

@@ -3,6 +3,7 @@ import { UserError } from '../model/userError'
 import { requireWithinInputLimit, type Draft } from './draft'
 import { withRows, type Reader } from './reader'
 import { readLines } from './text/lines'
+import { withoutBold } from './text/marks'
 import { joinLines, tidy } from './text/plainText'
 import { readText } from './text/readText'
 
@@ -17,16 +18,15 @@ export function withText(draft: Draft, text: string, reader: Reader, heading = '
   const { title, note, list } = readText(text, reader.boards.values(), heading)
   const asOne = { ...draft, title, note: joinLines(note, draft.note) }
   if (!list) return { draft: asOne }
-  const { items, message } = list
+  const { items, message, aroundRows } = list
   if (items.length > LIMITS.listRows) {
     return { draft: asOne, userError: new UserError('tooManyRows', items.length) }
   }
-  return {
-    draft: withRows({ ...asOne, isProse: false, message, listNote: draft.note }, items, reader),
-  }
+  const asList = { ...asOne, isProse: false, message, aroundRows, listNote: draft.note }
+  return { draft: withRows(asList, items, reader) }
 }
 
-/** More characters than this in one change were pasted, not typed. */
+/** One line that arrives at once is read as a message from this length. */
 const PASTED = 60
 
 /** A list that was pasted after a typed heading starts on a line of its own. */
@@ -43,7 +43,9 @@ function apartFromHeading(typed: string, text: string): string {
 export function withTitleText(draft: Draft, text: string, reader: Reader): Received {
   requireWithinInputLimit(text)
   const clean = tidy(text)
-  const isTyped = !clean.includes('\n') && clean.length - draft.title.length < PASTED
-  if (isTyped) return { draft: { ...draft, title: clean } }
-  return withText(draft, apartFromHeading(draft.title, clean), reader)
+  const added = clean.length - draft.title.length
+  if (clean.includes('\n') || added >= PASTED) {
+    return withText(draft, apartFromHeading(draft.title, clean), reader)
+  }
+  return { draft: { ...draft, title: added > 1 ? withoutBold(clean) : clean } }
 }

@@ -13,7 +13,7 @@ const HELLO = oneOf(`hi+, hiya, hello, hey+, heya, dear, good (?:morning|afterno
   ch[eè]re?s?, hola, buen[oa]s (?:días|tardes), estimad[oa]s?, querid[oa]s?`)
 const GREETING = new RegExp(`^(?:(${HELLO})|morning|afternoon|evening)${END}`, 'iu')
 const ADDRESSEE = new RegExp(
-  `^${oneOf(`all, everyone, everybody, both, guys, folks, there, again, you, love, lovely, lovelies,
+  `^${oneOf(`all, y['’]?all, people, everyone, everybody, both, guys, folks, there, again, you, love, lovely, lovelies,
     hun, darling, mate, ladies, team, gang, neighbours?, friends?, parents?, carers?, guardians?,
     famil(?:y|ies), mums?, moms?, dads?, customer, patient, members?, residents?, sir, madam, year,
     class, and, or, of, &, \\d+, zusammen, à, tous, a, todos, familias, x+`)}$`,
@@ -39,6 +39,9 @@ export function withoutGreeting(text: string): string {
     return hello[1] || after ? from(named.length) : text
   }
   if (after.startsWith(',')) return from(0)
+  // Whoever is hailed, as in "Hi gorgeous lot! …"
+  const isHailed = /^[!\p{Extended_Pictographic}]+ \p{Lu}/u.test(after.slice(named.length))
+  if (hello[1] && isHailed && words.length <= 3) return from(named.length)
   // Without a stop, "Hi vis jacket" and "Hello Kitty socks" are things to buy.
   const next = words[stranger] ?? ''
   const isGreeting = ASKS.test(next) || next === '-' || (stranger > 0 && ADDRESSEE.test(words[0]!))
@@ -46,7 +49,7 @@ export function withoutGreeting(text: string): string {
 }
 
 const FORMAL = oneOf(`(?:(?:with )?(?:kind(?:est)?|best|warm(?:est)?) )?regards,
-  (?:with )?(?:best|warm(?:est)?) wishes, yours (?:sincerely|faithfully|truly), sincerely, warmly,
+  (?:with )?(?:best|warm(?:est)?) wishes, yours (?:sincerely|faithfully|truly|in \\p{L}+), sincerely, warmly,
   (?:mit )?(?:viele|liebe|beste|herzliche|freundliche)n? grü(?:ß|ss)en?, (?:bien )?cordialement,
   un (?:cordial )?saludo, saludos, atentamente`)
 const CASUAL =
@@ -75,8 +78,9 @@ const SMALL_TALK = new RegExp(
     (?:i |we )?trust, (?:a (?:very )?warm )?welcome (?:back|to), (?:many )?thanks, sorry (?:for|to),
     thank you(?! (?:cards?|notes?|letters?|gifts?|presents?)), apologies for, how(?: are|'s|’s| is| was),
     see you, have a (?:good|great|lovely|nice), (?:we |i )?look(?:ing)? forward, let (?:me|us) know if,
+    (?:it was )?(?:lovely|great|good|nice) to (?:see|meet|hear), just had a thought,
     (?:please )?do not reply, any questions, if you have any questions,
-    (?:just )?(?:a )?(?:few|couple of|some) (?:quick )?(?:things|bits|reminders|dates|notices)`)}${END}`,
+    (?:just )?(?:a )?(?:few|couple of|some) (?:quick )?(?:things|bits|reminders|dates|notices)(?![^:]*: )`)}${END}`,
   'iu'
 )
 const ASIDE = new RegExp(
@@ -87,9 +91,17 @@ const ASIDE = new RegExp(
   'iu'
 )
 
+const NAME = String.raw`\p{Lu}[\p{L}.'’]*(?: \p{Lu}[\p{L}'’]*){0,3}`
+const ROLE = String.raw`(?:,? \(?(?:from|at|\p{L}+['’]s) [\p{L}\d &'’]{1,40}\)?)`
+const INTRODUCTION = new RegExp(
+  `^(?:(?:[Ii]t['’]?s|[Tt]his is) (?!\\p{L}+day)${NAME}(?: here)?|${NAME} here)${ROLE}?[.!]$`,
+  'u'
+)
+
 /** Politeness, which is neither a title nor a task. */
 export function isCourtesy(text: string): boolean {
-  return isFarewell(text) || ASIDE.test(text) || (SMALL_TALK.test(text) && !/\d/.test(text))
+  const isSmallTalk = SMALL_TALK.test(text) && !/\d/.test(text)
+  return isSmallTalk || isFarewell(text) || ASIDE.test(text) || INTRODUCTION.test(text)
 }
 
 const MAIL_HEADER = /^(?:from|to|cc|date|sent|subject|reply-to): /i

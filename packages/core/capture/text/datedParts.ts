@@ -1,5 +1,5 @@
 import { DAY } from '../../model/time'
-import { offerTimes } from '../times/offeredTime'
+import { findTimes, offerTimes } from '../times/offeredTime'
 import { isOnlyWhen, namesDay } from './dateWords'
 import { firstLink } from './links'
 import type { ListItem } from './listItems'
@@ -10,7 +10,7 @@ interface Clock {
   locale: string
 }
 
-const CLAUSE_START = /(?<=[,;]) |(?= (?:and|then|but|plus|also|und|et|y|[-–—&]) )/
+const CLAUSE_START = /(?<=[,;]) | (?=(?:and|then|but|plus|also|und|et|y|[-–—&]) )/g
 // Such a clause or sentence is about what came before it.
 const REFERS_BACK = /^(?:and )?(?:it|this(?= (?:is|will|takes))|that|they|these|which)\b/i
 const OPENS_WITH_WHEN = /^(?:on|from|by|this|next) /i
@@ -29,6 +29,16 @@ function pieceOf(text: string, clock: Clock): Piece {
   return { text, names: hasDay ? 'day' : 'hour' }
 }
 
+/** Never cut between the words of one time, as in "Thursday, January 28". */
+function clausesOf(sentence: string, clock: Clock): string[] {
+  const cuts = [...sentence.matchAll(CLAUSE_START)].map(({ index }) => index)
+  const times = cuts.length > 0 ? findTimes(sentence, clock) : []
+  const ends = cuts.filter(cut =>
+    times.every(({ places }) => cut < places[0]!.start || cut >= places.at(-1)!.end)
+  )
+  return [0, ...ends].map((start, place) => sentence.slice(start, ends[place]).trim())
+}
+
 function startsPart(
   { text, names }: Piece,
   { open, next, unit }: { open: Piece; next?: Piece; unit: Piece['names'] }
@@ -45,7 +55,7 @@ function startsPart(
 
 /** A sentence, cut wherever a clause brings its own subject and its own time. */
 function partsOfSentence(sentence: string, clock: Clock): Piece[] {
-  const clauses = sentence.split(CLAUSE_START).map(text => pieceOf(text.trim(), clock))
+  const clauses = clausesOf(sentence, clock).map(text => pieceOf(text, clock))
   const unit = clauses.some(({ names }) => names === 'day') ? 'day' : 'hour'
   const parts: Piece[] = []
   clauses.forEach((clause, place) => {
@@ -72,7 +82,7 @@ export function datedParts(sentences: readonly string[], clock: Clock): ListItem
     const words = asTitle(text.replace(/^[-–—&] /, ''))
     const title = hasCapitals ? asOpening(words) : words
     const leansOnBefore = REFERS_BACK.test(title) || isOnlyWhen(title)
-    if (names === unit) {
+    if (names === unit && !/^or /i.test(title)) {
       const subject = leansOnBefore && before && before.names !== unit ? asTitle(before.text) : ''
       parts.push({ text: subject ? `${subject}: ${title}` : title, checked: true })
     } else if (open && names && leansOnBefore && before?.names === unit) {

@@ -1,6 +1,7 @@
 import type { Board } from '../../model/records'
 import { boardFinder, findHeadings } from './headings'
 import { linesOf, readLines, type Line } from './lines'
+import { firstLink, withoutLink } from './links'
 
 export interface ListItem {
   text: string
@@ -9,6 +10,13 @@ export interface ListItem {
   kind?: 'heading' | 'done'
   link?: string
   boardId?: string
+}
+
+/** Markdown's "[Soup](https://…)" is the word, with its link. */
+function withLinkApart(text: string): Pick<ListItem, 'text' | 'link'> {
+  const link = text.includes('](') && firstLink(text)
+  const words = link && text.startsWith('](', link.start - 2) && withoutLink(text, link)
+  return words ? { text: words, link: link.href } : { text }
 }
 
 /** One item for each line. Those under a heading that names a Board are sent there. */
@@ -33,9 +41,8 @@ export function itemsOf(
     const boardId = (isHeading && boardNamed(text)) || above.at(-1)?.boardId
     if (isHeading) above.push({ depth, boardId })
     const kind = isHeading ? 'heading' : mark === 'done' ? 'done' : undefined
-    const words = text.replace(/[,;]$/, '')
     return {
-      text: words,
+      ...withLinkApart(text.replace(/[,;]$/, '')),
       checked: !kind,
       ...(kind && { kind }),
       ...(boardId && { boardId }),

@@ -45,7 +45,7 @@ export function commaParts(sentences: readonly string[]): ListItem[] {
   return sentences.flatMap(sentence => commaItems(sentence, sentences.length > 1))
 }
 
-const LINKING_WORDS = /^[\s,;.:–—|)>-]*(?:(?:and|or|also|plus|vs)\b,? ?)*/i
+const LINKING_WORDS = /^[\s,;.:–—|)>-]*(?:(?:and|or|also|plus|vs|maybe)\b,? ?)*/i
 
 function labelIn(words: string): string {
   const label = sentencesOf(words.trim()).at(-1) ?? ''

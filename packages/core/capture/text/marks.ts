@@ -61,6 +61,11 @@ function guessMark(text: string): Guess | null {
   }
 }
 
+/** Without the stars of Markdown's bold. */
+export function withoutBold(text: string): string {
+  return text.replace(/(\*\*|__)(?=\S)([^*_\n]+)\1(?![\w/])/g, '$2')
+}
+
 function withoutSureMarks({ text, mark }: Marked): Marked {
   const unused = new Set(MARKS)
   // Marks come in any order ("- [x] milk"), but each only once ("- - is a dash").
@@ -70,7 +75,7 @@ function withoutSureMarks({ text, mark }: Marked): Marked {
     if (mark === null || found[1] !== 'item') mark = found[1]
   }
   const struck = /^~~?([^~]+)~~?$/.exec(text)?.[1]
-  const plain = (struck ?? text).replace(/(\*\*|__)(?=\S)([^*_]+)\1(?![\w/])/g, '$2')
+  const plain = withoutBold(struck ?? text)
   return { text: plain.replace(/^([*_])([^*_]+)\1$/, '$2'), mark: struck ? 'done' : mark }
 }
 

@@ -3,7 +3,7 @@ import { isOnlyWhen } from './dateWords'
 import type { Line } from './lines'
 import { firstLink, wholeLink } from './links'
 import { countWords } from './plainText'
-import { sentencesOf } from './sentences'
+import { hasLeadIn, sentencesOf } from './sentences'
 
 const SPEAKER =
   /^(?:i|we|you|he|she|they|it|there|this|that|your|our|my|please|can|could|would|will|do you|does|did|is|are|has|have you|just|sorry|if)(?:['’]\p{L}+)?[ ,]/iu
@@ -19,7 +19,8 @@ const [SHORT_SENTENCE, SENTENCE, LONG_SENTENCE, PARAGRAPH] = [3, 5, 8, 15]
 
 export function isSentence({ text, fromChat }: Line): boolean {
   const words = countWords(text)
-  if (words >= PARAGRAPH || (words >= SENTENCE && sentencesOf(text).length > 1)) return true
+  if (words >= PARAGRAPH || hasLeadIn(text)) return true
+  if (words >= SENTENCE && sentencesOf(text).length > 1) return true
   if (/[.!?。]["”’)]?$/.test(text.slice(-2))) {
     return words >= LONG_SENTENCE || (words >= SHORT_SENTENCE && hasSpeakerOrVerb(text))
   }
@@ -59,6 +60,9 @@ export function isList({ body, isAddressed }: Letter): boolean {
   const links = lines.filter(({ text }) => firstLink(text))
   if (particulars.length * 3 >= lines.length || links.length * 2 >= lines.length) return false
   const items = lines.length - sentences.length - particulars.length
+  // "Your order has shipped!" is followed by its details, not by things to do.
+  const details = plain.filter(({ text }) => text.includes(': ') || firstLink(text))
+  if (lines[0] === sentences[0] && details.length * 2 >= items && details.length > 0) return false
   const introduces = sentences.some(({ text }) => text.endsWith(':'))
   const least = isAddressed && sentences.length > 0 ? SHORT_SENTENCE : 2
   return items >= least && (items > sentences.length + particulars.length || introduces)

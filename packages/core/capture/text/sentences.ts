@@ -44,10 +44,13 @@ const LEAD_IN = new RegExp(
   '^(?:(?:oh|and|also|then|but|plus|so|finally|lastly|first(?:ly|(?=,))|secondly|p\\.?s\\.?|fyi|btw)[,:]? ' +
     '|(?:this is )?(?:just )?(?:a )?(?:quick |gentle |friendly |polite )?(?:reminder|heads up|note)(?: that|[,:]| [-–—]) ' +
     '|(?:just |(?:i am|we are) writing )to (?:let you (?:all )?know|remind you|inform you|say)(?: that|,)? ' +
-    '|please (?:note|be aware|remember) that )+',
+    "|(?:please )?(?:note|be aware|remember|don['’]t forget)(?: that|:) " +
+    '|(?:just )?(?:a )?(?:few|couple of|some) (?:quick )?(?:things|bits|reminders|dates|notices)[^:]{0,40}: )+',
   'i'
 )
 const TAIL = /(?:[.,;:]|,? (?:x{1,4}|thanks|thank you)[.!]?)$/i
+
+export const hasLeadIn = (text: string): boolean => / that /.test(LEAD_IN.exec(text)?.[0] ?? '')
 
 /** A sentence or clause as it reads on its own. */
 export function asTitle(sentence: string): string {

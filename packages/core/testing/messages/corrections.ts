@@ -1,8 +1,8 @@
-import { composeText, type Draft } from '../capture/draft'
-import { likeliestTime, type Reader } from '../capture/reader'
-import { rowsToSave } from '../capture/review'
-import { countParts, splitDraft, wordsNamingTimes } from '../capture/split'
-import { draftFromShare } from '../capture/text/share'
+import { composeText, type Draft } from '../../capture/draft'
+import { likeliestTime, type Reader } from '../../capture/reader'
+import { rowsToSave } from '../../capture/review'
+import { countParts, splitDraft, wordsNamingTimes } from '../../capture/split'
+import { draftFromShare } from '../../capture/text/share'
 import dayjs from 'dayjs'
 
 /** A text with the thoughts that it should become. */
@@ -30,9 +30,12 @@ function thoughtsOf(draft: Draft, reader: Reader) {
 /** What the user would have to correct before Save, or null if nothing. */
 export function correctionFor(message: LabelledMessage, reader: Reader): string | null {
   const { draft } = draftFromShare(message, reader)!
-  if (!!draft.rows !== (message.kind === 'list')) return draft.rows ? 'a list' : 'not a list'
-  if (message.kind === 'split' && countParts(draft, reader) < 2) return 'no Split'
-  const made = thoughtsOf(message.kind === 'split' ? splitDraft(draft, reader) : draft, reader)
+  if (message.kind === 'one' && draft.rows) return 'a list'
+  if (message.kind === 'list' && !draft.rows) return 'not a list'
+  // Parts that open as rows straight away have only saved the tap on Split.
+  const needsSplit = message.kind === 'split' && !draft.rows
+  if (needsSplit && countParts(draft, reader) < 2) return 'no Split'
+  const made = thoughtsOf(needsSplit ? splitDraft(draft, reader) : draft, reader)
   const isRight =
     made.length === message.thoughts.length &&
     message.thoughts.every(({ has, text, time, board }, place) => {
