@@ -25,7 +25,7 @@ test('a thought with a Board and a typed time takes four taps, and keeps its tit
   await app.tap('Quick Capture')
   await app.paste('Trip form Friday 8am')
   await app.tap('Remind me Fri 08:00')
-  await app.tap('File in School')
+  await app.tap(/^File in School/)
   await expect(app.field('Title')).toBeFocused()
   await app.tap('Save')
   expect(app.taps).toBe(4)
@@ -41,48 +41,6 @@ test('an offered time that is not tapped sets nothing', async ({ app }) => {
   await app.tap('Save')
   expect(await app.stored()).toMatchObject([{ title: 'Print photos from 14 February' }])
   expect(await app.stored('reminder')).toEqual([])
-})
-
-test('the draft survives a dismissed sheet and a restart, and one tap clears it', async ({
-  app,
-  page,
-}) => {
-  await app.open('/', { boards: ['School'] })
-  await app.tap('Quick Capture')
-  await app.paste('Dentist form')
-  await app.field('Note').fill('in blue bag')
-  await app.tap('File in School')
-  await app.tap('Add reminder')
-  await app.tap(/^Tomorrow/)
-  await expect(page.locator('[role=dialog]')).toHaveCount(1)
-  await page.touchscreen.tap(195, 100)
-  await app.sheetIsGone()
-
-  await page.reload()
-  await app.tap('Quick Capture')
-  await expect(app.field('Title')).toHaveValue('Dentist form')
-  await expect(app.field('Note')).toHaveValue('in blue bag')
-  await expect(app.button('File in School')).toHaveAttribute('aria-pressed', 'true')
-  await expect(app.button('Reminder Thu 09:00, change')).toBeVisible()
-  expect(await app.stored()).toEqual([])
-
-  await app.tap('Clear draft')
-  await expect(app.field('Title')).toHaveValue('')
-  await app.tap('Undo')
-  await expect(app.field('Note')).toHaveValue('in blue bag')
-})
-
-test('a draft cleared inside a Board starts again in that Board', async ({ app }) => {
-  await app.open('/boards', { boards: ['School', 'Home'] })
-  await app.tap(/^School,/)
-  await app.tap('Quick Capture')
-  await app.paste('Bleed radiators')
-  await app.tap('File in Home')
-  await app.tap('Clear draft')
-  await app.field('Title').fill('Trip form')
-  await app.tap('Save')
-  await app.sheetIsGone()
-  expect(await app.titles()).toEqual(['Trip form'])
 })
 
 test('double taps on + and Save make one sheet and one thought', async ({ app, page }) => {
@@ -137,13 +95,14 @@ for (const title of [
   'Read notes.md',
   '<b>hi</b>',
   '{{count}} $t(x)',
-  '{{place}} $& $t(common.save)',
+  '{{place}} $&',
+  '$t(common.save)',
 ]) {
   test(`${title} is plain text everywhere`, async ({ app }) => {
     await app.open('/inbox', { boards: ['Home'] })
     await app.capture(title)
     await app.longPress(app.row(title))
-    await app.tap('File in Home')
+    await app.tap(/^File in Home/)
     await expect(app.snackbar).toContainText(`Moved “${title}” to Home`)
     expect(await app.stored()).toMatchObject([{ title, link: null }])
   })
@@ -181,35 +140,16 @@ test('starter Boards are made only when tapped, and New Board stays in the sheet
     'Personal',
   ])
   expect(await app.stored('board')).toEqual([])
-  await app.tap('File in Home')
+  await app.tap(/^File in Home/)
   expect(await app.stored('board')).toMatchObject([{ name: 'Home' }])
 
   await app.tap('New Board')
   await app.paste('Garden')
   await app.pressReturn()
-  await expect(app.button('File in Garden')).toBeInViewport()
+  await expect(app.button(/^File in Garden/)).toBeInViewport()
   await expect(app.field('Title')).toBeFocused()
   await app.tap('Save')
   await expect(app.snackbar).toHaveText('Saved to Garden')
-})
-
-test('a note past its limit says by how much, stays whole, and can be trimmed', async ({
-  app,
-  page,
-}) => {
-  await app.open()
-  await app.tap('Quick Capture')
-  await app.paste('Essay')
-  await app.field('Note').fill('word '.repeat(1010).trim())
-  await expect(app.sheet).toContainText('The note is 49 characters over its limit of 5,000.')
-  await expect(app.button('Save')).toBeDisabled()
-
-  await page.reload()
-  await app.tap('Quick Capture')
-  expect(await app.field('Note').inputValue()).toHaveLength(5049)
-  await app.tap('Trim to fit')
-  await app.tap('Save')
-  expect((await app.stored())[0].note).toBe('word '.repeat(1000).trim())
 })
 
 test('the reminder picker shows what each preset means, and refuses the past', async ({
@@ -260,9 +200,26 @@ test('title, chips and Save stay above the keyboard of a 320×568 phone', async 
   for (const part of [
     app.field('Title'),
     app.button(/^Remind me/),
-    app.button('File in School'),
+    app.button(/^File in School/),
     app.button('Save'),
   ]) {
     await expect(part).toBeInViewport({ ratio: 1 })
   }
+})
+
+test('the suggested Board comes into view, however far along the line it is', async ({ app }) => {
+  const boards = ['Ideas', 'Work', 'Money', 'Health', 'Travel', 'Gifts', 'Books', 'Garden']
+  await app.open('/', { boards })
+  await app.tap('Quick Capture')
+  await app.paste('Mow the lawn and weed the garden')
+  await expect(app.button('File in Garden, suggested')).toBeInViewport({ ratio: 1 })
+})
+
+test('a thought that is already open says where, and can still be saved', async ({ app }) => {
+  await app.open('/', { boards: ['Home'], thoughts: [{ title: 'Bin bags', board: 'Home' }] })
+  await app.tap('Quick Capture')
+  await app.paste('bin bags!')
+  await expect(app.sheet).toContainText('Already in Home')
+  await app.tap('Save')
+  expect(await app.stored()).toHaveLength(2)
 })

@@ -8,7 +8,7 @@ test('a shared page is saved with its link, which opens', async ({ app, page, co
   await app.open(share({ title: 'Lentil soup', text: link }), { boards: ['Home'] })
   await expect(app.field('Title')).toHaveValue('Lentil soup')
   expect(await app.stored()).toEqual([])
-  await app.tap('File in Home')
+  await app.tap(/^File in Home/)
   await app.tap('Save')
   expect(await app.stored()).toMatchObject([{ title: 'Lentil soup', link, source: 'shared' }])
 
@@ -91,6 +91,42 @@ test('a shared list is offered as a list', async ({ app }) => {
     { title: 'milk', source: 'shared' },
     { title: '6 eggs', source: 'shared' },
   ])
+})
+
+test('Undo of a saved list can be reached over the next share, which then has its turn', async ({
+  app,
+  page,
+}) => {
+  await app.open(share({ text: 'milk\neggs' }))
+  await app.field('Item 1').waitFor()
+  await app.open(share({ text: 'Second' }))
+  await expect(page).toHaveURL('/')
+  await app.field('Item 2').fill('6 eggs')
+  await app.tap('Save 2 items')
+  await expect(app.field('Title')).toHaveValue('Second')
+  await app.tap('Undo')
+  await expect.poll(app.reviewTexts).toEqual(['milk', '6 eggs'])
+  expect(await app.stored()).toEqual([])
+
+  await app.tap('Save 2 items')
+  await app.tap('Save')
+  await app.sheetIsGone()
+  expect((await app.stored()).map(({ title }) => title)).toEqual(['Second', 'milk', '6 eggs'])
+})
+
+test('a page’s title is one tap away, and a bare address says how it will read', async ({
+  app,
+}) => {
+  const url = 'https://example.com/recipes/easy-chicken-fajitas'
+  await app.open(share({ title: 'Fajitas', text: 'Marinate overnight', url }))
+  await expect(app.button(/^Split/)).toBeHidden()
+  await app.tap('Use the page’s title')
+  await app.tap('Save')
+  expect(await app.stored()).toMatchObject([
+    { title: 'Fajitas', note: 'Marinate overnight', link: url },
+  ])
+  await app.open(share({ url }))
+  await expect(app.sheet).toContainText('Shown as “Easy chicken fajitas”')
 })
 
 test('an empty share says so, and an invalid URL is kept as note text', async ({ app }) => {

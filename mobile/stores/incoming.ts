@@ -59,18 +59,12 @@ export function receiveDraft(draft: Draft): void {
 }
 
 /** Stores a share at once, so that it survives whatever happens before the user looks at it. */
-export function receiveShare(
-  content: SharedContent,
-  { maybeReplay } = { maybeReplay: false }
-): void {
+export function receiveShare(content: SharedContent): void {
   const received = tryWrite(() => draftFromShare(content, currentReader()))
-  if (received === null && !maybeReplay) notify(t('capture.nothingToSave'), { urgent: true })
+  if (received === null) notify(t('capture.nothingToSave'), { urgent: true })
   if (!received) return
   if (received.userError) notifyProblem(explain(received.userError))
-  if (!maybeReplay || waitingTwin(received.draft)) return receiveDraft(received.draft)
-  // A replay at launch looks just like sharing the same thing again, so the user has the last word.
-  const action = { label: t('capture.reviewAgain'), run: () => receiveDraft(received.draft) }
-  notify(t('capture.sharedBefore'), { action, urgent: true })
+  receiveDraft(received.draft)
 }
 
 /** Text from the capture address goes beside a draft in progress, never over it. */

@@ -51,6 +51,11 @@ export function CaptureSheet({ draftKey, openedIn, startListening }: Props): Rea
   )
 }
 
+function headingOf({ rows, isProse, source }: Draft) {
+  if (rows) return isProse ? 'capture.partsTitle' : 'capture.reviewTitle'
+  return source === 'shared' ? 'capture.shared' : 'capture.open'
+}
+
 /** Apart from the sheet, so that a keystroke doesn't render the sheet again. */
 function CaptureContent({ draftKey, openedIn, startListening = false }: Props): ReactNode {
   const { closing } = use(SheetContext)
@@ -89,15 +94,10 @@ function CaptureContent({ draftKey, openedIn, startListening = false }: Props): 
       )
     )
   }
-  const title = draft.rows
-    ? 'capture.reviewTitle'
-    : draft.source === 'shared'
-      ? 'capture.shared'
-      : 'capture.open'
   return (
     <>
       {(draft.rows || !isOwn) && (
-        <SheetHeading title={t(title)}>
+        <SheetHeading title={t(headingOf(draft))}>
           <Button kind="quiet" label={t('capture.discard')} onPress={isOwn ? clear : discard} />
         </SheetHeading>
       )}

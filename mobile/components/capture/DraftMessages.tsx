@@ -8,6 +8,7 @@ import { showPendingShares, waitingKeys } from '@/stores/incoming'
 import { useRecords } from '@/stores/records'
 import { noteExcess, trimToFit, type Draft } from '@thoughts/core/capture/draft'
 import { findSavedLink } from '@thoughts/core/capture/text/links'
+import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import { LIMITS } from '@thoughts/core/model/limits'
 import type { ThoughtText } from '@thoughts/core/model/records'
 import { UserError } from '@thoughts/core/model/userError'
@@ -59,8 +60,12 @@ export function DraftLimits({
 
 export function DraftHints({ draft, text: { title, link } }: Props): ReactNode {
   const place = link ? undefined : placeOfOpenTwin(title, draft.id)
+  const shown = shownTitle({ title, link })
   return (
     <>
+      {!link?.includes(shown) && shown !== title && (
+        <Message text={t('capture.shownAs', { title: shown })} />
+      )}
       {place && <Message text={t('capture.alreadyOpen', { place })} />}
       {link && <AlreadySaved link={link} draftId={draft.id} />}
       {draft.remindAt && <ReminderNotice onlyIfOff />}

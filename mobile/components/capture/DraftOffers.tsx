@@ -33,6 +33,7 @@ export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNo
     <ChipRow>
       {parts > 1 && (
         <Chip
+          small
           outlined
           text={split}
           label={split}
@@ -40,14 +41,16 @@ export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNo
           onPress={() => update(current => splitDraft(current, currentReader()))}
         />
       )}
-      {remindAt !== null && <ReminderChip time={remindAt} onChange={onReminder} />}
+      {remindAt !== null && <ReminderChip small time={remindAt} onChange={onReminder} />}
       <OfferedTimes
+        small
         text={wordsNamingTimes({ title, note })}
         current={remindAt}
         onPick={onReminder}
       />
       {link && (
         <Chip
+          small
           text={domainOf(link)}
           label={t('capture.removeLink', { domain: domainOf(link) })}
           leading={<Icon glyph={Link} size="small" />}
@@ -57,6 +60,7 @@ export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNo
       )}
       {!!pageTitle && pageTitle !== title && (
         <Chip
+          small
           outlined
           text={t('capture.usePageTitle')}
           label={t('capture.usePageTitle')}

@@ -1,11 +1,9 @@
 import { gutter, space } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { useRowFindings } from '@/hooks/useRowFindings'
-import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { newId } from '@/lib/newId'
 import { currentReader } from '@/stores/captureCommands'
-import { useRecords } from '@/stores/records'
 import type { Draft, ReviewRow } from '@thoughts/core/capture/draft'
 import {
   addRow,
@@ -19,6 +17,7 @@ import Bell from 'lucide-react-native/icons/bell'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { ReminderChip } from '../reminder/ReminderChip'
 import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
@@ -64,15 +63,15 @@ export function ReviewList({
   children,
 }: Props): ReactNode {
   const { update, updateWithUndo, report } = editor
-  const { boardId } = draft
+  const { boardId, remindAt } = draft
   const [addedId, setAddedId] = useState<string | null>(null)
   const [currentId, setCurrentId] = useState<string | null>(null)
   const rows = draft.rows ?? NO_ROWS
   const findings = useRowFindings(rows)
   const chosen = rowsToSave(rows)
-  const offered = chosen.flatMap(({ id, remindAt }) => {
-    const time = findings.get(id)?.time
-    return time && !time.needsTime && !remindAt ? id : []
+  const offered = chosen.flatMap(row => {
+    const time = findings.get(row.id)?.time
+    return time && !time.needsTime && !row.remindAt ? row.id : []
   })
 
   const changeRows: ChangeRows = change => update(onRows(change))
@@ -93,6 +92,11 @@ export function ReviewList({
 
   return (
     <>
+      {!!(draft.message || draft.listNote) && (
+        <View style={styles.shared}>
+          <Message text={t(draft.message ? 'capture.keepsMessage' : 'capture.keepsNote')} />
+        </View>
+      )}
       <VirtualList
         editable
         items={rows}
@@ -127,10 +131,17 @@ export function ReviewList({
               }
             />
           )}
+          {remindAt && (
+            <ReminderChip
+              small
+              time={remindAt}
+              onChange={time => update(current => ({ ...current, remindAt: time }))}
+            />
+          )}
           <VoiceOffers draft={draft} onDraft={next => update(() => next)} />
         </ChipRow>
-        <SharedParts draft={draft} update={update} />
-        {chosen.some(row => row.remindAt) && <ReminderNotice onlyIfOff />}
+        {remindAt && <Message text={t('capture.reminderOnFirst')} />}
+        {[draft, ...chosen].some(each => each.remindAt) && <ReminderNotice onlyIfOff />}
         <EditorMessages editor={editor} />
         {message}
       </View>
@@ -149,35 +160,10 @@ export function ReviewList({
   )
 }
 
-/** Says what becomes of the draft's note and reminder, which no row shows. */
-function SharedParts({
-  draft,
-  update,
-}: {
-  draft: Draft
-  update: DraftEditor['update']
-}): ReactNode {
-  const { message, listNote, remindAt } = draft
-  const time = useRecords(({ now }) => remindAt && formatMoment(remindAt, now))
-  const forget = (): void => update(current => ({ ...current, remindAt: null }))
-  return (
-    <>
-      {!!(message || listNote) && (
-        <Message text={t(message ? 'capture.keepsMessage' : 'capture.keepsNote')} />
-      )}
-      {time && (
-        <Message
-          text={t('capture.reminderOnFirst', { time })}
-          action={{ label: t('reminder.remove'), run: forget }}
-        />
-      )}
-    </>
-  )
-}
-
 const styles = StyleSheet.create({
   add: { alignSelf: 'flex-start', marginLeft: space.md },
-  messages: { paddingHorizontal: gutter, paddingTop: space.xs },
+  shared: { paddingHorizontal: gutter, marginTop: -space.sm },
+  messages: { paddingHorizontal: gutter, paddingVertical: space.xs },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import { space } from '@/constants/scales'
+import { size, space } from '@/constants/scales'
 import type { Finding } from '@/hooks/useRowFindings'
 import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
@@ -8,7 +8,7 @@ import { boardOf } from '@thoughts/core/organize/catalog'
 import CornerRightUp from 'lucide-react-native/icons/corner-right-up'
 import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { BoardChips, useBoardChoices } from '../boardPicker/BoardChips'
 import { OfferedTimes } from '../reminder/OfferedTimes'
 import { ReminderChip } from '../reminder/ReminderChip'
@@ -18,7 +18,6 @@ import { Icon } from '../ui/Icon'
 import { TitledSheet } from '../ui/Sheet'
 import { openSheet, useCloseSheet } from '../ui/sheetStack'
 import { Text } from '../ui/Text'
-import { ChipRow } from './DraftOffers'
 
 interface Props {
   row: ReviewRow
@@ -43,7 +42,10 @@ export function RowChips({
   const { checked, link, remindAt = null, boardId = listBoardId } = row
   const board = useRecords(({ boards }) => boardOf(boards, { boardId }))
   const place = board?.name ?? t('common.inbox')
+  const showsBoardChip = checked && isCurrent
+  const hasOwnBoard = checked && !isCurrent && row.boardId !== undefined
   const smallPrint = [
+    hasOwnBoard && place,
     link && domainOf(link),
     finding?.openIn && t('capture.alreadyOpen', { place: finding.openIn }),
   ].filter(Boolean)
@@ -54,18 +56,21 @@ export function RowChips({
   return (
     <>
       {smallPrint.length > 0 && (
-        <Text variant="meta" tone="soft" style={styles.smallPrint}>
-          {smallPrint.join(' · ')}
-        </Text>
+        <View style={styles.smallPrint}>
+          {hasOwnBoard && board && <Dot tone={board.color} />}
+          <Text variant="meta" tone="soft" style={styles.words}>
+            {smallPrint.join(' · ')}
+          </Text>
+        </View>
       )}
-      <ChipRow>
+      <View style={styles.chips}>
         {checked && (remindAt !== null || (isCurrent && !finding?.time)) && (
           <ReminderChip small time={remindAt} onChange={remind} />
         )}
         {checked && finding && (finding.time ?? remindAt) && (
           <OfferedTimes small text={finding.text} current={remindAt} onPick={remind} />
         )}
-        {checked && (isCurrent || row.boardId !== undefined) && (
+        {showsBoardChip && (
           <Chip
             small
             text={place}
@@ -83,7 +88,7 @@ export function RowChips({
             onPress={onJoin}
           />
         )}
-      </ChipRow>
+      </View>
     </>
   )
 }
@@ -107,4 +112,16 @@ function RowBoardSheet({
   )
 }
 
-const styles = StyleSheet.create({ smallPrint: { marginTop: -space.sm, marginBottom: space.xs } })
+const styles = StyleSheet.create({
+  smallPrint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginTop: -space.sm,
+    marginBottom: space.xs,
+    pointerEvents: 'none',
+  },
+  words: { flexShrink: 1 },
+  // They may run on under the row's X.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginRight: -size.chip },
+})
