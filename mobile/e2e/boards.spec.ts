@@ -13,9 +13,11 @@ test('a Board shows its active thoughts, folds its done ones, and can be renamed
   page,
 }) => {
   await app.open('/boards', DATA)
+  await expect(app.button('Home, 1 thought')).toContainText('Bleed radiators')
   await app.tap('Home, 1 thought')
   await page.reload()
   await expect(app.rows).toHaveText(['Bleed radiators'])
+  await expect(page.getByRole('heading')).toHaveText(['Home'])
   await app.tap('Done · 1')
   await expect.poll(app.titles).toEqual(['Bleed radiators', 'Fix tap'])
 
@@ -35,9 +37,13 @@ test('a Board shows its active thoughts, folds its done ones, and can be renamed
   await expect(page.getByRole('tab', { name: 'Boards' })).toBeVisible()
 })
 
-for (const [choice, left] of [
-  ['Move thoughts to Inbox', ['Bleed radiators']],
-  ['Delete thoughts too', []],
+for (const [choice, left, said] of [
+  [
+    'Move thoughts to Inbox',
+    ['Bleed radiators'],
+    'Deleted “Home”. Its 2 thoughts are in the Inbox',
+  ],
+  ['Delete thoughts too', [], 'Deleted “Home” and its 2 thoughts'],
 ] as const) {
   test(`deleting a Board with "${choice}" can be undone`, async ({ app }) => {
     await app.open('/boards', DATA)
@@ -46,6 +52,7 @@ for (const [choice, left] of [
     await app.tap('Delete')
     await app.tap(choice)
     await expect(app.text('No Boards yet')).toBeVisible()
+    await expect(app.snackbar).toContainText(said)
     await app.tab('Inbox')
     await expect(app.rows).toHaveText([...left])
     await app.tap('Undo')
@@ -54,6 +61,30 @@ for (const [choice, left] of [
     expect(await app.stored()).toHaveLength(2)
   })
 }
+
+test('the other starters stay on offer, and a name that is taken picks that Board', async ({
+  app,
+}) => {
+  await app.open('/inbox', { thoughts: ['First', 'Second'] })
+  await app.longPress(app.row('First'))
+  await app.tap('File in Home')
+  await app.sheetIsGone()
+  await app.longPress(app.row('Second'))
+  await expect(app.button(/^File in/)).toHaveText(['School', 'Home', 'Plans', 'Personal'])
+  await app.tap('New Board')
+  await app.field('Name').fill('home')
+  await app.tap('Save')
+  await expect(app.snackbar).toContainText('Moved “Second” to Home')
+  expect(await app.stored('board')).toHaveLength(1)
+})
+
+test('a Board can’t be renamed to another’s name', async ({ app }) => {
+  await app.open('/boards', { boards: ['Home', 'Garden'] })
+  for (const step of ['Garden, 0 thoughts', 'Board menu', 'Rename']) await app.tap(step)
+  await app.field('Name').fill('HOME')
+  await app.tap('Save')
+  await expect(app.sheet.getByRole('alert')).toHaveText('Another Board is called “Home”.')
+})
 
 for (const [address, message] of [
   ['/thought/gone', 'This thought isn’t here'],

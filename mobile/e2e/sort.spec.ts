@@ -1,7 +1,6 @@
 import { expect, test, type App } from './support/app'
+import { numbered } from './support/numbered'
 
-const numbered = (count: number) =>
-  Array.from({ length: count }, (_, index) => `Thought ${index + 1}`)
 const BOARDS = ['School', 'Home', 'Plans', 'Personal']
 const chip = (app: App, board: string) => app.button(new RegExp(`^File in ${board}(, suggested)?$`))
 
@@ -31,7 +30,8 @@ test('60 thoughts go into four Boards in 61 taps, on chips that never move', asy
 test('Back reverses each step in turn, reminder included', async ({ app }) => {
   const thoughts = [{ title: 'Trip form', remindAt: '2027-01-08T08:00:00.000Z' }, ...numbered(4)]
   await app.open('/sort', { boards: BOARDS, thoughts })
-  const state = async () => (await app.stored()).map(({ updatedAt, ...fields }) => fields)
+  const state = async () =>
+    (await app.stored()).map(({ updatedAt, stamps, standing, former, ...fields }) => fields)
   const before = await state()
   for (const step of ['Done', chip(app, 'Home'), 'Not now', 'Skip', 'Delete']) await app.tap(step)
   await expect(app.text('The one you skipped is waiting in the Inbox.')).toBeVisible()
@@ -99,6 +99,35 @@ test('thoughts that arrive or vanish meanwhile never take a tap meant for anothe
 
   await app.tap(chip(app, 'School'))
   await expect(app.field('Title')).toHaveValue('Arrival')
+})
+
+test('a card offers its time and opens its link without leaving Sort', async ({ app, page }) => {
+  const link = 'https://example.com/events/winter-fair'
+  const thought = {
+    title: link,
+    link,
+    note: 'Tomorrow at 4pm',
+    createdAt: '2027-01-05T12:00:00.000Z',
+  }
+  await app.open('/sort', { boards: BOARDS, thoughts: [thought] })
+  await expect(app.field('Title')).toHaveValue('Winter fair')
+  await app.tap('Remind me Today 16:00')
+  expect(await app.stored('reminder')).toMatchObject([{ fireAt: '2027-01-06T16:00:00.000Z' }])
+
+  await page.evaluate(() => (window.open = address => void (window.opened = address)))
+  await app.tap('Open example.com')
+  expect(await page.evaluate('opened')).toBe(link)
+  await expect(app.text('1 of 1')).toBeVisible()
+  await app.tap(chip(app, 'Plans'))
+  expect(await app.stored()).toMatchObject([{ title: link }])
+})
+
+test('the ending says what became of the thoughts', async ({ app }) => {
+  await app.open('/sort', { boards: BOARDS, thoughts: numbered(4) })
+  for (const step of [chip(app, 'Home'), 'Done', 'Not now', 'Not now']) await app.tap(step)
+  await expect(app.text('1 filed · 1 done')).toBeVisible()
+  await expect(app.text('The 2 you put off are under Later in the Inbox.')).toBeVisible()
+  await expect(app.text('All sorted')).toBeHidden()
 })
 
 test('30 Boards with long names leave the card and every action in view', async ({ app, page }) => {

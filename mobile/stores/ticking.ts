@@ -2,6 +2,8 @@ import { duration } from '@/constants/motion'
 import { context } from '@/lib/context'
 import { lightHaptic } from '@/lib/haptics'
 import type { Thought } from '@thoughts/core/model/records'
+import { withReplaced } from '@thoughts/core/model/sortedList'
+import { newestFirst } from '@thoughts/core/organize/catalog'
 import { UNDO_WINDOW, type UndoPatch } from '@thoughts/core/organize/undo'
 import { create } from 'zustand'
 import { dismissNotice, runUndo } from './notice'
@@ -12,6 +14,17 @@ type Tick = { thought: Thought; undo: readonly UndoPatch[] }
 
 /** Thoughts that are done, but whose rows keep their places until the ticking pauses. */
 export const useTicks = create<{ ticks: ReadonlyMap<string, Tick> }>(() => ({ ticks: new Map() }))
+
+/** The open and the finished thoughts as they were before the ticking began, for a flat list. */
+export function useBeforeTicking(
+  open: readonly Thought[],
+  finished: readonly Thought[]
+): [open: readonly Thought[], finished: readonly Thought[]] {
+  const ticks = useTicks(state => state.ticks)
+  if (ticks.size === 0) return [open, finished]
+  const ticked = Array.from(ticks.values(), ({ thought }) => thought)
+  return [withReplaced(open, [], ticked, newestFirst), finished.filter(({ id }) => !ticks.has(id))]
+}
 
 let pause: ReturnType<typeof setTimeout> | undefined
 let rowsMovedAt = -Infinity

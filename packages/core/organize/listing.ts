@@ -1,13 +1,14 @@
 import dayjs from 'dayjs'
 import type { Thought } from '../model/records'
+import { withReplaced } from '../model/sortedList'
 import { compareText } from '../model/time'
 import { snoozedAt } from '../resurface/snooze'
-import { boardOf, type Catalog } from './catalog'
+import { boardOf, newestFirst, type Catalog } from './catalog'
 
 /** The open thoughts of the Inbox or of one Board, newest first. */
 export interface ThoughtGroups {
-  current: Thought[]
-  later: Thought[]
+  current: readonly Thought[]
+  later: readonly Thought[]
   /** Finished thoughts are only counted until their section is opened. */
   doneCount: number
 }
@@ -55,13 +56,11 @@ export function beforeTicking(
   now: number
 ): ThoughtGroups {
   if (ticked.length === 0) return groups
-  const ids = new Set(ticked.map(({ id }) => id))
   const isSnoozed = snoozedAt(now)
-  const refilled = (thoughts: Thought[], snoozed: boolean): Thought[] =>
-    thoughts
-      .filter(({ id }) => !ids.has(id))
-      .concat(ticked.filter(thought => isSnoozed(thought) === snoozed))
-      .sort((a, b) => compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id))
+  const refilled = (thoughts: readonly Thought[], snoozed: boolean): readonly Thought[] => {
+    const returning = ticked.filter(thought => isSnoozed(thought) === snoozed)
+    return withReplaced(thoughts, ticked, returning, newestFirst)
+  }
   return {
     current: refilled(groups.current, false),
     later: refilled(groups.later, true),
