@@ -6,8 +6,7 @@ import { receiveDraft } from '@/stores/incoming'
 import { scanKeys } from '@/stores/scan'
 import { endScan, removePage, type PageTarget } from '@/stores/scanReading'
 import type { Draft } from '@thoughts/core/capture/draft'
-import { keepAsOne } from '@thoughts/core/capture/keepAsOne'
-import { hasCorrections, noticeAsOne, titleRow } from '@thoughts/core/capture/scan/pages'
+import { hasCorrections, scanAsOne, titleRow } from '@thoughts/core/capture/scan/pages'
 import type { ScannedPage } from '@thoughts/core/capture/scan/scannedLine'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -55,7 +54,7 @@ export function ReviewStep({ draftKey, draft, onShoot }: Props): ReactNode {
   const discard = (): void =>
     ask(t('scan.confirmDiscard'), undefined, t('capture.discard'), () => endScan(draftKey))
   const keepWhole = (): void => {
-    receiveDraft({ ...(title ? noticeAsOne(draft, title) : keepAsOne(draft)), pages: [] })
+    receiveDraft(scanAsOne(draft))
     endScan(draftKey)
   }
 

@@ -1,4 +1,4 @@
-import type { Doubt, Wording } from './pageTilt'
+import { median, type Doubt, type Wording } from './pageTilt'
 import { likeliestLetters, spell, type Letter, type Step } from './steps'
 
 const CHINESE = /[\u3040-\u9fff]/
@@ -6,20 +6,34 @@ const OTHER_SCRIPTS = /[\u0370-\u04ff\u3040-\u9fff]/
 const READS_CHINESE = /^(?:zh|ja|yue)\b/
 /** Hand-drawn boxes, ticks and dashes come out as these. */
 const DRAWN_MARK = /[口囗回区一]/
+const WIDE_LETTER = /[A-Zmw]/
 const MOST_COST = 11
 
 /** A line's likeliest text in the language's script, with what else each letter could be. */
 export function decode(found: readonly Step[], locale: string): Wording {
   const steps = withCurrencySigns(READS_CHINESE.test(locale) ? found : inLatin(found))
   const letters = evenlySpaced(likeliestLetters(steps), steps)
+  const pitch = usualPitch(letters)
   return {
     text: spell(letters),
-    doubts: letters.flatMap((letter, index) =>
+    doubts: letters.flatMap((letter, index) => {
+      const next = letters[index + 1]
+      const doubt = doubtOf(steps, letter, next)
+      if (next)
+        doubt.after[' '] = Math.min(doubt.after[' '] ?? MOST_COST, gapCost(letter, next, pitch))
       // One for each UTF-16 unit, so that they line up with the text.
-      Array<Doubt>(letter.letter.length).fill(doubtOf(steps, letter, letters[index + 1]))
-    ),
+      return Array<Doubt>(letter.letter.length).fill(doubt)
+    }),
   }
 }
+
+/** The steps from one letter to the next. */
+const usualPitch = (letters: readonly Letter[]): number =>
+  median(letters.slice(1).map(({ at }, index) => at - letters[index]!.at))
+
+/** The model learnt from Chinese, which has no spaces, but a wide gap on the paper shows one. */
+const gapCost = (last: Letter, next: Letter, pitch: number): number =>
+  WIDE_LETTER.test(last.letter) ? MOST_COST : Math.max(1, 13 - (6 * (next.at - last.at)) / pitch)
 
 /** A line that is plainly Chinese stays so on any device. */
 function inLatin(steps: readonly Step[]): readonly Step[] {
@@ -61,12 +75,14 @@ function withCurrencySigns(steps: readonly Step[]): readonly Step[] {
 /** The model doubles some spaces, and misses others where a new word clearly starts. */
 function evenlySpaced(letters: Letter[], steps: readonly Step[]): Letter[] {
   const spaced: Letter[] = []
+  const pitch = usualPitch(letters)
   for (const next of letters) {
     const last = spaced.at(-1)
     if (next.letter === ' ' && (!last || last.letter === ' ')) continue
     if (last && /\p{Ll}\p{Lu}|\p{L}\d|[\d,]\p{L}/u.test(last.letter + next.letter)) {
       const between = steps.slice(last.at + 1, next.at)
-      if (between.some(step => chanceOf(step, / /) > 0.1)) {
+      const isWide = next.at - last.at > pitch * 2
+      if (isWide || between.some(step => chanceOf(step, / /) > 0.1)) {
         spaced.push({ letter: ' ', chance: 1, at: next.at - 1 })
       }
     }

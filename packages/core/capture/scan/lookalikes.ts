@@ -1,7 +1,7 @@
 /** Letters that handwriting and recognizers mix up, from the most alike down. */
 const ALIKE: readonly (readonly [cost: number, groups: string])[] = [
   [3, 'il1|! o0 s5 g9 ao un uv ce gq hb nr tf lt'],
-  [5.5, 'ae au ac eo ei el gy nh nm hk vr vy ad ou sr z2 z3 e3 b6 mw ij ir so ft ht ig'],
+  [5.5, 'ae au ac eo ei el gy nh nm hk vr vy ad ou sr z2 z3 e3 b6 g6 mw ij ir so ft ht ig'],
 ]
 
 /** What is read as one letter but is two, or the other way round. */

@@ -1,5 +1,5 @@
 import { firstLink } from '../text/links'
-import { namesDayOrTime } from './details'
+import { isDetail, namesDayOrTime } from './details'
 import { median } from './pageTilt'
 import type { PageLine } from './readingOrder'
 
@@ -23,8 +23,13 @@ function isPoster(lines: readonly PageLine[]): boolean {
   const centred = middles.filter(middle => Math.abs(middle - centre) < size / 2).length
   const isCentred = margins.size > 1 && centred > lines.length * 0.7
   const hasLink = texts.some(text => firstLink(text))
+  // On a list, a time stands beside its item, and a day alone is a heading.
+  const hasWhen = texts.some(text => /\d/.test(text) && isDetail(text) && namesDayOrTime(text))
   if (isCentred) return largest > size * 1.35
-  return largest > size * 1.7 && (hasLink || (largest > size * 2.2 && texts.some(namesDayOrTime)))
+  return (
+    largest > size * 1.7 &&
+    (hasLink || hasWhen || (largest > size * 2.2 && texts.some(namesDayOrTime)))
+  )
 }
 
 function isLetter(lines: readonly PageLine[]): boolean {

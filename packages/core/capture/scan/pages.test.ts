@@ -4,7 +4,7 @@ import { readerOf } from '../../testing/reader'
 import { blankDraft, draftSchema, type Draft } from '../draft'
 import { joinWithRowAbove } from '../review'
 import { loadLexicon, type Lexicon } from './lexicon'
-import { hasCorrections, noticeAsOne, titleRow, withoutPage, withPage } from './pages'
+import { hasCorrections, scanAsOne, titleRow, withoutPage, withPage } from './pages'
 import { scannedItems } from './scannedItems'
 
 let lexicon: Lexicon
@@ -77,7 +77,6 @@ test('a scan stored by the first release opens whole, and its pages can be remov
 describe('Keep as one comes first', () => {
   const scan = (lines: Written[]) =>
     withPage(blank, scannedItems('a', photograph(lines), lexicon, reader))
-  const asOne = (draft: Draft) => noticeAsOne(draft, titleRow(draft))
   const centred = (text: string, y: number, scale = 1): Written => [
     text,
     500 - text.length * 10 * scale,
@@ -95,7 +94,7 @@ describe('Keep as one comes first', () => {
       centred('Entry £2', 780),
       centred('https://example.org/fair', 900),
     ])
-    expect(asOne(poster)).toMatchObject({
+    expect(scanAsOne(poster)).toMatchObject({
       title: 'SUMMER FAIR',
       note: 'The school presents\nSaturday 12 June\nGames, cakes and a raffle\nEntry £2\nhttps://example.org/fair',
       rows: null,
@@ -105,9 +104,20 @@ describe('Keep as one comes first', () => {
   test('for a letter, under its subject', () => {
     const body = ['The class will visit the museum on Friday and will need a', 'packed lunch.']
     const letter = scan(column(0, ['Dear parents,', 'Re: Museum trip', ...body, 'Thank you']))
-    expect(asOne(letter)).toMatchObject({
+    expect(scanAsOne(letter)).toMatchObject({
       title: 'Re: Museum trip',
-      note: `Dear parents,\n${body.join(' ')}\nThank you`,
+      note: `Dear parents\n${body.join(' ')}\nThank you`,
+    })
+  })
+
+  test('for a flyer set against the margin, without the lines that were unticked', () => {
+    const details = ['15 February, 9am to 3pm', 'Bring:', 'boots', 'Sponsored by Acme']
+    const flyer = scan([['Football camp', 0, 40, 2], ...column(0, details, 160)])
+    flyer.rows.at(-1).checked = false
+    expect(scanAsOne(flyer)).toMatchObject({
+      title: 'Football camp',
+      note: '15 February, 9am to 3pm\nBring:\nboots',
+      pages: [],
     })
   })
 

@@ -1,4 +1,5 @@
 import type { Draft, ReviewRow } from '../draft'
+import { keepAsOne } from '../keepAsOne'
 import { withinRowLimit } from '../review'
 import { oneLine } from '../text/plainText'
 import type { ScannedItems } from './scannedItems'
@@ -68,12 +69,12 @@ export function titleRow({ rows, pages }: Draft): ReviewRow | undefined {
   return rows?.find(row => row.scan?.some(line => line.isTitle && line.photo === pages[0]?.photo))
 }
 
-/** A poster or a letter as one thought: its largest text is the title, and the rest the note. */
-export function noticeAsOne(draft: Draft, title: ReviewRow): Draft {
-  const rows = draft.rows ?? []
-  const note = rows
-    .flatMap(row => [row === title ? '' : row.text, row.note, row.link])
-    .filter(line => line?.trim())
-  const remindAt = draft.remindAt ?? rows.find(row => row.remindAt)?.remindAt ?? null
-  return { ...draft, title: title.text, note: note.join('\n'), remindAt, rows: null }
+/** The scan as one thought. A poster or a letter has its largest text as title, and the rest as note. */
+export function scanAsOne(draft: Draft): Draft {
+  const title = titleRow(draft)
+  if (!title) return keepAsOne({ ...draft, pages: [] })
+  const rows = [title, ...(draft.rows ?? []).filter(row => row !== title)]
+    // Headings and ticked-off lines only start unticked, and are part of the text.
+    .map(row => (row.kind ? { ...row, checked: true } : row))
+  return keepAsOne({ ...draft, rows, isProse: true, pages: [] })
 }

@@ -202,6 +202,32 @@ describe('screenshots', () => {
     expect([read([...bar, ...chat]), read(chat)]).toEqual([said, said])
   })
 
+  test("a chat's title goes, and the times that were read with a bubble's last line", () => {
+    const bubbles: Written[] = [
+      ['Year 3 Parents', 60, 120],
+      ['Swimming 16:30', 30, 300],
+      ['Piano 17:15 o8:20', 30, 345],
+      ['Thanks 08:21 ✓✓', 400, 450],
+      ['Ask what they need it for 08:40', 30, 550],
+      ['And a coat 08:41', 30, 635],
+    ]
+    expect(read([...bar, ...bubbles])).toBe(
+      'Swimming 16:30|Piano 17:15|Thanks|Ask what they need it for|And a coat'
+    )
+  })
+
+  test('times that end a message stay where bubbles carry no stamps', () => {
+    const lines: Written[] = [
+      ['Swimming 16:30', 30, 300],
+      ['Piano 17:15', 30, 400],
+    ]
+    const stamp: Written = ['Today 08:12', 300, 230, 0.7]
+    expect(read([...bar, stamp, ...lines, ['iMessage', 60, 900]])).toBe(
+      'Swimming 16:30|Piano 17:15'
+    )
+    expect(read([...bar, ['Today', 30, 200], ...lines])).toBe('Today|Swimming 16:30|Piano 17:15')
+  })
+
   test("a timetable's times stay, also at the very top", () => {
     const table = (top: number) => [
       ...column(0, ['Gym', 'Vet'], top),

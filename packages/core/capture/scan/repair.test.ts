@@ -13,7 +13,7 @@ function seen(line: string): Step[] {
           [first.replace('_', ''), 0.7],
           [second, 0.3],
         ]
-      : [[letter, 1]],
+      : [[letter.replace('_', ''), 1]],
     [['', 1]],
     [['', 1]],
   ])
@@ -34,6 +34,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     ['tornatoes', 'tomatoes'],
     ['clean the wiudows', 'clean the windows'],
     ['swim at 4:1S', 'swim at 4:15'],
+    ['vet 1o:3O o77oo 90o123', 'vet 10:30 07700 900123'],
   ])('%j becomes %j', async (read, expected) => expect(await onPhone(read)).toBe(expected))
 
   test.each([
@@ -42,6 +43,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     '2kg 7up 12th B12 4B 07700 900123',
     'miik@example.org www.miik.example/wiudows',
     'RSVP PTA',
+    'O2 H2O 500ml 10oz',
     'crème fraîche',
   ])('%j is left alone', async text => expect(await onPhone(text)).toBe(text))
 
@@ -68,6 +70,9 @@ describe("with the browser's doubts", () => {
     ['pay f12 or {_∈}15', 'pay £12 or €15'],
     ['E45 cream', 'E45 cream'],
     ['miik', 'miik'],
+    ['coffee___beans 2___Packets', 'coffee beans 2 Packets'],
+    ['ask A___my', 'ask Amy'],
+    ['the O{cu}R form', 'the OcR form'],
     ['牛奶', '牛奶'],
   ])('%j is read as %j', async (line, expected) => expect(await inBrowser(line)).toBe(expected))
 

@@ -3,16 +3,16 @@ import { likeliestWords } from './likeliestWords'
 import type { Doubt, Wording } from './pageTilt'
 import type { Repair } from './scannedLine'
 
-const WORD = /[\p{L}\p{M}\d]+(?:[.:]\d[\dSOlI]\b|[.:][SOlI]\d\b)?/gu
+const WORD = /[\p{L}\p{M}\d]+(?:[.:](?:\d[\dSOolI]|[SOolI]\d|[Oo]{2})\b)?/gu
 const ADDRESS = /[@/\\_#]|\.\p{L}{2}/u
 const LONGEST_WORD = 40
 /** Odds of about 90 to 1 against every other reading. */
 const SURE = 4.5
-/** A time or a price with a letter for a digit: 4:1S, 12.O0. */
-const MISREAD_NUMBER = /^\d+[.:]..$/
-const DIGITS: Record<string, string> = { S: '5', O: '0', l: '1', I: '1' }
-/** Digits stand for letters only inside a word, or as the 0, 1 or 5 that starts one. */
-const MISREAD_LETTERS = /^\p{L}\D*\d{1,2}\D*\p{Ll}$|^[015]\p{Ll}{3,}$|^0[fnr]$/u
+/** A time, a price or a phone number with letters for digits: 4:1S, 1o.30, o77oo. */
+const MISREAD_NUMBER = /^(?=.*\d)(?:[\dOo]*\d[\dOo]*[.:]..|(?=.*\d.*\d)[\dOo]{5,})$/
+const DIGITS: Record<string, string> = { S: '5', O: '0', o: '0', l: '1', I: '1' }
+/** Digits stand for letters only inside a word, or as the 0, 1, 5 or 6 that starts one. */
+const MISREAD_LETTERS = /^\p{L}\D*\d{1,2}\D*\p{Ll}$|^[0156]\p{Ll}{3,}$|^0[fnr]$/u
 
 /** The word lists that apply to a page: the English one only if the page is in English. */
 export function wordsFor(
@@ -62,14 +62,15 @@ function repairWord(
   roots: readonly Branch[],
   isFirst: boolean
 ): string {
-  if (MISREAD_NUMBER.test(read)) return read.replace(/[SOlI]/, letter => DIGITS[letter]!)
+  if (MISREAD_NUMBER.test(read)) return read.replace(/[SOolI]/g, letter => DIGITS[letter]!)
   const lower = read.toLowerCase()
   const hasDigit = /\d/.test(read)
   if (hasDigit ? !MISREAD_LETTERS.test(read) : /[^a-z]/i.test(read)) return read
   if (read.length < 2 || read.length > LONGEST_WORD) return read
   const known = Math.min(...roots.map(root => root.costOf(lower)))
   const isCapitals = read === read.toUpperCase()
-  if (isCapitals && read.length < 4) return read
+  // Initials, in which a C or an S may have been read small.
+  if (read.length < 4 && /^[A-Z].?[A-Z]$/.test(read)) return read
   if (!doubts && (known < Infinity || read.length < 4)) return read
   if (doubts && doubts.every(isSure)) return read
 

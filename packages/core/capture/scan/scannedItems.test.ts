@@ -56,6 +56,16 @@ test('an O before small letters is a box only where the lines agree', () => {
   expect(texts(...whole)).toEqual(whole)
 })
 
+test('circled numbers go, also where the circle was missed, and quantities stay', () => {
+  expect(texts('1 tea', '② 1 kg flour', '3 soap', '6 eggs')).toEqual([
+    'tea',
+    '1 kg flour',
+    'soap',
+    '6 eggs',
+  ])
+  expect(texts('1 lime', '2 lemons', '3 pears')).toEqual(['1 lime', '2 lemons', '3 pears'])
+})
+
 test('lines under two characters and empty boxes are dropped', () => {
   expect(texts('', ' ', 'a', 'e\u0301', '- x', 'O', '[]', '口', '---', 'PE')).toEqual(['PE'])
 })

@@ -1,36 +1,34 @@
+import { chatStamps, CLOCK_TIME, withoutLastStamp } from './chatStamps'
 import type { Piece } from './pageTilt'
-import { rise, usualHeight } from './pieces'
+import { rise } from './pieces'
 
-const TIME = String.raw`\d{1,2}[:.]\d\d(?: ?[ap]\.?m\.?)?`
-const CLOCK = new RegExp(`^${TIME}`, 'i')
+const CLOCK = new RegExp(`^${CLOCK_TIME}`, 'i')
 /** Signal, battery and whatever icons are read as. */
 const SIGNS = /^(?:(?:\S{1,3}|\d+ ?%|\S*(?:LTE|[345]G|wi-?fi)\S*)(?: +|$))*$/i
-/** The ticks after it come out as slashes or a V. */
-const STAMP = new RegExp(String.raw`^(?:(?:edited|read|today|yesterday) )?${TIME}[ ✓✔√/vV]*$`, 'i')
 const CHAT_LABEL =
   /^(?:today|yesterday|online|delivered|read|seen|(?:type a |text |i)?message\.*|\d+ unread messages?)$/i
+/** How far under the clock a chat's own name and members reach, in the clock's heights. */
+const TITLE_BAR = 3.5
 
-/** Leaves out a screenshot's status bar, and a chat's times and labels. */
+/** Leaves out a screenshot's status bar, and a chat's title, times and labels. */
 export function withoutScreenParts(
   all: Piece[],
   tilt: number
 ): { pieces: Piece[]; isChat: boolean } {
-  if (Math.abs(tilt) > 0.02) return { pieces: all, isChat: false }
+  if (Math.abs(tilt) > 0.03) return { pieces: all, isChat: false }
   const bar = statusBar(all)
   const pieces = all.filter(piece => !bar.includes(piece))
-  const words = pieces.filter(piece => !STAMP.test(piece.text.trim()))
-  const height = usualHeight(words)
-  // A timetable's times are level with their items. A chat's are small, and hang below.
-  const isBelow = (stamp: Piece, least: number): boolean =>
-    stamp.height < height * 0.92 && words.every(word => rise(word, stamp) > least)
-  const stamps = pieces.filter(piece => !words.includes(piece) && isBelow(piece, 0.15))
-  const isChat =
-    stamps.filter(stamp => isBelow(stamp, 0.6)).length +
-      (bar.length > 0 && stamps.length > 0 ? 2 : 0) >=
-    2
+  const top = Math.min(...bar.map(({ middle, height }) => middle + height * TITLE_BAR))
+  const said = pieces.filter(
+    ({ text, middle }) => !CHAT_LABEL.test(text.trim()) && (bar.length === 0 || middle > top)
+  )
+  const { apart, hanging, inLine } = chatStamps(said, pieces)
+  const isChat = hanging + inLine.length >= 2 || (bar.length > 0 && apart.length > 0)
   if (!isChat) return { pieces, isChat }
   return {
-    pieces: pieces.filter(piece => !stamps.includes(piece) && !CHAT_LABEL.test(piece.text.trim())),
+    pieces: said
+      .filter(piece => !apart.includes(piece))
+      .map(piece => (inLine.includes(piece) ? withoutLastStamp(piece) : piece)),
     isChat,
   }
 }

@@ -1,5 +1,6 @@
 import { readListItem } from '../text/listItems'
 import type { Piece } from './pageTilt'
+import { isSetClose, letterWidth } from './pieces'
 import { withTypedMark } from './scanMarks'
 
 /** Words that no item ends with. "On" and "in" are not among them: "put the heating on". */
@@ -19,9 +20,8 @@ export function paragraphsOf(rows: Piece[], isChat: boolean): Piece[][] {
   const isFull = (row: Piece, next: Piece | undefined): boolean => {
     const margin = rows.filter(other => Math.abs(other.left - row.left) < row.height * 2)
     const edge = Math.max(...margin.map(other => other.right))
-    const letter = (row.right - row.left) / row.text.length
     const room = (next ? wordsOf(next)[0]!.length : 0) + 4
-    return wordsOf(row).length >= 4 && row.right + room * letter > edge
+    return wordsOf(row).length >= 4 && row.right + room * letterWidth(row) > edge
   }
 
   const wraps = (paragraph: Piece[], row: Piece, next: Piece | undefined): boolean => {
@@ -30,9 +30,10 @@ export function paragraphsOf(rows: Piece[], isChat: boolean): Piece[][] {
     const pitch = (row.middle - above.middle) / height
     if (isMarked(row) || pitch > 2.4 || Math.min(above.height, row.height) < height * 0.6)
       return false
+    if (isChat && !isSetClose(above, row)) return false
     if (UNFINISHED.test(above.text.trim())) return true
     if (!isFull(above, row) || /:$/.test(above.text.trim())) return false
-    if (isChat) return pitch < 1.7 && Math.abs(row.left - above.left) < height / 2
+    if (isChat) return Math.abs(row.left - above.left) < height / 2
     if (SENTENCE_END.test(above.text.trim())) return false
 
     const isLower = /^\p{Ll}/u.test(row.text.trim())
