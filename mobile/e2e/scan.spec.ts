@@ -75,7 +75,7 @@ test('pages add up, Retake replaces one, and the review survives a restart', asy
   await app.tap('Enlarge page 2')
   await expect(page.getByRole('img', { name: 'Photo of page 2' }).first()).toBeVisible()
   await app.tap('Close')
-  expect(await keptPhotos(app)).toBe(2)
+  await expect.poll(() => keptPhotos(app)).toBe(2)
   await app.tap('Discard')
   await app.tap(app.sheet.getByRole('button', { name: 'Discard' }))
   await expect.poll(() => keptPhotos(app)).toBe(0)
@@ -83,7 +83,13 @@ test('pages add up, Retake replaces one, and the review survives a restart', asy
 
 test('no text, no picture and Cancel each leave the camera ready', async ({ app, page }) => {
   await app.open('/scan')
+  // The first photo never reaches the recognizer, so there is time to cancel.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype
+    Worker.prototype.postMessage = () => void (Worker.prototype.postMessage = postMessage)
+  })
   await choosePhoto(app, picture('three-lines.jpg'))
+  await expect(app.text('Getting ready to read…')).toBeVisible()
   await app.tap('Cancel')
   await choosePhoto(app, { name: 'list.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('milk') })
   await expect(page.getByRole('alert')).toContainText('isn’t a picture')
@@ -148,12 +154,13 @@ test.describe('with no copy of the app kept for offline use', () => {
     context,
   }) => {
     await context.route(/ScanScreen/, route => route.abort(), { times: 1 })
-    await context.route(/ocr\/worker/, route => route.abort(), { times: 1 })
+    await context.route(/ocr\/worker/, route => route.abort())
     await app.open('/scan')
     await expect(app.text(/The scanner couldn’t be loaded/)).toBeVisible()
     await app.tap('Try again')
     await choosePhoto(app, picture('three-lines.jpg'))
     await expect(page.getByRole('alert')).toContainText('The scanner couldn’t be loaded')
+    await context.unrouteAll()
     await choosePhoto(app, picture('three-lines.jpg'))
     await expect(app.reviewRows).toHaveCount(3, ENGINE)
   })

@@ -91,3 +91,19 @@ test('a picture with no text says so, and leads back', async ({ app }) => {
   await expect(app.page).toHaveURL(/inbox$/)
   await expect.poll(() => keptPhotos(app)).toBe(0)
 })
+
+test('a repair is marked, one tap restores what was read, and a removed row has Undo', async ({
+  app,
+}) => {
+  await open(app)
+  await bringPictures(app, 'paste', list('swim at 4:1S', 'milk'))
+  await expect.poll(app.reviewTexts, ENGINE).toEqual(['swim at 4:15', 'milk'])
+  await app.tap(/^4:15, read as “4:1S”/)
+  await expect.poll(app.reviewTexts).toEqual(['swim at 4:1S', 'milk'])
+  await expect(app.button(/read as/)).toHaveCount(0)
+
+  await app.tap(app.reviewRows.first().getByRole('button', { name: /^(Delete|Remove)/ }))
+  await expect.poll(app.reviewTexts).toEqual(['milk'])
+  await app.tap('Undo')
+  await expect.poll(app.reviewTexts).toEqual(['swim at 4:1S', 'milk'])
+})

@@ -69,7 +69,7 @@ export function receiveImages(uris: string[]): void {
 
 let keeping = Promise.resolve()
 
-/** Swaps each share's copy, which may be huge and short-lived, for a modest one of the app's own. */
+/** Swaps each share's copy, which may be huge and short-lived, for a small one of the app's own. */
 export function keepShared(): Promise<void> {
   return (keeping = keeping.then(async () => {
     for (const image of sharedImages().filter(({ isKept }) => !isKept)) {

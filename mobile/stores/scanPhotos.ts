@@ -28,15 +28,17 @@ let unread = (): string[] => []
 export function sweepPhotos(): void {
   // The snackbar's Undo may still bring back a saved list, with its pages.
   if (useNotice.getState().notice?.action) return
-  const kept = readKept()
   const needed = new Set([...inUse, ...inDrafts(), ...unread()])
-  const over = kept.filter(photo => !needed.has(photo))
-  if (over.length === 0) return
-  over.forEach(photo => photos.discard(photo))
-  writeKept(kept.filter(photo => needed.has(photo)))
+  for (const photo of readKept().filter(kept => !needed.has(kept))) {
+    photos.remove(photo).then(
+      () => writeKept(readKept().filter(other => other !== photo)),
+      // It stays on the list, for the next sweep.
+      () => {}
+    )
+  }
 }
 
-/** Trades a picture for a modest copy, which lasts only if `take` puts it somewhere. */
+/** Trades a picture for a scaled-down copy, which lasts only if `take` puts it somewhere. */
 export async function keepPhoto<T>(uri: string, take: (photo: string) => Promise<T>): Promise<T> {
   let photo: string | undefined
   try {

@@ -6,9 +6,11 @@ import { blankDraft } from '@thoughts/core/capture/draft'
 import { loadLexicon } from '@thoughts/core/capture/scan/lexicon'
 import { withoutPage, withPage } from '@thoughts/core/capture/scan/pages'
 import { scannedItems } from '@thoughts/core/capture/scan/scannedItems'
+import type { Thought } from '@thoughts/core/model/records'
 import { ScanProblem, type RecognizeOptions } from '@thoughts/core/ports/textRecognizer'
 import { currentReader } from './captureCommands'
 import { getDraft, putDraft } from './drafts'
+import { loadHistory } from './history'
 import { notifyProblem, tryWrite } from './notice'
 import { dropShared, keepShared, sharedImages } from './scan'
 import { keepPhoto, sweepPhotos } from './scanPhotos'
@@ -20,9 +22,23 @@ export interface PageTarget {
   boardId?: string | null
 }
 
-async function ownTexts(): Promise<string[]> {
+const MOST_THOUGHTS = 2000
+
+let finished: readonly Thought[] = []
+
+/** Last month's shopping is finished by now, and is the best guide to this month's. */
+function ownTexts(): string[] {
   const { boards, thoughts } = currentReader()
-  return [...[...boards.values()].map(({ name }) => name), ...thoughts.map(({ title }) => title)]
+  const recent = [thoughts, finished].flatMap(some => some.slice(0, MOST_THOUGHTS))
+  return [...[...boards.values()].map(({ name }) => name), ...recent.map(({ title }) => title)]
+}
+
+/** Loads what reading needs while the photo is taken. A reading never waits for years of history. */
+export function prepareReading(): void {
+  textRecognizer.prepare?.()
+  // If this fails, the reading tries again and says so.
+  loadLexicon([]).catch(() => {})
+  void loadHistory().then(history => (finished = history.finished))
 }
 
 /** False if the photo holds no text. */
@@ -31,10 +47,8 @@ async function readKept(
   { draftKey, retaken, boardId }: PageTarget,
   options: RecognizeOptions
 ): Promise<boolean> {
-  const [fragments, lexicon] = await Promise.all([
-    textRecognizer.recognize(photo, options),
-    ownTexts().then(loadLexicon).catch(failAs('unloaded')),
-  ])
+  const fragments = await textRecognizer.recognize(photo, options)
+  const lexicon = await loadLexicon(ownTexts()).catch(failAs('unloaded'))
   if (options.signal?.aborted) throw new ScanProblem('cancelled')
   const items = scannedItems(photo, fragments, lexicon, currentReader())
   if (items.rows.length === 0) return false

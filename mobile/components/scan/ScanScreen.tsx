@@ -2,7 +2,7 @@ import { goBack } from '@/hooks/navigation'
 import { useLastDefined } from '@/hooks/useLastDefined'
 import { SCAN_DRAFT, useDrafts } from '@/stores/drafts'
 import { scanKeys, useSharedImages } from '@/stores/scan'
-import type { PageTarget } from '@/stores/scanReading'
+import { prepareReading, type PageTarget } from '@/stores/scanReading'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useState, type ReactNode } from 'react'
 import { CameraStep } from './CameraStep'
@@ -26,7 +26,12 @@ export function ScanScreen(): ReactNode {
   )
   if (hasShared && shooting) setShooting(null)
 
-  const isOver = useIsFocused() && !hasShared && !openKey && !shooting
+  const willRead = hasShared || shooting !== null
+  useEffect(() => {
+    if (willRead) prepareReading()
+  }, [willRead])
+
+  const isOver = useIsFocused() && !willRead && !openKey
   useEffect(() => {
     if (isOver) goBack()
   }, [isOver])

@@ -46,10 +46,13 @@ export const photos: Photos = {
   },
   discard(uri) {
     try {
-      const file = isTemporary(uri) ? new File(uri) : keptFile(uri)
-      if (file?.exists) file.delete()
+      if (isTemporary(uri)) new File(uri).delete()
     } catch {
-      // A photo left behind must not fail the save that follows.
+      // It is gone already, or the system will clear it. The scan must not fail for that.
     }
+  },
+  async remove(uri) {
+    const file = keptFile(uri)
+    if (file?.exists) file.delete()
   },
 }

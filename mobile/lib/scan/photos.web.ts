@@ -26,9 +26,10 @@ export const photos: Photos = {
     if (!objectUrls.has(uri)) objectUrls.set(uri, URL.createObjectURL(copy))
     return objectUrls.get(uri)!
   },
-  discard(uri) {
+  discard: uri => URL.revokeObjectURL(uri),
+  async remove(uri) {
     URL.revokeObjectURL(objectUrls.get(uri) ?? uri)
     objectUrls.delete(uri)
-    if (uri.startsWith(KEPT_PREFIX)) void caches.open(CACHE).then(cache => cache.delete(uri))
+    await (await caches.open(CACHE)).delete(uri)
   },
 }

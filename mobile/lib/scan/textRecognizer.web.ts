@@ -5,7 +5,6 @@ import {
   type RecognizeOptions,
   type TextRecognizer,
 } from '@thoughts/core/ports/textRecognizer'
-import { scaledDownCanvas } from './scaledDownCanvas'
 import { photos } from './photos'
 import { cancellable } from './scanProblems'
 import type { WorkerReply, WorkerRequest } from './worker/main'
@@ -13,28 +12,38 @@ import type { WorkerReply, WorkerRequest } from './worker/main'
 /** Written by scripts/buildOcr.ts. */
 const WORKER_ADDRESS = '/ocr/worker.js'
 
-/** A worker with its engine loaded, waiting for the next photo. */
+/** Waits for the next photo. */
 let idleWorker: Worker | undefined
+const loaded = new WeakSet<Worker>()
+
+function startWorker(): Worker {
+  const worker = new Worker(WORKER_ADDRESS, { type: 'module' })
+  worker.onerror = () => {
+    if (idleWorker === worker) idleWorker = undefined
+  }
+  return worker
+}
 
 function readInWorker(
   photo: ImageBitmap,
   { signal, onStage }: RecognizeOptions
 ): Promise<Fragment[]> {
-  if (!idleWorker) onStage?.('loading')
-  const worker = idleWorker ?? new Worker(WORKER_ADDRESS, { type: 'module' })
+  const worker = idleWorker ?? startWorker()
   idleWorker = undefined
+  if (!loaded.has(worker)) onStage?.('loading')
   return new Promise((resolve, reject) => {
-    let isLoaded = false
     // Ending the worker is the only way to interrupt the engine; the next scan starts a new one.
     const giveUp = (): void => {
       worker.terminate()
-      reject(new ScanProblem(isLoaded ? 'failed' : 'unloaded'))
+      reject(new ScanProblem(loaded.has(worker) ? 'failed' : 'unloaded'))
     }
     signal?.addEventListener('abort', giveUp)
     worker.onerror = giveUp
     worker.onmessage = ({ data }: MessageEvent<WorkerReply>) => {
-      isLoaded ||= data.type === 'reading'
-      if (data.type === 'reading') return onStage?.('reading')
+      if (data.type === 'reading') {
+        loaded.add(worker)
+        return onStage?.('reading')
+      }
       if (data.type === 'failed') return giveUp()
       signal?.removeEventListener('abort', giveUp)
       idleWorker?.terminate()
@@ -45,12 +54,15 @@ function readInWorker(
   })
 }
 
-/** PaddleOCR, fetched from the app's own files on the first scan. */
+/** PaddleOCR, fetched from the app's own files when the scanner is first opened. */
 export const textRecognizer: TextRecognizer = {
-  recognize: (uri, options = {}) =>
+  prepare: () => void (idleWorker ??= startWorker()),
+  recognize: (photo, options = {}) =>
     cancellable(options.signal, async () => {
-      const canvas = await scaledDownCanvas((await photos.resolve(uri)) ?? uri)
+      const address = await photos.resolve(photo)
+      if (!address) throw new ScanProblem('failed')
+      const picture = await createImageBitmap(await (await fetch(address)).blob())
       options.signal?.throwIfAborted()
-      return readInWorker(canvas.transferToImageBitmap(), options)
+      return readInWorker(picture, options)
     }),
 }

@@ -7,7 +7,9 @@ export interface RecognizeOptions {
 }
 
 export interface TextRecognizer {
-  /** The photo's runs of text with their places, in any order. Rejects with a `ScanProblem`. */
+  /** Starts loading, where the engine has to be fetched first. A failure shows at `recognize`. */
+  prepare?(): void
+  /** A kept photo's runs of text with their places, in any order. Rejects with a `ScanProblem`. */
   recognize(uri: string, options?: RecognizeOptions): Promise<Fragment[]>
 }
 

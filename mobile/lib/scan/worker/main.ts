@@ -12,11 +12,13 @@ export type WorkerReply =
   { type: 'reading' } | { type: 'read'; fragments: Fragment[] } | { type: 'failed' }
 
 const reply = (message: WorkerReply): void => self.postMessage(message)
-const loading = loadModels()
+// Begun before there is a photo. If that fails, the photo gets a try of its own.
+let loading = loadModels()
+loading.catch(() => {})
 
 self.onmessage = async ({ data: { photo, locale } }: MessageEvent<WorkerRequest>) => {
   try {
-    const models = await loading
+    const models = await (loading = loading.catch(loadModels))
     reply({ type: 'reading' })
     const found = await readPhoto(models, photo)
     const fragments = found.map(({ box, angle, steps }) => ({
