@@ -14,11 +14,98 @@ async function listen(app: App, typed = '') {
   await expect(app.text(/^Listening/)).toBeVisible()
 }
 
+async function holdAndSay(app: App, words: string) {
+  await app.page.addInitScript(installRecognizer)
+  await app.open('/inbox', { boards: ['School', 'Shopping'] })
+  await expect(app.button('Quick Capture')).toBeVisible()
+  // Holding listens only once the app has asked the browser about voice, a few frames after launch.
+  await app.page.waitForTimeout(500)
+  await app.longPress(app.button('Quick Capture'))
+  await expect(app.text(/^Listening/)).toBeVisible()
+  await say(app, words)
+}
+
+const PLUMBER = 'Remind me to ring the plumber tomorrow at eight'
+
+test('a spoken reminder takes hold, Stop and Save', async ({ app }) => {
+  await holdAndSay(app, PLUMBER)
+  await app.tap('Stop')
+  await expect(app.button('Reminder Thu 08:00, change')).toBeVisible()
+  await expect(app.button('Remind me Thu 20:00')).toBeVisible()
+  await app.tap('Save')
+  expect(app.taps).toBe(2)
+  expect(await app.stored()).toMatchObject([{ title: 'Ring the plumber', source: 'voice' }])
+  expect(await app.stored('reminder')).toMatchObject([{ fireAt: '2027-01-07T08:00:00.000Z' }])
+})
+
+test('one tap returns to the exact words, with no reminder', async ({ app }) => {
+  await holdAndSay(app, PLUMBER)
+  await app.tap('Stop')
+  await app.tap('Use exact words')
+  await app.tap('Save')
+  expect(await app.stored()).toMatchObject([{ title: PLUMBER }])
+  expect(await app.stored('reminder')).toEqual([])
+})
+
+test('things are added to a Board as rows, and voice goes on from the review', async ({ app }) => {
+  await holdAndSay(app, 'Add milk, eggs and bread to Shopping')
+  await app.tap('Stop')
+  await expect.poll(app.reviewTexts).toEqual(['milk', 'eggs', 'bread'])
+  await app.tap('Voice')
+  await expect(app.text('milk eggs bread')).toBeVisible()
+  await say(app, 'butter')
+  await app.tap('Stop')
+  await app.tap('Save 4 items')
+  const shopping = (await app.stored('board')).find(({ name }) => name === 'Shopping')
+  expect(await app.stored()).toMatchObject(
+    ['milk', 'eggs', 'bread', 'butter'].map(title => ({ title, boardId: shopping.id }))
+  )
+})
+
+test('a list said in one breath is offered as a split', async ({ app }) => {
+  await holdAndSay(app, 'cat food bin bags and coffee')
+  await app.tap('Stop')
+  await app.tap('Split into 3')
+  await expect.poll(app.reviewTexts).toEqual(['cat food', 'bin bags', 'coffee'])
+})
+
+test('Stop waits for the end of the sentence', async ({ app, page }) => {
+  await listen(app)
+  await say(app, 'pick up Sam at')
+  await page.evaluate(() => (window.recognizer.lastWords = 'pick up Sam at the pool'))
+  await app.tap('Stop')
+  await expect(app.field('Title')).toHaveValue('pick up Sam at the pool')
+})
+
+test('a recognizer that throws at the start gives a message, and the next try works', async ({
+  app,
+  page,
+}) => {
+  await listen(app)
+  await app.tap('Stop')
+  await page.evaluate(() => {
+    const { prototype } = window.SpeechRecognition
+    const { start } = prototype
+    prototype.start = () => {
+      prototype.start = start
+      throw new DOMException('Already started', 'InvalidStateError')
+    }
+  })
+  await app.tap('Voice')
+  await expect(page.getByRole('alert')).toHaveText(/^Voice isn’t working/)
+  await app.tap('Voice')
+  await say(app, 'stamps')
+  await app.tap('Stop')
+  await expect(app.field('Title')).toHaveValue('stamps')
+  await expect(page.getByRole('alert')).toHaveCount(0)
+})
+
 test('Stop adds the transcript to what was typed, and releases the microphone', async ({
   app,
   page,
 }) => {
   await listen(app, 'Ask Jo')
+  await expect(app.text('Ask Jo')).toBeVisible()
   await say(app, 'a bout fish')
   await say(app, 'about fish and chips')
   await expect(page.getByRole('log')).toHaveText('about fish and chips')

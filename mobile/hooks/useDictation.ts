@@ -37,18 +37,11 @@ export function useDictation(
   useEffect(() => {
     let last = STARTING
     let leaving = false
-    let understand: ((phrases: string[]) => Draft) | undefined
     // Should it fail to load, the words stay just as they were heard.
-    const loaded = loadRequests().then(
-      ({ withSpokenRequests }) => {
-        understand = phrases => withSpokenRequests(typed, phrases, currentReader())
-      },
-      () => {}
-    )
-    const finish = ({ phrases, problem }: Dictation): void => {
-      if (leaving) return
-      if (understand && phrases.length > 0) keep(understand(phrases))
-      end(problem)
+    const loading = loadRequests().catch(() => null)
+    const actOn = async (phrases: string[]): Promise<void> => {
+      const requests = phrases.length > 0 && (await loading)
+      if (requests && !leaving) keep(requests.withSpokenRequests(typed, phrases, currentReader()))
     }
     const started = startDictation(speech, deviceLocale, state => {
       if (leaving) return
@@ -57,8 +50,7 @@ export function useDictation(
       setDictation(state)
       if (hasNewWords) keep(withPhrases(typed, state.phrases, newId))
       if (state.status !== 'stopped') return
-      if (state.phrases.length > 0) void loaded.then(() => finish(state))
-      else finish(state)
+      void actOn(state.phrases).finally(() => leaving || end(state.problem))
     })
     microphone.current = started
     // Android's permission prompt also sends the app to the background, before any listening.

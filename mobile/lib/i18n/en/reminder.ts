@@ -4,7 +4,7 @@ export const reminder = {
   change: 'Reminder {{time}}, change',
   offer: 'Remind me {{time}}',
   offerOnce: 'Remind me {{time}}, once',
-  offerDay: 'Remind me {{day}} at…',
+  offerDay: 'Remind me {{day}}, pick a time',
   passed: '{{time}} has passed',
   remove: 'Remove reminder',
   laterToday: 'Later today',

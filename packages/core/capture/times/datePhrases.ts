@@ -74,7 +74,11 @@ function dayOfMonth(match: Match): Said | false {
     return false
   if (isSpelled(day)) {
     const isLikely = day.value > 3 || isComplete(match) || tokens[to]?.word === 'of'
-    return match.has('the') && isLikely && weakUnless(isCued(match) && isComplete(match), when)
+    return (
+      match.has('the') &&
+      isLikely &&
+      weakUnless(isCued(match) && (isComplete(match) || day.value > 10), when)
+    )
   }
   const isPlaced = isCued(match) && tokens[to]?.word !== 'of'
   const leadsClock = tokens[to]?.kind === 'figures' || isClockMark(tokens[to + 1])

@@ -19,6 +19,7 @@ const followsSat = oneOf(
 const followsSunday = oneOf(
   'roast times best school league paper papers lunch dinner service job club'
 )
+const isTheme = oneOf('ideas recipe recipes')
 const isOccasionCue = oneOf('on in at during over')
 const isWeekendCue = oneOf('at for over by before on during')
 
@@ -37,7 +38,7 @@ function weekday(match: Match): Said | false {
   // "Sunday roast" and "a Saturday job" are kinds of thing.
   const isKind = values[0] === 0 && followsSunday(next) && !/^(?:lunch|dinner)$/.test(next!.word)
   const isDescribing = (before?.word === 'a' || before?.text === 'the') && !endsPhrase(next)
-  return weakUnless(isCued(match) || !(isKind || isDescribing), when)
+  return weakUnless(isCued(match) || !(isKind || isDescribing || isTheme(next)), when)
 }
 
 const whichOf = ({ has }: Match): When['which'] =>

@@ -1,5 +1,6 @@
 import { areAdjacent, findPhrases } from './phrases'
-import { around, cueBefore, isLabelled, isSentenceEnd, oneOf } from './surroundings'
+import { isRuledOut, leavesWordsOver } from './ruledOut'
+import { around, cueBefore, isRangeMark, isSentenceEnd, oneOf } from './surroundings'
 import type { Token } from './tokens'
 import { fitTogether, isShort, namesDay, type Phrase, type When } from './when'
 
@@ -9,19 +10,11 @@ export interface Mention extends Phrase {
   parts: Phrase[]
 }
 
-const isRangeMark = oneOf('- to until through')
 const isListMark = oneOf('and or & , /')
+const leadsToEnd = oneOf('the on at about and or')
 const isMove = oneOf(`
   move moved moves moving change changed reschedule rescheduled switch switched swap swapped
   postpone postponed pushed`)
-const isPastTense = oneOf(`
-  was were went came had did paid sent bought ordered took saw enjoyed raised happened arrived
-  finished posted emailed rang called phoned handed received started attended visited`)
-const isPresentTense = oneOf(`
-  , - : will ll be is are due must need needs should can see so but and then if remember remind
-  please chase call ring check get collect pick return to`)
-const isSlice = oneOf('start end middle half rest')
-const looksAhead = oneOf('by for until before due to')
 
 function joinNeighbours(tokens: Token[], phrases: Phrase[]): Mention[] {
   const mentions: Mention[] = []
@@ -54,7 +47,9 @@ function joinRanges(tokens: Token[], mentions: Mention[]): Mention[] {
   return mentions.filter((mention, index) => {
     const first = mentions[index - 1]
     if (!first || mention.from - first.to > 2) return true
-    const mark = tokens[first.to]!
+    const [mark, word] = tokens.slice(first.to, mention.from)
+    // In "11 February - parents evening 4pm" the dash leads to a subject.
+    if (!mark || (word && !leadsToEnd(word))) return true
     const isRange = isRangeMark(mark) && !isMoved(tokens, mention)
     if (!isRange && !isListMark(mark)) return true
     const [a, b] = [first.when, mention.when]
@@ -62,6 +57,7 @@ function joinRanges(tokens: Token[], mentions: Mention[]): Mention[] {
     if (a.date !== undefined && b.date !== undefined && a.date < b.date) a.month ??= b.month
     if (mark.word !== ',') a.clock ??= b.clock
     a.repeats ??= b.repeats
+    if (b.weekday !== undefined && b.date === undefined) b.repeats ??= a.repeats
     return (
       !isRange ||
       (mark.word === '-' &&
@@ -69,50 +65,6 @@ function joinRanges(tokens: Token[], mentions: Mention[]): Mention[] {
         (a.weekday === undefined) !== (b.weekday === undefined))
     )
   })
-}
-
-/** "Not Friday", "since Monday", "photos from Saturday" and "we went on Sunday" are not plans. */
-function isRuledOut(tokens: Token[], { when, from, to }: Mention): boolean {
-  const [before] = around(tokens, from, to)
-  const cue = before.find(token => !/^(?:on|at|the)$/.test(token.word))
-  if (when.isPast || cue?.word === 'not' || cue?.word === 'since') return true
-  const isAhead = when.which === 'next' || when.which === 'coming' || (when.ahead?.amount ?? 0) > 0
-  if (isAhead || when.year !== undefined || looksAhead(cue)) return false
-  const isBareWeekday = when.weekday !== undefined && !when.date && !when.clock && !when.repeats
-  if (cue?.word === 'from' && isBareWeekday && !isRangeMark(tokens[to])) return true
-  const tense = before.find(token => isPastTense(token) || isPresentTense(token))
-  const isWanted =
-    tense && /^(?:be|get|needs?)$/.test(before[before.indexOf(tense) + 1]?.word ?? '')
-  const thanks = before.some(
-    (token, at) =>
-      /^thanks?$/.test(token.word) &&
-      before.slice(0, at).some(each => each.word === 'for') &&
-      !before.slice(0, at).some(isPresentTense)
-  )
-  return thanks || (isPastTense(tense) && !isWanted && !(when.clock && !namesDay(when)))
-}
-
-/**
- * Whether a word that would change the day was left unread beside it, as in "3 Fridays from now" or
- * "the start of this week". A part of a phrase is worse than none.
- */
-function leavesWordsOver(tokens: Token[], { when, from, to }: Mention, read: Set<number>): boolean {
-  if (!namesDay(when) || (when.date !== undefined && when.month !== undefined)) return false
-  const unread = (at: number): Token | undefined => (read.has(at) ? undefined : tokens[at])
-  const [before, after] = [unread(from - 1), unread(to)]
-  const isPartOf = before?.word === 'of' && isSlice(unread(from - 2))
-  const isCounted =
-    before?.kind === 'number' && (when.repeats || when.isPeriod) && !isLabelled(tokens, from - 1)
-  const isYear = after?.kind === 'number' && after.value > 1900 && after.value < 2100
-  const isMonth = when.ahead?.unit === 'year' && before?.kind === 'month'
-  return (
-    isPartOf ||
-    isYear ||
-    isMonth ||
-    !!isCounted ||
-    before?.word === 'closest' ||
-    after?.word === 'ago'
-  )
 }
 
 const hasDay = ({ when }: Mention): boolean => namesDay(when) || when.shift !== undefined

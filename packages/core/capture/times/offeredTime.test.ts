@@ -109,6 +109,7 @@ describe('words that only look like a time', () =>
     ...['Buy sun cream', 'SAT practice book', 'Night light', 'Call May', 'Costume for the march'],
     ...['Order 5m of ribbon', 'Buy 1/2 kg mince', 'size 5/6 wellies', '24/7 vet', '£5.30 owed'],
     ...['Bake at 180 for 20 minutes', 'Party at 12 Elm Road', 'Look at 3 schools', 'do it now'],
+    ...['Set thermostat at 19', 'Swam 25m in 0:48', 'Used to be on Tuesdays', 'Ask Mr Noon'],
     ...['Black Friday deals', 'weekend bag', 'on the 3rd floor', 'Photos from Saturday'],
     ...['Aim at 10,000 steps', 'good at one thing', 'Dentist 31/2', 'the 45th', 'in 9000 years', '']
   ))

@@ -5,7 +5,7 @@ import { readingsOf } from './readings'
 import { around, oneOf } from './surroundings'
 import { isSpelled, tokenize, type Token } from './tokens'
 import { vocabularyFor, type Vocabulary } from './vocabulary'
-import type { When } from './when'
+import { namesDay, NOON, type When } from './when'
 
 export interface TimeOffer {
   fireAt: string
@@ -64,11 +64,29 @@ function asWritten(tokens: Token[], { when, parts }: Mention, vocabulary: Vocabu
   return isExact ? { ...when, clock: { ...clock, eitherHalf: false } } : when
 }
 
+/** Where hours run only to twelve, "at 19" with no day is a setting or an age. */
+function isMereNumber(
+  tokens: Token[],
+  { when, from, to }: Mention,
+  { writes24Hours }: Vocabulary
+): boolean {
+  const { kind, value } = tokens[from]!
+  return (
+    !writes24Hours &&
+    !namesDay(when) &&
+    to === from + 1 &&
+    kind === 'number' &&
+    value > NOON &&
+    value <= 2 * NOON
+  )
+}
+
 /** The moments still to come that a text names, the likeliest to be wanted first. */
 export function findTimes(text: string, { now, locale, writtenAt }: Reading): NamedTime[] {
   const vocabulary = vocabularyFor(locale)
   const tokens = tokenize(text.slice(0, LOOKED_AT), vocabulary)
-  return findMentions(tokens).flatMap(mention => {
+  const named = findMentions(tokens).flatMap(mention => {
+    if (isMereNumber(tokens, mention, vocabulary)) return []
     const when = asWritten(tokens, mention, vocabulary)
     const words = around(tokens, mention.from, mention.to).flat()
     const origin = dayjs(when.repeats ? now : (writtenAt ?? now))
@@ -85,6 +103,9 @@ export function findTimes(text: string, { now, locale, writtenAt }: Reading): Na
     }))
     return [{ offers, places: placesOf(tokens, mention) }]
   })
+  // Of "every Monday and Friday", the one that comes first.
+  if (!named.every(({ offers }) => offers[0]!.once)) return named
+  return named.sort((a, b) => (a.offers[0]!.fireAt < b.offers[0]!.fireAt ? -1 : 1))
 }
 
 /** The future times that a text names, likeliest first. */

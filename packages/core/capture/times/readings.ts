@@ -2,10 +2,9 @@ import type { Dayjs } from 'dayjs'
 import { daysOf, SMALL_HOURS } from './calendarDays'
 import { oneOf } from './surroundings'
 import { USUAL_HOURS, type Token } from './tokens'
-import { isShort, namesDay, type Clock, type When } from './when'
+import { isShort, namesDay, NOON, type Clock, type When } from './when'
 
 const { morning: MORNING, evening: EVENING, night: NIGHT } = USUAL_HOURS
-const NOON = 12
 const LATER_TODAY_HOURS = 3
 
 const settlesMorning = oneOf('breakfast wake alarm')

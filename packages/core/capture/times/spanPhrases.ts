@@ -40,7 +40,7 @@ export const readSpan = readerOf<Said>([
     'in <count> week and? <number> day',
     ({ values: [many, more] }) => firm({ ahead: days(many! * 7 + more!) }),
   ],
-  ['today in <count> minute|hour', m => minutes(m.values[0]! * (m.has('hour') ? 60 : 1))],
+  ['today in <count> <unit>', m => inSpan(spanOf(m.values))],
   ['in about? a? half a? hour', () => minutes(30)],
   ['in about? a? quarter of? a? hour', () => minutes(15)],
   ['in 3 quarters of a hour', () => minutes(45)],

@@ -15,10 +15,12 @@ const isMeasure = oneOf(`
 const isStreet = oneOf('road rd street st lane avenue ave close drive way court gardens place')
 const isLabel = oneOf(`
   size age aged ages year page pages p chapter flat version score scored got rated ratio scale room
-  number no level grade stage pitch row seat seats under x step unit episode season exercise ios`)
+  number no level grade stage pitch row seat seats under x step unit episode season exercise ios
+  weight height width length mix`)
 const isPlural = (word: string): boolean => /^[a-z]{2,}[^\Wsu]s$/.test(word)
 
 export const isSentenceEnd = (token?: Token): boolean => token?.word === '.' || token?.word === '\n'
+export const isRangeMark = oneOf('- to until through')
 export const isClockMark = oneOf('am pm h oclock noon')
 
 /** Whether what comes next shows that the words before it are complete. */

@@ -16,7 +16,7 @@ export interface Token {
   word: string
   /** As it was written, in small letters. */
   text: string
-  /** For the few words whose capitals matter: "SAT", "Mars". */
+  /** For the few words whose capitals matter: "SAT", "Mars". Empty in a text that is all capitals. */
   cased: string
   start: number
   end: number
@@ -101,7 +101,7 @@ function lookUp(pieces: Written[], at: number, vocabulary: Vocabulary): [string[
   if (known) return [known, 1]
   for (const { slips } of key.length > 4 ? vocabulary.languages : []) {
     const slip = slips.find(([pattern]) => pattern.test(key))
-    if (slip) return [[slip[1]], 1]
+    if (slip) return [slip[1].split(' '), 1]
   }
   return [[MARKS[key[0]!] ?? key], 1]
 }
@@ -143,6 +143,7 @@ function absorb(last: Token, token: Token, before: Token | undefined, all: Vocab
 export function tokenize(text: string, vocabulary: Vocabulary): Token[] {
   const pieces = split(text)
   const tokens: Token[] = []
+  const capitalsTell = /[a-z]/.test(text)
   for (let at = 0; at < pieces.length;) {
     const [words, count] = lookUp(pieces, at, vocabulary)
     const [start, end] = [pieces[at]!.start, pieces[at + count - 1]!.end]
@@ -156,7 +157,7 @@ export function tokenize(text: string, vocabulary: Vocabulary): Token[] {
       const token: Token = {
         word,
         text: cased.toLowerCase(),
-        cased,
+        cased: capitalsTell ? cased : '',
         start,
         end,
         kind,

@@ -46,6 +46,7 @@ export interface When {
 }
 
 export const LAST = -1
+export const NOON = 12
 
 /** Some words that say when. `from` is the first of their tokens and `to` the one after. */
 export interface Phrase {

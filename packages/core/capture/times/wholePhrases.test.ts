@@ -39,6 +39,8 @@ describe('every word of a phrase counts', () =>
     '2027-02-03T14:30': '3 Feb 14:30',
     'Fair\nSaturday\n16 January\n2pm - 4pm\nEntry £1': '16 Jan 14:00',
     'Trip on Friday. The coach leaves at 9.15.': '8 Jan 09:15',
+    'Thursday 11th February - parents evening 4pm': '11 Feb 16:00',
+    'Lily turns 7 on 9th August': '9 Aug 09:00',
     'in 2 day at 4': '8 Jan 16:00',
   }))
 
@@ -56,6 +58,9 @@ describe('a day that is left open gets no offer, and neither does its hour', () 
 describe('what has happened, or is called off, is not offered', () =>
   gives({
     'sent the form on Monday': '',
+    'He woke at 5 again': '',
+    "Monday's homework was hard": '',
+    'Pick up was 3pm now 4pm': '6 Jan 16:00',
     'Thanks for a lovely evening on Saturday': '',
     'the form needs to be sent on Friday': '8 Jan 09:00',
     'she was sick last night ring GP at 2': '6 Jan 14:00',
@@ -84,6 +89,7 @@ describe('what repeats is offered once', () =>
   gives({
     'Bins every Tuesday 7pm': '12 Jan 19:00 once',
     'choir mondays 8.15am': '11 Jan 08:15 once',
+    'PE every Monday and Friday': '8 Jan 09:00 once, 11 Jan 09:00 once',
     'Tablets daily at 8pm': '6 Jan 20:00 once',
   }))
 

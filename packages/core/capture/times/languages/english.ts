@@ -39,6 +39,7 @@ export const english: Language = {
     on: 'w/c, wc, week commencing, week beginning, week of, week starting',
     ...{ every: 'each', in: 'within', start: 'beginning', coming: 'this coming, upcoming' },
     wake: 'get up',
+    was: 'used to be, used to',
     not: 'instead of, rather than',
     'early morning': 'first thing, first thing in the morning',
     'close of day': 'close of play, close of business, end of day, end of the day, eod',
@@ -62,7 +63,7 @@ export const english: Language = {
     _:
       "24/7, c'mon, wednesday addams, friday night lights, friday night dinner, freaky friday, " +
       'saturday night fever, saturday night live, saturday kitchen, ruby tuesday, man friday, ' +
-      'blue monday, usa today, psychology today, today programme, dinner money, good morning, ' +
+      'blue monday, tgi friday, tgi fridays, mon cheri, usa today, psychology today, today programme, dinner money, good morning, ' +
       'good afternoon, good evening, good night, high noon, after eight, after eights, 9 to 5 job',
   },
   slips: [
@@ -73,8 +74,9 @@ export const english: Language = {
     [/^f[ri]{2,3}d+(?:ay|ya|y)$/, 'friday'],
     [/^sat[aeur]{1,3}d(?:ay|ya|y)$/, 'saturday'],
     [/^sun+d+(?:ay|ya|y)$/, 'sunday'],
-    [/^to?m+[oa]?r+o{1,2}w?$/, 'tomorrow'],
-    [/^jan[ua]{1,2}ry$/, 'january'],
+    [/^to?m+[oa]?r+(?:o{1,2}w?|w)$/, 'tomorrow'],
+    [/^toni[ght]{2,4}$/, 'this night'],
+    [/^jan[uar]{2,4}y$/, 'january'],
     [/^feb[rua]{1,4}ry$/, 'february'],
   ],
   ordinalEnding: /^(?:st|nd|rd|th)$/,

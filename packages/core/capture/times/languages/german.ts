@@ -59,8 +59,9 @@ export const german: Language = {
     occasion: 'ostern, weihnachten, ferien, pfingsten, karfreitag, rosenmontag',
     ...{ size: 'gr, größe, raum, klasse, seite, nr, zimmer', mr: 'frau, herr, herrn, familie' },
     ...{ was: 'war, waren, hatte, danke', moved: 'verschoben, verschieben, verlegt' },
+    ...{ birthday: 'geburtstag', floor: 'stock, etage', place: 'platz', try: 'mal, versuch' },
     ...{ breakfast: 'frühstück, wecken, wecker', dinner: 'abendessen, elternabend, kino' },
-    ...{ kg: 'liter, prozent, euro, stück, meter', _: 'guten morgen, was, will, an, mal' },
+    ...{ kg: 'liter, prozent, euro, stück, meter', _: 'guten morgen, was, will, an' },
   },
   slips: [
     [/^don+e?r?stag$/, 'thursday'],

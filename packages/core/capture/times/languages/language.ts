@@ -6,7 +6,7 @@ export interface Language {
    */
   spellings: Record<string, string>
   /** Tried on longer words that have no spelling. */
-  slips: [pattern: RegExp, word: string][]
+  slips: [pattern: RegExp, words: string][]
   /** Letters that make a number a day of the month. */
   ordinalEnding: RegExp
   /** "7:30" is in the morning, since the evening would be written 19:30. */
