@@ -3,6 +3,7 @@ import { startCloudSync } from '@thoughts/core/sync/cloudSync'
 import { AppState } from 'react-native'
 import { context } from '../context'
 import { crashLogger } from '../crash/crashLogger'
+import { inSlices } from '../inSlices'
 import { deviceStore } from '../storage/deviceStore'
 import { connectivity } from './connectivity'
 import { iCloudStore } from './iCloudStore'
@@ -17,7 +18,7 @@ function after(delay: number, task: () => void): () => void {
 export const startSync: StartSync = onStatus => {
   const sync = startCloudSync(
     context,
-    { cloud: iCloudStore, connectivity, settings: deviceStore, crashLogger, after },
+    { cloud: iCloudStore, connectivity, settings: deviceStore, crashLogger, after, inSlices },
     onStatus
   )
   // On leaving too: iOS soon stops timers, and a thought saved just before would wait for days.

@@ -21,7 +21,9 @@ test('2 Boards and 4 thoughts are exported with exactly the documented fields', 
     version: 1,
     exportedAt: iso(TEST_NOW),
     boards,
-    thoughts: thoughts.reverse().map(({ edits: _internal, ...fields }) => fields),
+    thoughts: thoughts
+      .reverse()
+      .map(({ edits, stamps, former, imported, tickets, standing, ...fields }) => fields),
     reminders: [
       { id: reminderIdFor(thoughtId), thoughtId, fireAt, notificationId: null, state: 'scheduled' },
     ],

@@ -4,7 +4,7 @@ import { LIMITS } from '../model/limits'
 import { isWebLink } from '../model/link'
 import type { Board, Reminder, Thought, ThoughtText } from '../model/records'
 import { iso } from '../model/time'
-import { FIELD_CHECKS } from '../model/validation'
+import { FIELD_CHECKS, isStoredTime } from '../model/validation'
 
 export const BACKUP_VERSION = 1
 
@@ -17,7 +17,8 @@ const LAST_MINUTE = Date.UTC(9999, 11, 31, 23, 59)
 // Other tools respell times, and Hermes parses only the standard form. A missing zone is refused.
 const time = v.pipe(
   v.string(),
-  v.regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/),
+  v.regex(/^\d{4}-\d\d-\d\d[T ]\d\d:\d\d(:[0-5]\d(\.\d+)?)?(Z|[+-][01]\d:?[0-5]\d)$/),
+  v.check(text => isStoredTime(`${text.slice(0, 10)}T${text.slice(11, 16)}:00.000Z`)),
   v.transform(text => Date.parse(text.replace(' ', 'T').replace(/(\d\d)(\d\d)$/, '$1:$2'))),
   v.check(moment => moment >= 0 && moment <= LAST_MINUTE),
   v.transform(iso)

@@ -76,6 +76,9 @@ test.each([
     'badRecord reminders[0].fireAt',
     edited(file => (file.reminders[0].fireAt = '2027-13-06T11:00Z')),
   ],
+  ...['2027-19-06T11:00:00.000Z', '2027-02-30T11:00:00.000Z', '2027-01-06T24:30:00.000Z'].map(
+    time => ['badRecord thoughts[0].createdAt', edited(file => (file.thoughts[0].createdAt = time))]
+  ),
 ])('a wrong file is refused as "%s" (%#)', (problem, text) => {
   expect(problemWith(text)).toBe(problem)
 })

@@ -2,10 +2,10 @@ import fc from 'fast-check'
 import { BOARD_COLORS } from '../model/records'
 import { DAY, HOUR, iso } from '../model/time'
 import { createBoard, deleteBoard, editBoard } from '../organize/boards'
+import { newestFirst } from '../organize/catalog'
 import { deleteThoughts, markDone, moveTo, snooze, reopen } from '../organize/thoughtActions'
 import { ringsAt, setReminder } from '../reminders/reminder'
 import { keyOf } from '../storage/codec'
-import { mergeVersions } from '../sync/merge'
 import { testDevice, TEST_NOW, type TestDevice } from '../testing/device'
 import { exportBackup } from './exportBackup'
 import { readBackup } from './readBackup'
@@ -23,7 +23,7 @@ function retitle(device: TestDevice, id: string, title: string) {
 function ringing(device: TestDevice, id: string) {
   return ringsAt(
     device.repository.get('thought', id),
-    device.catalog().reminders.get(id),
+    device.catalog().findReminder(id),
     device.time
   )
 }
@@ -106,61 +106,33 @@ test('a reminder that only the file has counts as an update, and rings after Reo
   expect(ringing(phone, id)).toBe(NEXT_WEEK)
 })
 
-test('a damaged record on the device is left alone and reported, and the rest are restored', () => {
+test('a damaged record is repaired, and one from a newer release is left alone and reported', () => {
   const [old, phone] = [testDevice(1), testDevice(2)]
-  const key = keyOf('thought', ['A', 'B', 'C'].map(title => old.capture(title))[1].id)
-  phone.store.writeFromOutside(key, '{')
+  const [damaged, newer] = ['A', 'B', 'C'].map(title => keyOf('thought', old.capture(title).id))
+  phone.store.writeFromOutside(damaged, '{')
+  phone.store.writeFromOutside(newer, '[3]')
   expect(() => restoreBackup(phone, backupOf(old))).toThrow('recordUnreadable')
-  expect([titles(phone), phone.store.get(key)]).toEqual([['C', 'A'], '{'])
+  expect([titles(phone), phone.store.get(newer)]).toEqual([['C', 'A'], '[3]'])
+  expect(phone.repository.unreadableCount()).toBe(1)
 })
 
-describe('in a later sync', () => {
-  function restoredElsewhere() {
-    const [old, phone] = [testDevice(1), testDevice(2)]
-    const original = old.capture('First words')
-    const stored = (device: TestDevice) => device.repository.getStored('thought', original.id)
-    const meet = other => mergeVersions('thought', stored(phone), other)
-    return { old, phone, id: original.id, original, stored, meet }
-  }
+test('out of space, open thoughts come first, and the rest are counted', () => {
+  const [old, phone] = [testDevice(1), testDevice(2)]
+  const ids = Array.from({ length: 40 }, (_, n) => old.capture(`Thought ${n}`).id)
+  markDone(
+    old,
+    ids.filter((_, n) => n % 4 > 0)
+  )
+  phone.store.capacity = 6000
+  const leftOut = restoreBackup(phone, backupOf(old))
+  phone.restart()
+  const restored = phone.repository.list('thought').length
+  expect(titles(phone)).toEqual(titles(old))
+  expect([restored > 10, leftOut]).toEqual([true, { open: 0, finished: 40 - restored }])
 
-  test('an unchanged thought makes no copy, and a later Done or Delete stands', () => {
-    const { old, phone, id, stored, meet } = restoredElsewhere()
-    phone.time += DAY
-    restoreBackup(phone, backupOf(old))
-    expect(meet(stored(old)).rescued).toBeUndefined()
-    old.time += HOUR
-    markDone(old, [id])
-    expect(meet(stored(old))).toEqual({ merged: expect.objectContaining({ status: 'done' }) })
-    deleteThoughts(old, [id])
-    expect(meet(stored(old))).toEqual({
-      merged: expect.objectContaining({ deletedAt: iso(old.time) }),
-    })
-  })
-
-  test("words that only the file has beat the cloud's older ones", () => {
-    const { old, phone, id, original, meet } = restoredElsewhere()
-    retitle(old, id, 'Never synced')
-    restoreBackup(phone, backupOf(old))
-    expect(meet(original).merged).toMatchObject({ title: 'Never synced' })
-  })
-
-  test("an edit made after the export beats the file's words", () => {
-    const { old, phone, id, meet } = restoredElsewhere()
-    phone.time += DAY
-    restoreBackup(phone, backupOf(old))
-    expect(meet(retitle(old, id, 'Later words')).merged).toMatchObject({ title: 'Later words' })
-  })
-
-  test('a thought that was brought back beats its deletion, even on a slow clock', () => {
-    const { old, phone, id, stored, meet } = restoredElsewhere()
-    const backup = backupOf(old)
-    retitle(old, id, 'Edited, then deleted')
-    deleteThoughts(old, [id])
-    phone.repository.putVerbatim('thought', stored(old))
-    restoreBackup(phone, backup)
-    const merged = expect.objectContaining({ title: 'First words', deletedAt: null })
-    expect(meet(stored(old))).toEqual({ merged })
-  })
+  phone.store.capacity = Infinity
+  expect(restoreBackup(phone, backupOf(old))).toBeUndefined()
+  expect(exportBackup(phone)).toBe(exportBackup(old))
 })
 
 describe('after any history', () => {
@@ -178,7 +150,7 @@ describe('after any history', () => {
     for (const { action, pick, words, hours } of steps) {
       device.time += hours * HOUR
       const any = <T>(items: readonly T[]) => items[pick % items.length]
-      const id = any(device.catalog().thoughts)?.id
+      const id = any(device.repository.list('thought').sort(newestFirst))?.id
       const boardId = any([...device.catalog().boards.keys()]) ?? null
       const capture = () =>
         device.capture(words, { note: `${words}\nhttps://example.com/é`, boardId })
@@ -207,12 +179,9 @@ describe('after any history', () => {
         const phone = Object.assign(testDevice(2), { time: old.time })
         // The first attempt may run out of space part of the way through.
         phone.store.writesLeft = writesLeft
-        try {
-          restoreBackup(phone, backupOf(old))
-        } catch {
-          phone.store.writesLeft = Infinity
-          restoreBackup(phone, backupOf(old))
-        }
+        restoreBackup(phone, backupOf(old))
+        phone.store.writesLeft = Infinity
+        restoreBackup(phone, backupOf(old))
         phone.restart()
         expect(exportBackup(phone)).toBe(exportBackup(old))
       }),
@@ -225,14 +194,14 @@ describe('after any history', () => {
       fc.property(history, history, (before, after) => {
         const device = live(testDevice(), before)
         const backup = backupOf(device)
-        const { thoughts } = live(device, after).catalog()
+        const thoughts = live(device, after).repository.list('thought')
         restoreBackup(device, backup)
         device.restart()
 
         for (const { id } of backup.thoughts)
           expect(device.repository.get('thought', id)).toBeDefined()
         for (const kept of thoughts) expect(device.repository.get('thought', kept.id)).toEqual(kept)
-        expect(planRestore(device, backup).writes).toEqual([])
+        expect(planRestore(device, backup).steps).toEqual([])
       }),
       options
     )

@@ -11,7 +11,7 @@ type Common = { id: string; updatedAt: string; deletedAt: string | null }
 export type EditCounts = Record<string, number>
 
 /** What can be changed by itself, and is merged by itself. `completedAt` goes with `status`. */
-const TEXT_PARTS = ['title', 'note', 'link'] as const
+export const TEXT_PARTS = ['title', 'note', 'link'] as const
 export const PARTS = [
   ...TEXT_PARTS,
   'boardId',

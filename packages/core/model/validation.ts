@@ -64,7 +64,7 @@ export const FIELD_CHECKS: { [K in Kind]: Checks<Required<Records[K]>> } = {
     color: oneOf(BOARD_COLORS),
     sortOrder: number,
     createdAt: time,
-    sameAs: orNull(string),
+    sameAs: value => value === undefined || orNull(string)(value),
   },
   thought: {
     ...common,

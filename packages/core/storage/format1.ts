@@ -13,7 +13,6 @@ export function fromFormat1<K extends Kind>(
     ...noBookkeeping(),
     edits,
     imported: [updatedAt, edits],
-    sameAs: null,
     rank: kind === 'thought' ? importedRank(String(updatedAt)) : '',
   })
 }

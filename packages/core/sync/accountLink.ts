@@ -3,10 +3,15 @@ import type { Context } from '../ports/context'
 import type { KeyValueStore } from '../ports/keyValueStore'
 
 const MARK = 'sync/mark'
+const PREFIX = 'link/'
+
+function marksIn(cloudValues: Record<string, string>): string[] {
+  return Object.keys(cloudValues).flatMap(key => (key.startsWith(PREFIX) ? cloudValues[key]! : []))
+}
 
 /**
  * iCloud doesn't say whose store this is, and the account can change while the app is closed. So
- * the device leaves a random mark in the account that it syncs with, and looks for it each time.
+ * a random mark is left in the account, and each device that syncs with it looks for it each time.
  */
 export interface AccountLink {
   /** Links to the present account if this is the first, or the user agreed. False if it is full. */
@@ -21,14 +26,15 @@ export function openAccountLink(
   cloud: CloudStore,
   settings: KeyValueStore
 ): AccountLink {
-  const key = `link/${repository.deviceId}`
+  const key = PREFIX + repository.deviceId
   let agreed = false
   let linkedSinceLaunch = false
 
   return {
     async establish() {
       if (!agreed && settings.get(MARK) !== undefined) return true
-      const found = (await cloud.readAll())[key]
+      // Any device's mark will do, so that a new phone needs no room to read a full iCloud.
+      const [found] = marksIn(await cloud.readAll())
       const mark = found ?? newId()
       if (found === undefined && (await cloud.write(key, mark)) === 'overQuota') return false
       // Last, because nothing is sent or merged until the device remembers the mark.
@@ -37,7 +43,7 @@ export function openAccountLink(
       linkedSinceLaunch = true
       return true
     },
-    isIn: cloudValues => cloudValues[key] === settings.get(MARK),
+    isIn: cloudValues => marksIn(cloudValues).some(mark => mark === settings.get(MARK)),
     accept() {
       agreed = true
     },

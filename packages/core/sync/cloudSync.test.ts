@@ -127,14 +127,23 @@ test('a merge that the disk had no room for is made later', async () => {
   expect([b.status.state, textsOn(b)]).toEqual(['on', ['Milk', 'Trip form']])
 })
 
-test('a record that is unreadable on the device stays untouched there and stays in the cloud', async () => {
+test('a record that a newer release stored stays untouched, and stays in the cloud', async () => {
   const { cloud, a, id } = await twoDevicesWith('Trip form')
-  await a.relaunch(() => a.store.values.set(keyOf('thought', id), '{"v":1,'))
+  await a.relaunch(() => a.store.values.set(keyOf('thought', id), '[3]'))
   a.capture('Milk')
   const fresh = syncedDevice(cloud, 3)
   await settle(a, fresh)
-  expect([a.status.state, a.store.get(keyOf('thought', id))]).toEqual(['on', '{"v":1,'])
+  expect([a.status.state, a.store.get(keyOf('thought', id))]).toEqual(['on', '[3]'])
   expect(textsOn(fresh)).toEqual(['Milk', 'Trip form'])
+})
+
+test("a damaged record is repaired from iCloud's copy, and its bytes are kept", async () => {
+  const { a, id } = await twoDevicesWith('Trip form')
+  await a.relaunch(() => a.store.values.set(keyOf('thought', id), '[2,"20'))
+  expect(a.repository.unreadableCount()).toBe(1)
+  await settle(a)
+  expect([textsOn(a), a.repository.unreadableCount()]).toEqual([['Trip form'], 0])
+  expect(a.store.section('damaged').get(keyOf('thought', id))).toBe('[2,"20')
 })
 
 test('a phone restored from an old backup gets the rest from its own key', async () => {
@@ -148,6 +157,7 @@ test('a phone restored from an old backup gets the rest from its own key', async
   await phone.relaunch(() => {
     phone.store.values.clear()
     backup.forEach((value, key) => phone.store.values.set(key, value))
+    phone.editorId = 'restored'
     phone.cloud.switchAccount('home')
   })
   // Before the first download, when a push would replace the key with less.

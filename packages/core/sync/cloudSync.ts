@@ -1,4 +1,5 @@
 import { UserError } from '../model/userError'
+import type { Steps } from '../model/steps'
 import { iso } from '../model/time'
 import type { CloudStore } from '../ports/cloudStore'
 import type { Connectivity } from '../ports/connectivity'
@@ -6,7 +7,7 @@ import type { Context } from '../ports/context'
 import type { CrashLogger } from '../ports/crashLogger'
 import type { KeyValueStore } from '../ports/keyValueStore'
 import { openAccountLink } from './accountLink'
-import { snapshotKey } from './cloudView'
+import type { PushPlan } from './pushPlan'
 import { openReplica } from './replica'
 import { statusOf, type SyncControls, type SyncReason, type SyncReport } from './status'
 
@@ -23,6 +24,8 @@ export interface SyncPorts {
   crashLogger: CrashLogger
   /** Runs `task` later. The function that it returns calls it off. */
   after(delay: number, task: () => void): () => void
+  /** Runs long work without holding up a tap. */
+  inSlices<T>(steps: Steps<T>): Promise<T>
 }
 
 /** Keeps the repository in step with the cloud. It only observes, so every write counts the same. */
@@ -31,17 +34,34 @@ export interface CloudSync extends SyncControls {
   requestSync(): void
 }
 
+/** False if iCloud had no room for one of them. */
+async function writeAll(cloud: CloudStore, writes: PushPlan['own']): Promise<boolean> {
+  const refused: PushPlan['own'] = []
+  for (const [key, value] of writes) {
+    if ((await cloud.write(key, value)) === 'overQuota') refused.push([key, value])
+  }
+  if (refused.length === 0) return true
+  // A copy that is over the quota refuses even a value that gets smaller.
+  const values = await cloud.readAll()
+  const shrinking = refused.filter(([key, value]) => value.length < (values[key]?.length ?? 0))
+  for (const [key] of shrinking) await cloud.remove(key)
+  let allFit = true
+  for (const [key, value] of refused) {
+    if ((await cloud.write(key, value)) === 'overQuota') allFit = false
+  }
+  return allFit
+}
+
 export function startCloudSync(
   context: Context,
-  { cloud, connectivity, settings, crashLogger, after }: SyncPorts,
+  { cloud, connectivity, settings, crashLogger, after, inSlices }: SyncPorts,
   onStatus: (status: SyncReport) => void
 ): CloudSync {
   const { repository } = context
-  // A round that is stopped never comes back from its pause.
-  const pause = (): Promise<void> => new Promise(resume => after(0, () => stopped || resume()))
-  const replica = openReplica(repository, pause)
+  const replica = openReplica(context, settings)
   const link = openAccountLink(context, cloud, settings)
   let reason: SyncReason | null = null
+  let finishedAfter: string | undefined
   let reported = ''
   let stopped = false
   let running = false
@@ -53,19 +73,34 @@ export function startCloudSync(
   const isActive = (): boolean => !stopped && isEnabled()
 
   function report(): void {
-    const status = statusOf(isEnabled(), reason, settings.get(LAST_SYNC) ?? null)
+    const status = {
+      ...statusOf(isEnabled(), reason, settings.get(LAST_SYNC) ?? null),
+      finishedAfter,
+    }
     if (stopped || JSON.stringify(status) === reported) return
     reported = JSON.stringify(status)
     onStatus(status)
   }
 
-  async function push(value: string): Promise<SyncReason | null> {
-    // The account or the switch may have changed while the records were being packed.
-    if (!link.isIn(await cloud.readAll())) return 'accountChanged'
+  async function push(plan: PushPlan, read: Record<string, string>): Promise<SyncReason | null> {
+    // The server doesn't say which key it turned down.
+    const writes = plan.own.filter(([key, value]) => value !== read[key] || wasTurnedDown())
+    const hasWork = writes.length + plan.evict.length + plan.reclaim.length > 0
+    if (!hasWork && !wasTurnedDown()) return null
+    // The account, the switch or a key may have changed while the records were being packed.
+    const values = await cloud.readAll()
+    if (!link.isIn(values)) return 'accountChanged'
     if (!isActive()) return null
+    const removeAll = async (keys: string[]): Promise<void> => {
+      for (const key of keys) if (values[key] === read[key]) await cloud.remove(key)
+      // What those keys held may have room in this device's.
+      if (keys.length > 0) requested = true
+    }
     settings.remove(TURNED_DOWN)
-    const result = await cloud.write(snapshotKey(repository.deviceId), value)
-    return result === 'overQuota' ? 'quota' : null
+    await removeAll(plan.evict)
+    const refused = !(await writeAll(cloud, writes))
+    if (!refused) await removeAll(plan.reclaim)
+    return refused ? 'quota' : null
   }
 
   async function round(): Promise<SyncReason | null> {
@@ -75,9 +110,10 @@ export function startCloudSync(
     const cloudValues = await cloud.readAll()
     if (!link.isIn(cloudValues)) return 'accountChanged'
 
-    const { value, differs, problem } = await replica.reconcile(cloudValues)
-    const due = value !== undefined && (differs || wasTurnedDown())
-    const obstacle = (due ? await push(value) : null) ?? (wasTurnedDown() ? 'quota' : problem)
+    const { plan, problem } = await inSlices(replica.reconcile(cloudValues, cloud.quota))
+    finishedAfter = plan?.leftOut || undefined
+    const refusal = plan ? await push(plan, cloudValues) : null
+    const obstacle = refusal ?? (wasTurnedDown() || plan?.short ? 'quota' : problem)
     if (obstacle === null && isActive()) settings.set(LAST_SYNC, iso(context.now()))
     return obstacle
   }

@@ -1,10 +1,11 @@
+import { atOnce } from '../model/steps'
 import { fakeCloud } from '../testing/fakeCloud'
 import { edit, textsOn, twoDevicesWith } from '../testing/household'
 import { settle, syncedDevice } from '../testing/syncedDevice'
-import { readCloudView, snapshotKey } from './cloudView'
+import { keyFor, OPEN } from './cloudValue'
+import { readCloudView } from './cloudView'
 
-const keyOf = device => snapshotKey(device.repository.deviceId)
-const noPause = async () => {}
+const keyOf = device => keyFor(device.repository.deviceId, OPEN)
 
 test.each([
   ['empty', () => ''],
@@ -41,14 +42,14 @@ test('a record of the wrong shape is left out, and the rest arrive', async () =>
 
 test('a value in a newer format is never overwritten, not even by the device it is named for', async () => {
   const { cloud, a, b } = await twoDevicesWith('Trip form')
-  cloud.overwrite(keyOf(a), '2.whatever comes next')
+  cloud.overwrite(keyOf(a), '3.whatever comes next')
   await settle(a, b)
   a.capture('Milk')
   await settle(a, b)
   for (const { status } of [a, b]) {
     expect(status).toMatchObject({ state: 'error', reason: 'newerFormat' })
   }
-  expect(cloud.values()[keyOf(a)]).toBe('2.whatever comes next')
+  expect(cloud.values()[keyOf(a)]).toBe('3.whatever comes next')
   expect([textsOn(a), textsOn(b)]).toEqual([['Milk', 'Trip form'], ['Trip form']])
 })
 
@@ -66,27 +67,29 @@ test('any text arrives unchanged', async () => {
 
 test('after one edit, one chunk is unpacked again', async () => {
   const { cloud, a, id } = await twoDevicesWith('Trip form')
-  for (let item = 0; item < 200; item++) a.capture(`Item ${item}`)
+  for (let item = 0; item < 400; item++) a.capture(`Item ${item}`)
   await settle(a)
-  const known = await readCloudView(cloud.values(), new Map(), noPause)
+  const known = atOnce(readCloudView(cloud.values()))
   edit(a, id, { note: 'blue bag' })
   await settle(a)
 
-  const pause = jest.fn(noPause)
-  await readCloudView(cloud.values(), known, pause)
-  expect(pause).toHaveBeenCalledTimes(1)
+  const chunksIn = view => [...view.values()].flatMap(({ chunks }) => chunks)
+  const chunks = chunksIn(atOnce(readCloudView(cloud.values(), known)))
+  expect(chunks.length).toBeGreaterThan(2)
+  expect(chunks.filter(chunk => !chunksIn(known).includes(chunk))).toHaveLength(1)
 })
 
 test('of two keys that hold the same record, only the lower device id keeps it', async () => {
   const cloud = fakeCloud()
   const devices = [syncedDevice(cloud, 1), syncedDevice(cloud, 2)]
   devices[1].repository.putVerbatim('thought', devices[0].capture('Milk'))
-  for (let pass = 0; pass < 2; pass++) {
+  for (let pass = 0; pass < 3; pass++) {
     for (const device of devices) device.cloud.download()
     for (const device of devices) await device.work()
     for (const device of devices) device.cloud.upload()
   }
-  const view = await readCloudView(cloud.values(), new Map(), noPause)
-  const holders = [...view].filter(([, share]) => share.chunks.some(chunk => chunk.entries.size))
-  expect(holders.map(([id]) => id)).toEqual([[...view.keys()].sort()[0]])
+  const view = atOnce(readCloudView(cloud.values()))
+  const holders = [...view.values()].filter(({ chunks }) => chunks.length > 0)
+  const [lower] = devices.map(({ repository }) => repository.deviceId).sort()
+  expect(holders.map(({ device }) => device)).toEqual([lower])
 })

@@ -1,69 +1,71 @@
-import { EMPTY_CHUNK, unpackChunk, type Chunk } from './chunk'
-import { SLOTS, splitChunks } from './cloudValue'
+import type { Steps } from '../model/steps'
+import { unpackChunk, type Chunk } from './chunk'
+import {
+  FORMAT_VERSION,
+  OPEN,
+  parseCloudKey,
+  splitValue,
+  unpackHeader,
+  type Header,
+} from './cloudValue'
 
-const PREFIX = 'records/'
-
-/** What one device's key holds. */
-export interface DeviceSnapshot {
+/** What one key holds: a device's share of one page. */
+export interface Share {
+  key: string
+  device: string
+  page: string
   value: string
-  /** One for each slot. */
+  /** In format 1 the open page held everything. */
+  isFormat1: boolean
+  header?: Header
   chunks: readonly Chunk[]
   problem: 'damaged' | 'newerFormat' | null
 }
 
-/** Every device's snapshot, by its id. */
-export type CloudView = ReadonlyMap<string, DeviceSnapshot>
+/** By key. */
+export type CloudView = ReadonlyMap<string, Share>
 
-/** Lets a waiting tap or frame go first. */
-export type Pause = () => Promise<void>
-
-export function snapshotKey(deviceId: string): string {
-  return PREFIX + deviceId
-}
-
-export function chunkAt(snapshot: DeviceSnapshot | undefined, slot: number): Chunk {
-  return snapshot?.chunks[slot] ?? EMPTY_CHUNK
-}
-
-async function readSnapshot(
+function* readValue(
   value: string,
-  known: DeviceSnapshot | undefined,
-  pause: Pause
-): Promise<DeviceSnapshot> {
-  if (value === known?.value) return known
-  const texts = splitChunks(value)
-  if (typeof texts === 'string') {
-    return { value, chunks: SLOTS.map(() => EMPTY_CHUNK), problem: texts }
-  }
+  page: string,
+  known: readonly Chunk[]
+): Steps<Pick<Share, 'isFormat1' | 'header' | 'chunks' | 'problem'>> {
+  const split = splitValue(value)
+  if (typeof split === 'string') return { isFormat1: false, chunks: [], problem: split }
+  const { format, parts } = split
+  const hasHeader = page === OPEN && format === FORMAT_VERSION
+  const header = hasHeader ? unpackHeader(parts.shift() ?? '') : undefined
   const chunks: Chunk[] = []
-  for (const [slot, text] of texts.entries()) {
-    const knownChunk = chunkAt(known, slot)
-    if (text !== knownChunk.text) await pause()
-    chunks.push(text === knownChunk.text ? knownChunk : unpackChunk(text))
+  for (const text of parts) {
+    const knownChunk = known.find(chunk => chunk.text === text)
+    if (!knownChunk) yield
+    chunks.push(knownChunk ?? unpackChunk(text, format))
   }
-  return { value, chunks, problem: chunks.some(chunk => chunk.damaged) ? 'damaged' : null }
+  const damaged = (hasHeader && !header) || chunks.some(chunk => chunk.damaged)
+  return { isFormat1: format === 1, header, chunks, problem: damaged ? 'damaged' : null }
 }
 
-/** Unpacks only what differs from `known`. The rest keeps its identity. */
-export async function readCloudView(
+/** Unpacks only what is neither in `known` nor among `packed`. The rest keeps its identity. */
+export function* readCloudView(
   values: Record<string, string>,
-  known: CloudView,
-  pause: Pause
-): Promise<CloudView> {
-  const view = new Map<string, DeviceSnapshot>()
+  known: CloudView = new Map(),
+  packed: (page: string) => readonly Chunk[] = () => []
+): Steps<CloudView> {
+  const view = new Map<string, Share>()
   for (const [key, value] of Object.entries(values)) {
-    if (!key.startsWith(PREFIX)) continue
-    const deviceId = key.slice(PREFIX.length)
-    view.set(deviceId, await readSnapshot(value, known.get(deviceId), pause))
+    const before = known.get(key)
+    const place = before ?? parseCloudKey(key)
+    if (before?.value === value) view.set(key, before)
+    else if (place) {
+      const { device, page } = place
+      const content = yield* readValue(value, page, [...(before?.chunks ?? []), ...packed(page)])
+      view.set(key, { key, device, page, value, ...content })
+    }
   }
   return view
 }
 
-/** The chunks that are new in `view`, with an empty one wherever a chunk has gone. */
-export function changedChunks(view: CloudView, known: CloudView): [slot: number, chunk: Chunk][] {
-  return [...new Set([...view.keys(), ...known.keys()])].flatMap(deviceId =>
-    SLOTS.map((slot): [number, Chunk] => [slot, chunkAt(view.get(deviceId), slot)]).filter(
-      ([slot, chunk]) => chunk !== chunkAt(known.get(deviceId), slot)
-    )
-  )
+/** The shares of `view` that `other` doesn't have. */
+export function sharesNotIn(other: CloudView, view: CloudView): Share[] {
+  return [...view.values()].filter(share => share !== other.get(share.key))
 }

@@ -1,86 +1,110 @@
 import { joinLines } from '../capture/text/plainText'
 import { LIMITS } from '../model/limits'
 import {
+  isOpen,
   isPurged,
-  newThought,
-  sameText,
+  isText,
+  PARTS,
   visible,
   type Kind,
+  type PurgeMarker,
   type Stored,
   type Thought,
-  type ThoughtText,
 } from '../model/records'
-import { iso } from '../model/time'
-import { derivedId } from '../model/digest'
-import { canonical, compareVersions } from './versions'
+import { rankOf } from '../model/stamps'
+import { compareText } from '../model/time'
+import { mergePart, stampAfter, timeOf } from './mergeParts'
+import { copiesFor, deletedUnseen, isNewTo, type Loss } from './rescue'
+import { canonical, greatest, joinEdits, shared } from './versions'
 
-type Edits = Thought['edits']
+type Version = Stored<'thought'>
 
 interface Outcome<K extends Kind> {
   merged: Stored<K>
-  /** A new Inbox thought that holds words for which `merged` has no place. */
-  rescued?: Thought
+  /** Inbox thoughts that hold words for which `merged` has no place. */
+  copies: Thought[]
 }
 
-function hasUnseenEdits(edits: Edits, seen: Edits): boolean {
-  return Object.entries(edits).some(([device, count]) => count > (seen[device] ?? 0))
+const union = (a: string[], b: string[]): string[] => [...new Set([...a, ...b])].sort()
+
+/** What only ever grows, whichever version wins. */
+function joined(a: Version, b: Version): Pick<Version, 'edits' | 'tickets' | 'updatedAt'> {
+  return {
+    edits: joinEdits(a.edits, b.edits),
+    tickets: union(a.tickets, b.tickets),
+    updatedAt: greatest(a.updatedAt, b.updatedAt),
+  }
 }
 
-function joinEdits(a: Edits, b: Edits): Edits {
-  const joined = { ...a }
-  for (const [device, count] of Object.entries(b)) joined[device] = Math.max(count, a[device] ?? 0)
-  return joined
+function mergeWithMarker(marker: PurgeMarker, other: Version): [Version, Loss[]] {
+  const rank = isPurged(other) ? other.rank : rankOf(other, 'deletedAt')
+  const merged = { ...(rank > marker.rank ? other : marker), ...joined(marker, other) }
+  const holder = isPurged(merged) && visible<'thought'>(other)
+  return [merged, holder ? deletedUnseen(holder, marker) : []]
 }
 
-function textOf({ title, note, link }: Thought): ThoughtText {
-  return { title, note, link }
+/** Nobody wants a copy of words that they deleted, but Put back must still find them. */
+function keepInNote(tombstone: Thought, losses: Loss[]): [Thought, Loss[]] {
+  const words = losses.map(({ holder, part }) => holder[part] ?? '')
+  const note = joinLines(tombstone.note, ...words)
+  if (losses.length === 0 || note.length > LIMITS.note) return [tombstone, losses]
+  return [stampAfter({ ...tombstone, note }, 'note', timeOf(tombstone, 'note')), []]
+}
+
+function mergeRecords(a: Thought, b: Thought): [Thought, Loss[]] {
+  const byImport = compareText(JSON.stringify(a.imported ?? ''), JSON.stringify(b.imported ?? ''))
+  const former = union(a.former, b.former)
+  const base = (byImport || compareText(canonical(a), canonical(b))) >= 0 ? a : b
+  let merged: Thought = { ...base, ...joined(a, b), former, stamps: {} }
+  const losses: Loss[] = []
+  for (const part of PARTS) {
+    const { winner, loser, merged: next } = mergePart(merged, part, [a, b])
+    merged = next
+    if (isText(part) && isNewTo(winner, { holder: loser, part })) {
+      losses.push({ holder: loser, part })
+    }
+  }
+  if (merged.deletedAt === null) return [merged, losses]
+
+  const deletedLosses = losses.filter(({ holder }) => holder.deletedAt !== null)
+  const [tombstone, noRoomFor] = keepInNote(merged, deletedLosses)
+  const [holder, deletion] = a.deletedAt === null ? [a, b] : [b, a]
+  const unseen = holder.deletedAt === null ? deletedUnseen(holder, deletion) : []
+  return [tombstone, [...unseen, ...noRoomFor]]
+}
+
+/** An open thought needs a ticket that no closed version of it has carried. */
+function needsTicket(merged: Thought, versions: readonly Version[]): boolean {
+  const opening = (thought: Thought): string =>
+    rankOf(thought, 'status') + rankOf(thought, 'deletedAt')
+  const records = versions.filter((version): version is Thought => !isPurged(version))
+  return (
+    records.some(({ standing }) => standing === 'reopened') ||
+    !records.some(record => record.tickets.length > 0 && opening(record) === opening(merged))
+  )
+}
+
+function mergeThoughts(versions: readonly [Version, Version]): Outcome<'thought'> {
+  const [a, b] = [shared(versions[0]), shared(versions[1])]
+  const [merged, losses] = isPurged(a)
+    ? mergeWithMarker(a, b)
+    : isPurged(b)
+      ? mergeWithMarker(b, a)
+      : mergeRecords(a, b)
+  const copies = copiesFor(losses, merged)
+  const reopened = !isPurged(merged) && isOpen(merged) && needsTicket(merged, versions)
+  return { merged: reopened ? { ...merged, standing: 'reopened' } : merged, copies }
 }
 
 /**
- * Every device that rescues these words writes the very same record. It is dated as the original,
- * so whatever the user has since done to it on one device beats a late rescue on another.
+ * Each part of a thought goes to its later change, and typed words that lose survive. A Board or a
+ * reminder is one thing, and goes to the later write. The order of `a` and `b` doesn't matter.
  */
-function rescue(loser: Thought): Thought {
-  const { id, createdAt, source, edits } = loser
-  const origin = newThought({ id, createdAt, edits, ...textOf(loser) })
-  return { ...origin, id: derivedId(canonical(origin)), source, edits: {} }
-}
-
-function keepTypedText(winner: Stored<'thought'>, loser: Stored<'thought'>): Outcome<'thought'> {
-  const loserEdited = hasUnseenEdits(loser.edits, winner.edits)
-  const winnerEdited = hasUnseenEdits(winner.edits, loser.edits)
-  // Counters never go back, or a device would number a new edit like one already dealt with.
-  const merged = loserEdited
-    ? {
-        ...winner,
-        edits: joinEdits(winner.edits, loser.edits),
-        updatedAt: iso(Date.parse(winner.updatedAt) + 1),
-      }
-    : winner
-
-  if (isPurged(loser) || (winnerEdited && !loserEdited)) return { merged }
-  if (isPurged(merged)) {
-    return { merged, rescued: loserEdited && visible(loser) ? rescue(loser) : undefined }
-  }
-  if (sameText(merged, loser)) return { merged }
-
-  const bothDeleted = !visible(merged) && !visible(loser)
-  if (loserEdited && !winnerEdited && (visible(merged) || bothDeleted)) {
-    return { merged: { ...merged, ...textOf(loser) } }
-  }
-  if (bothDeleted) {
-    if (!loserEdited) return { merged }
-    // Nobody wants a copy, but an Undo can still bring the thought back: it keeps both texts.
-    const note = joinLines(merged.note, loser.title, loser.note, loser.link ?? '')
-    if (note.length <= LIMITS.note) return { merged: { ...merged, note } }
-  }
-  // Equal counters with different words end here too, as on a phone restored from an old backup.
-  return { merged, rescued: rescue(loser) }
-}
-
-/** The later version wins the record, and the other's typed words survive. Order doesn't matter. */
 export function mergeVersions<K extends Kind>(kind: K, a: Stored<K>, b: Stored<K>): Outcome<K> {
-  const [winner, loser]: [Stored<K>, Stored<K>] = compareVersions(a, b) >= 0 ? [a, b] : [b, a]
-  if (kind !== 'thought') return { merged: winner }
-  return keepTypedText(winner as Stored<'thought'>, loser as Stored<'thought'>) as Outcome<K>
+  if (kind === 'thought') return mergeThoughts([a as Version, b as Version]) as Outcome<K>
+  const order =
+    compareText(a.updatedAt, b.updatedAt) ||
+    Number(isPurged(a)) - Number(isPurged(b)) ||
+    compareText(canonical(a), canonical(b))
+  return { merged: order >= 0 ? a : b, copies: [] }
 }

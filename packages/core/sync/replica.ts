@@ -1,70 +1,155 @@
+import { inGroups, type Steps } from '../model/steps'
+import { compareText } from '../model/time'
+import type { Context } from '../ports/context'
+import type { KeyValueStore } from '../ports/keyValueStore'
 import type { Change, LocalRepository } from '../ports/repository'
-import { EMPTY_CHUNK } from './chunk'
-import { joinChunks, slotOf, SLOTS } from './cloudValue'
-import {
-  changedChunks,
-  readCloudView,
-  type CloudView,
-  type Pause,
-  type DeviceSnapshot,
-} from './cloudView'
-import { packOwnSlots } from './ownSnapshot'
+import type { Chunk } from './chunk'
+import { readCloudView, sharesNotIn, type CloudView, type Share } from './cloudView'
+import { openLocalPages } from './localPages'
+import { ownChunks } from './ownChunks'
 import { pull } from './pull'
-import { sameVersion } from './versions'
+import { planPush, type PushPlan } from './pushPlan'
+import { retiredDevices } from './retiredDevices'
+import { parseTicket, ticketFor, ticketSet, withPresumption, type TicketSet } from './tickets'
+import { foldTwins, needsRefiling, refile } from './twinBoards'
+import { sameVersion, type Entry } from './versions'
+
+const WRITTEN_AT_A_TIME = 100
 
 export interface Reconciled {
-  /** What this device's key should hold. Undefined if a newer release wrote it. */
-  value: string | undefined
-  /** Whether the key holds something else now. */
-  differs: boolean
-  /** What could not be read, and isn't put right by writing `value`. */
-  problem: DeviceSnapshot['problem']
+  /** Undefined if a newer release wrote this device's keys. */
+  plan?: PushPlan
+  /** What could not be read, and isn't put right by the plan. */
+  problem: Share['problem']
 }
 
 /** This device's records set against the cloud's. What waits to be pushed is the difference. */
 export interface Replica {
   /** False when there is nothing to push, as after a card was only shown. */
   noteChanges(changes: readonly Change[]): boolean
-  reconcile(cloudValues: Record<string, string>): Promise<Reconciled>
+  reconcile(cloudValues: Record<string, string>, quota: number): Steps<Reconciled>
 }
 
-const EMPTY_CHUNKS = SLOTS.map(() => EMPTY_CHUNK.text)
-
-function problemIn(view: CloudView, ownId: string): DeviceSnapshot['problem'] {
-  const snapshots = [...view]
-  if (snapshots.some(([, snapshot]) => snapshot.problem === 'newerFormat')) return 'newerFormat'
-  return snapshots.some(([id, snapshot]) => id !== ownId && snapshot.problem) ? 'damaged' : null
+/** Gives a ticket to each open thought that lacks one, and closes those whose tickets are retired. */
+function* settleTickets(repository: LocalRepository, retired: TicketSet): Steps {
+  const open = repository.listOpen()
+  const lacksTicket = ({ tickets, standing }: (typeof open)[number]): boolean =>
+    tickets.length === 0 || standing === 'reopened'
+  const due = open.filter(thought => lacksTicket(thought) || thought.tickets.every(retired.has))
+  if (due.length === 0) return
+  // Every ticket of this device's is retired or on an open thought, so no counter is stored.
+  const issuer = repository.editorId()
+  let last = retired.ranges[issuer]?.at(-1)?.[1] ?? 0
+  for (const [name, number] of open.flatMap(({ tickets }) => tickets.map(parseTicket))) {
+    if (name === issuer) last = Math.max(last, number)
+  }
+  for (const group of inGroups(due, WRITTEN_AT_A_TIME)) {
+    repository.transaction(() => {
+      for (const { id } of group) {
+        const thought = repository.get('thought', id)
+        if (thought?.status !== 'active') continue
+        const tickets =
+          lacksTicket(thought) && [...thought.tickets, ticketFor(issuer, ++last)].sort()
+        const ticketed = tickets ? { ...thought, tickets, standing: null } : thought
+        repository.putVerbatim('thought', withPresumption(ticketed, retired.has))
+      }
+    })
+    yield
+  }
 }
 
 /** All that it remembers is a shortcut: after a restart it is worked out again from the records. */
-export function openReplica(repository: LocalRepository, pause: Pause): Replica {
+export function openReplica(context: Context, settings: KeyValueStore): Replica {
+  const { repository, now } = context
+  const ownId = repository.deviceId
+  const retired = ticketSet()
+  const packed = new Map<string, readonly Chunk[]>()
+  const upToDate = new Set<string>()
+  const local = openLocalPages(repository, retired, page => upToDate.delete(page))
   let merged: CloudView = new Map()
-  const ownChunks = [...EMPTY_CHUNKS]
-  const staleSlots = new Set(SLOTS)
+  let wasLeaving = ''
+  let mayNeedRefiling = true
+
+  function* mergeIn(view: CloudView): Steps {
+    // The open page sorts first, then the months from the newest, in case storage runs out.
+    const arrived = sharesNotIn(merged, view).sort((a, b) => compareText(b.page, a.page))
+    for (const { page } of [...arrived, ...sharesNotIn(view, merged)]) upToDate.delete(page)
+    for (const { header } of arrived) if (header) retired.addAll(header.retired)
+    const chunks = arrived.flatMap(({ key, page, chunks }) => {
+      const known = [...(merged.get(key)?.chunks ?? []), ...(packed.get(page) ?? [])]
+      return chunks.filter(chunk => !known.includes(chunk))
+    })
+    const boards = repository.list('board')
+    const pulled = yield* pull(repository, chunks, retired)
+    const folded = pulled.some(({ kind }) => kind === 'board') && foldTwins(context, boards)
+    mayNeedRefiling ||= folded || pulled.some(({ stored }) => needsRefiling(repository, stored))
+    if (mayNeedRefiling) yield* refile(repository)
+    mayNeedRefiling = false
+    merged = view
+  }
+
+  function* plan(values: Record<string, string>, view: CloudView, quota: number): Steps<PushPlan> {
+    const gone = retiredDevices(view, ownId, settings, now())
+    const staying = new Map<string, Share[]>()
+    const leaving: Share[] = []
+    for (const share of view.values()) {
+      const isReplaced = share.device !== ownId && (share.isFormat1 || gone.has(share.device))
+      if (isReplaced && share.problem !== 'newerFormat') leaving.push(share)
+      else if (!staying.get(share.page)?.push(share)) staying.set(share.page, [share])
+    }
+    const isLeaving = leaving.map(({ key }) => key).join()
+    if (isLeaving !== wasLeaving) upToDate.clear()
+    wasLeaving = isLeaving
+
+    const isSetAside = ({ kind, stored }: Entry): boolean => !repository.getStored(kind, stored.id)
+    function* chunksFor(page: string): Steps<readonly Chunk[]> {
+      if (!upToDate.has(page)) {
+        const content = {
+          local: local.pages.get(page) ?? new Map(),
+          shares: staying.get(page) ?? [],
+        }
+        const earlier = packed.get(page) ?? []
+        packed.set(
+          page,
+          yield* ownChunks({ ...content, ownId, packed: earlier, isSetAside }, quota)
+        )
+        upToDate.add(page)
+      }
+      return packed.get(page)!
+    }
+    return yield* planPush({
+      values,
+      view,
+      ownId,
+      quota,
+      leaving,
+      staying,
+      retiredDevices: gone,
+      retiredTickets: retired.ranges,
+      localPages: local.pages.keys(),
+      ownChunks: chunksFor,
+    })
+  }
 
   return {
     noteChanges(changes) {
-      const shared = changes.filter(({ before, after }) => !sameVersion(before, after))
-      for (const { id } of shared) staleSlots.add(slotOf(id))
-      return shared.length > 0
+      local.note(changes)
+      return changes.some(({ before, after }) => !sameVersion(before, after))
     },
 
-    async reconcile(cloudValues) {
-      const view = await readCloudView(cloudValues, merged, pause)
-      const changed = changedChunks(view, merged)
-      const chunks = changed.map(([, chunk]) => chunk)
-      await pull(repository, chunks, pause)
-      merged = view
+    *reconcile(values, quota) {
+      const view = yield* readCloudView(values, merged, page => packed.get(page) ?? [])
+      yield* mergeIn(view)
+      yield* local.update()
+      yield* settleTickets(repository, retired)
+      yield* local.update()
 
-      const slots = [...new Set([...staleSlots, ...changed.map(([slot]) => slot)])]
-      staleSlots.clear()
-      const packed = await packOwnSlots(repository, view, slots, pause)
-      packed.forEach((text, slot) => (ownChunks[slot] = text))
-
-      const own = view.get(repository.deviceId)
-      const value = own?.problem === 'newerFormat' ? undefined : joinChunks(ownChunks)
-      const differs = value !== (own?.value ?? joinChunks(EMPTY_CHUNKS))
-      return { value, differs, problem: problemIn(view, repository.deviceId) }
+      const shares = [...view.values()]
+      const newer = shares.filter(({ problem }) => problem === 'newerFormat')
+      if (newer.some(({ device }) => device === ownId)) return { problem: 'newerFormat' }
+      const isDamaged = shares.some(({ device, problem }) => device !== ownId && problem)
+      const problem = newer.length > 0 ? 'newerFormat' : isDamaged ? 'damaged' : null
+      return { plan: yield* plan(values, view, quota), problem }
     },
   }
 }

@@ -15,6 +15,8 @@ export interface SyncReport {
   /** Why the state is unavailable or error; otherwise null. */
   reason: SyncReason | null
   lastSyncAt: string | null
+  /** Set when iCloud has room only for thoughts finished after this time. */
+  finishedAfter?: string
 }
 
 export interface SyncControls {

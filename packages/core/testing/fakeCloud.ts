@@ -1,6 +1,7 @@
 import type { CloudEvent, CloudStore } from '../ports/cloudStore'
 
 export const CLOUD_QUOTA = 1024 * 1024
+const MOST_KEYS = 1024
 
 /** One device's copy of the store. Nothing travels until a test uploads or downloads. */
 export interface FakeCloudStore extends CloudStore {
@@ -22,19 +23,32 @@ export interface FakeCloud {
   quota: number
   values(account?: string): Record<string, string>
   /** Changes a value on the server, as a fault or another release would. */
-  overwrite(key: string, value: string, account?: string): void
+  overwrite(key: string, value: string | undefined, account?: string): void
   connect(): FakeCloudStore
 }
 
 export function bytesIn(values: Record<string, string>): number {
-  return Buffer.byteLength(Object.entries(values).flat().join(''))
+  // The app writes only ASCII.
+  return Object.entries(values).reduce((sum, [key, value]) => sum + key.length + value.length, 0)
 }
 
+// A device that is behind gets one of a key's last few values, or none yet.
+const VERSIONS_KEPT = 8
+
+/** Undefined is a removal. */
+type Version = { number: number; value: string | undefined }
+
 export function fakeCloud(): FakeCloud {
-  const accounts = new Map<string, Map<string, string[]>>()
-  function versionsIn(account: string): Map<string, string[]> {
+  const accounts = new Map<string, Map<string, Version[]>>()
+  let lastNumber = 0
+  function versionsIn(account: string): Map<string, Version[]> {
     if (!accounts.has(account)) accounts.set(account, new Map())
     return accounts.get(account)!
+  }
+
+  function fits(values: Record<string, string>, key: string, value: string): boolean {
+    const next = { ...values, [key]: value }
+    return bytesIn(next) <= cloud.quota && Object.keys(next).length <= MOST_KEYS
   }
 
   function connect(): FakeCloudStore {
@@ -45,11 +59,23 @@ export function fakeCloud(): FakeCloud {
     const requireWorking = (): void => {
       if (store.broken) throw new Error('The cloud is broken')
     }
+    function change(key: string, value: string | undefined): void {
+      if (value === undefined) delete copy[key]
+      else copy[key] = value
+    }
+    function send(key: string, value: string | undefined): void {
+      change(key, value)
+      unsent.set(key, 'waiting')
+      store.writes.push({ account: store.account, key })
+    }
 
     const store: FakeCloudStore = {
       account: 'home',
       writes: [],
       broken: false,
+      get quota() {
+        return cloud.quota
+      },
       isSignedIn: async () => store.account !== null,
       async readAll() {
         requireWorking()
@@ -57,11 +83,13 @@ export function fakeCloud(): FakeCloud {
       },
       async write(key, value) {
         requireWorking()
-        if (bytesIn({ ...copy, [key]: value }) > cloud.quota) return 'overQuota'
-        copy[key] = value
-        unsent.set(key, 'waiting')
-        store.writes.push({ account: store.account, key })
+        if (!fits(copy, key, value)) return 'overQuota'
+        send(key, value)
         return 'written'
+      },
+      async remove(key) {
+        requireWorking()
+        send(key, undefined)
       },
       subscribe(listener) {
         listeners.add(listener)
@@ -71,28 +99,37 @@ export function fakeCloud(): FakeCloud {
       upload() {
         const { account } = store
         const keys = [...unsent.keys()].filter(key => unsent.get(key) === 'waiting')
-        if (account === null) return false
-        for (const key of keys) {
-          if (bytesIn({ ...cloud.values(account), [key]: copy[key]! }) > cloud.quota) {
+        if (account === null || keys.length === 0) return false
+        // They go up together, so what one frees another can use.
+        const values = cloud.values(account)
+        const growth = (key: string): number =>
+          (copy[key]?.length ?? 0) - (values[key]?.length ?? 0)
+        for (const key of keys.sort((a, b) => growth(a) - growth(b))) {
+          const value = copy[key]
+          if (value !== undefined && !fits(values, key, value)) {
             unsent.set(key, 'turnedDown')
             store.emit('overQuota')
             continue
           }
-          cloud.overwrite(key, copy[key]!, account)
-          received.set(key, versionsIn(account).get(key)!.length)
+          if (value === undefined) delete values[key]
+          else values[key] = value
+          cloud.overwrite(key, value, account)
+          received.set(key, lastNumber)
           unsent.delete(key)
         }
-        return keys.length > 0
+        return true
       },
       download(steps = behind => behind) {
         if (store.account === null) return false
         let moved = false
         for (const [key, versions] of versionsIn(store.account)) {
           const had = received.get(key) ?? 0
-          const count = had + steps(versions.length - had)
-          if (count === had || unsent.has(key)) continue
-          received.set(key, count)
-          copy[key] = versions[count - 1]!
+          if (versions.at(-1)!.number === had || unsent.has(key)) continue
+          const newer = versions.filter(({ number }) => number > had)
+          const arrived = newer[steps(newer.length) - 1]
+          if (!arrived) continue
+          received.set(key, arrived.number)
+          change(key, arrived.value)
           moved = true
         }
         if (moved) store.emit('changed')
@@ -111,11 +148,18 @@ export function fakeCloud(): FakeCloud {
 
   const cloud: FakeCloud = {
     quota: CLOUD_QUOTA,
-    values: (account = 'home') =>
-      Object.fromEntries([...versionsIn(account)].map(([key, all]) => [key, all.at(-1)!])),
+    values(account = 'home') {
+      const values: Record<string, string> = {}
+      versionsIn(account).forEach((versions, key) => {
+        const { value } = versions.at(-1)!
+        if (value !== undefined) values[key] = value
+      })
+      return values
+    },
     overwrite(key, value, account = 'home') {
       const versions = versionsIn(account)
-      versions.set(key, [...(versions.get(key) ?? []), value])
+      const earlier = versions.get(key)?.slice(1 - VERSIONS_KEPT) ?? []
+      versions.set(key, [...earlier, { number: ++lastNumber, value }])
     },
     connect,
   }

@@ -1,3 +1,4 @@
+import { atOnce, type Steps } from '../model/steps'
 import type { Change } from '../ports/repository'
 import { affectsAlarms, syncAlarms } from '../reminders/alarms'
 import type { SyncReport } from '../sync/status'
@@ -13,6 +14,8 @@ export interface SyncedDevice extends TestDevice {
   sync: CloudSync
   status: SyncReport
   online: boolean
+  /** Whether each step of a round waits for a timer, so that a test can act in the middle. */
+  interruptible: boolean
   /** What reached the crash logger. */
   errors: unknown[]
   onChanges(changes: Change[]): void
@@ -29,6 +32,21 @@ export function syncedDevice(cloud: FakeCloud, seed: number): SyncedDevice {
   const timers = new Set<{ delay: number; task: () => void }>()
   let onConnection = (): void => {}
 
+  function after(delay: number, task: () => void): () => void {
+    const timer = { delay, task }
+    timers.add(timer)
+    return () => timers.delete(timer)
+  }
+
+  async function inSlices<T>(steps: Steps<T>): Promise<T> {
+    if (!device.interruptible) return atOnce(steps)
+    for (;;) {
+      await new Promise<void>(resume => after(0, resume))
+      const step = steps.next()
+      if (step.done) return step.value
+    }
+  }
+
   function launch(): void {
     const { repository } = device
     repository.subscribe(changes => {
@@ -36,7 +54,7 @@ export function syncedDevice(cloud: FakeCloud, seed: number): SyncedDevice {
       const affected = changes.some(change => affectsAlarms(repository, change))
       if (affected) void syncAlarms(device, device.notifier)
     })
-    repository.purgeTombstones()
+    atOnce(repository.tidy())
     void syncAlarms(device, device.notifier)
     device.sync = startCloudSync(
       { ...device },
@@ -51,11 +69,8 @@ export function syncedDevice(cloud: FakeCloud, seed: number): SyncedDevice {
             return () => (onConnection = () => {})
           },
         },
-        after(delay, task) {
-          const timer = { delay, task }
-          timers.add(timer)
-          return () => timers.delete(timer)
-        },
+        after,
+        inSlices,
       },
       status => (device.status = status)
     )
@@ -65,6 +80,7 @@ export function syncedDevice(cloud: FakeCloud, seed: number): SyncedDevice {
     cloud: cloud.connect(),
     notifier: recordingNotifier(),
     online: true,
+    interruptible: true,
     errors: [],
     onChanges() {},
     setOnline(online: boolean) {

@@ -7,7 +7,7 @@ const SPAN = 3 * 365 * DAY
 const LETTERS = 'eeeeeeettttaaaaooooiiiinnnnssshhrrrddllcumwfgypbvk'
 
 /**
- * Three years of short thoughts from three devices. The words are made up, and 3,000 of them are
+ * Three years of short thoughts. The words are made up, and 3,000 of them are
  * equally likely, so they compress worse than real ones.
  */
 export function variedThoughts(count: number): Thought[] {
@@ -19,7 +19,6 @@ export function variedThoughts(count: number): Thought[] {
   const vocabulary = several(3000, () => several(3 + below(6), () => pick(LETTERS)).join(''))
   const words = (length: number): string => several(length, () => pick(vocabulary)).join(' ')
   const boards = [null, ...several(6, newId)]
-  const devices = several(3, () => newId().slice(0, 8))
 
   return several(count, () => {
     const created = TEST_NOW - 60 * DAY - below(SPAN)
@@ -39,7 +38,7 @@ export function variedThoughts(count: number): Thought[] {
       source: pick(SOURCES),
       createdAt: iso(created),
       updatedAt: iso(updated),
-      edits: { [pick(devices)]: 1 + below(2) },
+      stamps: done ? { status: [iso(updated)] } : {},
     })
   })
 }

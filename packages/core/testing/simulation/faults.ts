@@ -1,4 +1,5 @@
 import { isPurged, KINDS, visible, type Kind, type Stored } from '../../model/records'
+import { atOnce } from '../../model/steps'
 import { iso } from '../../model/time'
 import { reminderIdFor } from '../../reminders/reminder'
 import { parseKey } from '../../storage/codec'
@@ -45,23 +46,46 @@ function keptDeletions(history: History): boolean {
   })
 }
 
-/** Apart from its text, a record ends as the last write left it. */
-function lastWriteStands(history: History): boolean {
+const STATE_FIELDS = ['status', 'boardId', 'snoozeUntil', 'notNowCount', 'deletedAt']
+
+function isLatestOf(writes: UserWrite[], matches: (write: UserWrite) => boolean): boolean {
   const stamp = ({ version }: UserWrite): number => Date.parse(version.updatedAt)
-  const state = (version: Stored<Kind>): string =>
-    spell({ ...version, title: '', note: '', link: '', updatedAt: '', edits: {} } as Stored<Kind>)
+  const latest = Math.max(...writes.map(stamp))
+  return (
+    writes.length === 0 || writes.some(each => stamp(each) > latest - STAMP_STEP && matches(each))
+  )
+}
+
+/** A Done, a move, a Not now and a deletion each yield only to a later change of the same thing. */
+function lastChangeStands(history: History): boolean {
   return [...history.ledger.writes].every(([key, writes]) => {
     const final = finalVersion(history, key)
-    if (!final) return false
-    const latest = Math.max(...writes.map(stamp))
-    return writes
-      .filter(write => stamp(write) > latest - STAMP_STEP)
-      .some(write =>
-        isPurged(final)
-          ? isDeletion(write) || key.startsWith('reminder')
-          : state(write.version) === state(final)
-      )
+    if (!final || !key.startsWith('thought')) return final !== undefined
+    // A marker keeps nothing but the deletion, even if another device puts the thought back.
+    const fields = history.ledger.everPurged.has(final.id) ? ['deletedAt'] : STATE_FIELDS
+    return fields.every(field => {
+      const valueOf = (version: Stored<Kind>): unknown =>
+        field === 'deletedAt' ? !visible(version) : version[field as 'id']
+      const changes = writes.filter(({ changed }) => changed.includes(field))
+      return isLatestOf(changes, ({ version }) => valueOf(version) === valueOf(final))
+    })
   })
+}
+
+/** A Board or reminder ends as its last write left it. A reminder also goes with a purged thought. */
+function lastWriteStands(history: History): boolean {
+  return [...history.ledger.writes].every(([key, writes]) => {
+    const final = finalVersion(history, key)!
+    if (key.startsWith('thought')) return true
+    if (!isPurged(final))
+      return isLatestOf(writes, ({ version }) => spell(version) === spell(final))
+    return history.ledger.everPurged.has(reminderIdFor(final.id)) || isLatestOf(writes, isDeletion)
+  })
+}
+
+/** In the end iCloud has room for everything, so no device is left guessing. */
+function nothingPresumed({ repository }: SyncedDevice): boolean {
+  return repository.list('thought').every(({ standing }) => standing === null)
 }
 
 /** A rescued copy needs a cause: typing on one device, unseen by a write on another. */
@@ -96,24 +120,25 @@ function alarmsMatch({ repository, notifier, time }: SyncedDevice): boolean {
   )
 }
 
-async function storedOnce({ cloud, devices }: History): Promise<boolean> {
-  const view = await readCloudView(cloud.values(), new Map(), async () => {})
-  const stored = [...view.values()]
+function storedOnce({ cloud, devices }: History): boolean {
+  const stored = [...atOnce(readCloudView(cloud.values())).values()]
     .flatMap(share => share.chunks)
-    .flatMap(chunk => [...chunk.entries.values()].map(entry => spell(entry.stored)))
+    .flatMap(chunk => chunk.entries.map(entry => spell(entry.stored)))
   return stored.sort().join() === sharedRecords(devices[0]!).join()
 }
 
 /** The promises that a finished history breaks. */
-export async function faultsIn(history: History): Promise<string[]> {
+export function faultsIn(history: History): string[] {
   const promises = {
     'the devices converge': converged(history),
     'typed text survives': keptTypedText(history),
     'what is deleted stays deleted': keptDeletions(history),
-    'the last write stands': lastWriteStands(history),
+    'no Done or move is lost to another change': lastChangeStands(history),
+    'no reminder or Board is lost': lastWriteStands(history),
+    'nothing open is taken for finished': history.devices.every(nothingPresumed),
     'only a conflict makes a copy': copiedOnlyOnConflict(history),
     'notifications match the records': history.devices.every(alarmsMatch),
-    'the cloud holds each record once': await storedOnce(history),
+    'the cloud holds each record once': storedOnce(history),
     'a new account gets nothing unasked': history.pushesWithoutConsent === 0,
     'nothing throws': history.devices.every(({ errors }) => errors.length === 0),
   }

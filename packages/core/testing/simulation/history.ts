@@ -3,13 +3,15 @@ import { DAY, HOUR, MINUTE } from '../../model/time'
 import { applyUndo, type UndoPatch } from '../../organize/undo'
 import { syncAlarms } from '../../reminders/alarms'
 import { markShown } from '../../resurface/slots'
-import { fakeCloud, type FakeCloud } from '../fakeCloud'
+import { CLOUD_QUOTA, fakeCloud, type FakeCloud } from '../fakeCloud'
 import { seededRandom } from '../random'
 import { settle, syncedDevice, type SyncedDevice } from '../syncedDevice'
 import { openLedger, type Ledger } from './ledger'
 import { actAsUser, type Chance } from './userActions'
 
 const STEPS = 90
+// From too small for the open thoughts, through room for a few finished ones, to plenty.
+const QUOTAS = [2000, 4000, 6000, 9000, CLOUD_QUOTA]
 const CLOCK_ERRORS = [0, 0, -5 * MINUTE, 5 * MINUTE, -3 * DAY, 3 * DAY, -400 * DAY, 400 * DAY]
 
 export interface History {
@@ -98,7 +100,7 @@ export async function playHistory(seed: number): Promise<History> {
       10,
       async device => {
         if (device.online) device.cloud.download()
-        device.store.writesLeft = below(3)
+        device.store.writesLeft = below(6)
         if (below(3) === 0) act(device)
         await device.work()
         // Either the app died at that write, or the disk was full for a while.
@@ -132,6 +134,18 @@ export async function playHistory(seed: number): Promise<History> {
       },
     ],
     [3, agree],
+    [2, () => (cloud.quota = pick(QUOTAS))],
+    // Long enough for it to take the others for retired.
+    [
+      1,
+      async device => {
+        for (let week = 0; week < 4; week++) {
+          for (const each of devices) await moveClock(each, 11 * DAY)
+          device.sync.requestSync()
+          await device.work()
+        }
+      },
+    ],
   ]
   const lots = events.flatMap(([weight, happen]) => Array<typeof happen>(weight).fill(happen))
 
@@ -144,6 +158,7 @@ export async function playHistory(seed: number): Promise<History> {
     await device.work(0)
   }
 
+  cloud.quota = CLOUD_QUOTA
   for (const device of devices) {
     device.notifier.fireDue(device.time)
     if (device.cloud.account !== 'home') device.cloud.switchAccount('home')

@@ -1,11 +1,14 @@
 import { isPurged, visible, type Kind, type Stored, type Thought } from '../../model/records'
 import type { Change, LocalRepository } from '../../ports/repository'
 import { keyOf } from '../../storage/codec'
+import { canonical } from '../../sync/versions'
 
 /** Something that a user did to a record. */
 export interface UserWrite {
   version: Stored<Kind>
   typed: boolean
+  /** The fields that it gave another value. */
+  changed: string[]
   /** Earlier writes that its device had certainly seen. Any other may be concurrent with it. */
   seen: Set<UserWrite>
 }
@@ -29,13 +32,20 @@ export function wordsIn(thought: Thought | undefined): string[] {
 
 /** A record as devices share it, in one spelling. */
 export function spell(stored: Stored<Kind>): string {
-  const shared = { ...stored, lastSurfacedAt: null, edits: undefined }
-  const edits = 'edits' in stored ? Object.entries(stored.edits).sort() : []
-  return JSON.stringify([Object.entries(shared).sort(), edits])
+  return stored.id + canonical(stored)
+}
+
+/** Sync adds tickets to a version that a user wrote. */
+const spellWrite = (stored: Stored<Kind>): string =>
+  spell('tickets' in stored ? { ...stored, tickets: [] } : stored)
+
+function changedFields(before: Stored<Kind> | undefined, after: Stored<Kind>): string[] {
+  return Object.keys(after).filter(field => before?.[field as 'id'] !== after[field as 'id'])
 }
 
 export function openLedger(): Ledger {
   const bySpelling = new Map<string, UserWrite>()
+  const lastHeld = new Map<string, Stored<Kind>>()
   const knowledge = new Map<string, Set<UserWrite>>()
 
   function noteWords(id: string, before: Thought | undefined, after: Thought | undefined): boolean {
@@ -63,19 +73,22 @@ export function openLedger(): Ledger {
         const known = knowledge.get(place) ?? new Set()
         knowledge.set(place, known)
         if (isPurged(version)) ledger.everPurged.add(change.id)
-        if (byUser) {
+        const changed = changedFields(lastHeld.get(place), version)
+        lastHeld.set(place, version)
+        // Delete now only cuts a deletion down to its marker.
+        if (byUser && !isPurged(version) && changed.length > 0) {
           const typed =
             change.kind === 'thought' && noteWords(change.id, change.before, change.after)
-          const write = { version, typed, seen: new Set(known) }
+          const write = { version, typed, changed, seen: new Set(known) }
           ledger.writes.set(key, [...(ledger.writes.get(key) ?? []), write])
           // Two devices can write the very same version, and then nobody knows whose arrived.
-          const spelling = spell(version)
+          const spelling = spellWrite(version)
           if (bySpelling.has(spelling)) bySpelling.set(spelling, { ...write, seen: new Set() })
           else bySpelling.set(spelling, write)
           known.add(write)
           continue
         }
-        const source = bySpelling.get(spell(version))
+        const source = bySpelling.get(spellWrite(version))
         if (source) [source, ...source.seen].forEach(write => known.add(write))
       }
     },

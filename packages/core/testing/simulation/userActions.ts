@@ -1,9 +1,12 @@
 import type { Thought } from '../../model/records'
 import { DAY, HOUR, iso } from '../../model/time'
 import { createBoard, deleteBoard, editBoard } from '../../organize/boards'
+import { newestFirst } from '../../organize/catalog'
 import { deleteThoughts, markDone, moveTo, snooze, reopen } from '../../organize/thoughtActions'
 import { revise, type UndoPatch } from '../../organize/undo'
 import { setReminder } from '../../reminders/reminder'
+import { deleteNow, putBack } from '../../storage/deleted'
+import { readHistory } from '../../storage/history'
 import type { TestDevice } from '../device'
 
 export interface Chance {
@@ -19,7 +22,9 @@ const CROWD = 3
 
 /** Does one thing that a user could, and returns what Undo would reverse. */
 export function actAsUser(device: TestDevice, { below, pick, word }: Chance): UndoPatch[] {
-  const { thoughts, boards } = device.catalog()
+  const { boards } = device.catalog()
+  const thoughts = device.repository.list('thought').sort(newestFirst)
+  const deleted = readHistory(device.repository).deleted.map(({ id }) => id)
   const soon = (): string => iso(device.time + HOUR + below(60 * DAY))
   if (below(thoughts.length < CROWD ? 2 * thoughts.length + 1 : 30) === 0) {
     const name = word()
@@ -39,13 +44,15 @@ export function actAsUser(device: TestDevice, { below, pick, word }: Chance): Un
     () => type({ title: `${familyOf(thought)} ${word()}` }),
     () => type({ link: `https://example.com/${word()}` }),
     () => (thought.status === 'active' ? markDone(device, ids) : reopen(device, ids)),
+    () => (thought.status === 'active' ? markDone(device, ids) : reopen(device, ids)),
+    () => pick([putBack, putBack, deleteNow])(device, deleted.slice(0, 1)),
     () => snooze(device, ids),
     () => moveTo(device, ids, board?.id ?? null),
     () => deleteThoughts(device, ids),
     () => deleteThoughts(device, ids),
     () => setReminder(device, thought.id, below(4) ? soon() : null),
     () => {
-      const fields = { name: `Board ${below(1000)}`, color: 'mint' } as const
+      const fields = { name: `Board ${word()}`, color: 'mint' } as const
       if (!board) return void createBoard(device, fields)
       if (below(2)) return editBoard(device, board.id, fields)
       return deleteBoard(device, board.id, pick(['keep', 'delete'] as const))

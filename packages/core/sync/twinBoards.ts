@@ -1,0 +1,58 @@
+import { isPurged, type Board, type Kind, type Stored } from '../model/records'
+import { inGroups, type Steps } from '../model/steps'
+import { compareText, iso } from '../model/time'
+import { boardNamed } from '../organize/boards'
+import type { Context } from '../ports/context'
+import type { LocalRepository } from '../ports/repository'
+import { stampAfter, timeOf } from './mergeParts'
+
+const REFILED_AT_A_TIME = 200
+
+/**
+ * A Board that arrives with the name of one that was here is the same Board, made twice. Every
+ * device keeps the older. True if any was folded.
+ */
+export function foldTwins({ repository, now }: Context, earlier: readonly Board[]): boolean {
+  const boards = repository.list('board')
+  const wasHere = (board: Board): boolean => earlier.some(({ id }) => id === board.id)
+  let folded = false
+  for (const arrived of boards.filter(board => !wasHere(board))) {
+    const twin = boardNamed(repository.list('board').filter(wasHere), arrived.name)
+    if (!twin) continue
+    const order = compareText(twin.createdAt, arrived.createdAt) || compareText(twin.id, arrived.id)
+    const [kept, gone] = order < 0 ? [twin, arrived] : [arrived, twin]
+    repository.put('board', { ...gone, deletedAt: iso(now()), sameAs: kept.id })
+    folded = true
+  }
+  return folded
+}
+
+/** The Board that now stands for this one, which is itself unless it was folded. */
+export function keptBoardId(repository: LocalRepository, id: string): string {
+  const board = repository.getStored('board', id)
+  const sameAs = board && !isPurged(board) && board.deletedAt !== null && board.sameAs
+  return sameAs ? keptBoardId(repository, sameAs) : id
+}
+
+/** Whether it is a folded Board, or a thought that is still in one. */
+export function needsRefiling(repository: LocalRepository, stored: Stored<Kind>): boolean {
+  const id = 'boardId' in stored ? stored.boardId : 'sameAs' in stored && stored.id
+  return !!id && keptBoardId(repository, id) !== id
+}
+
+/** Moves thoughts out of folded Boards, without overruling a move made elsewhere. */
+export function* refile(repository: LocalRepository): Steps {
+  if (!repository.listStored('board').some(board => needsRefiling(repository, board))) return
+  yield* repository.readAll()
+  for (const group of inGroups(repository.listStored('thought'), REFILED_AT_A_TIME)) {
+    yield
+    repository.transaction(() => {
+      for (const { id } of group) {
+        const thought = repository.getStored('thought', id)
+        if (!thought || isPurged(thought) || !needsRefiling(repository, thought)) continue
+        const moved = { ...thought, boardId: keptBoardId(repository, thought.boardId!) }
+        repository.putVerbatim('thought', stampAfter(moved, 'boardId', timeOf(thought, 'boardId')))
+      }
+    })
+  }
+}
