@@ -1,24 +1,20 @@
 // Tests name local times, and London has a clock change to get wrong.
 process.env.TZ = 'Europe/London'
 
-const transformFor = platform => ({
-  '\\.[jt]sx?$': [
-    'babel-jest',
-    {
-      presets: ['babel-preset-expo'],
-      plugins: ['@babel/plugin-transform-dynamic-import'],
-      caller: { name: 'metro', bundler: 'metro', platform },
-    },
-  ],
-})
+const babel = caller => [
+  'babel-jest',
+  {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'metro', ...caller },
+  },
+]
 
-// Jest's resolver doesn't follow this package's pattern of exports.
-const chrono = Object.fromEntries(
-  ['en', 'de', 'fr', 'es'].map(language => [
-    `^chrono-node/${language}$`,
-    require.resolve(`chrono-node/${language}`),
-  ])
-)
+const transformFor = platform => ({
+  // Phones ship React Compiler's output, whose memoizing decides what is drawn again.
+  '/mobile/(app|components|hooks)/.+\\.tsx?$': babel({ platform, supportsReactCompiler: true }),
+  '\\.[jt]sx?$': babel({ platform }),
+})
 
 /** Screens and adapters run once as each phone platform, with only native modules mocked. */
 const phone = platform => ({
@@ -29,13 +25,14 @@ const phone = platform => ({
   testMatch: ['**/*.test.ts?(x)', `!**/*.${platform === 'ios' ? 'android' : 'ios'}.test.ts?(x)`],
   setupFiles: ['<rootDir>/testing/nativeMocks.js'],
   moduleNameMapper: {
-    ...chrono,
     '^@/(.*)$': '<rootDir>/$1',
+    // Metro takes these from their sources too. In their builds a worklet captures whole modules.
+    '^(react-native-keyboard-controller|@gorhom/bottom-sheet)$': '<rootDir>/../node_modules/$1/src',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation))',
   ],
 })
 
@@ -46,7 +43,6 @@ module.exports = {
       displayName: 'core',
       rootDir: 'packages/core',
       transform: transformFor('ios'),
-      moduleNameMapper: chrono,
     },
     phone('ios'),
     phone('android'),

@@ -1,9 +1,9 @@
-import { DeviceEventEmitter, Platform, TurboModuleRegistry } from 'react-native'
+import { emitToApp, eventSource, isAndroid } from './platform'
+
+const PERMISSIONS_MODULE =
+  '../../node_modules/react-native-permissions/dist/commonjs/specs/NativeRNPermissions'
 
 type Request = { identifier: string; content: any; trigger: any }
-
-const isAndroid = Platform.OS === 'android'
-const eventSource = { addListener() {}, removeListeners() {} }
 
 /** Android hands `data` back as a string. */
 function serialized({ identifier, content: { data, ...content }, trigger }: Request): Request {
@@ -21,6 +21,8 @@ export function installNotificationSystem() {
     /** What the user will answer when asked. */
     answer: 'granted' as 'granted' | 'refused',
     timesAsked: 0,
+    /** The other permissions are granted unless they match one of these. */
+    refused: [] as RegExp[],
     exactAlarms: true,
     channelBlocked: false,
     channels: new Set<string>(),
@@ -38,14 +40,14 @@ export function installNotificationSystem() {
         system.listed.delete(identifier)
         system.shown.set(identifier, request)
         const notification = { request: serialized(request) }
-        DeviceEventEmitter.emit('onHandleNotification', { id: identifier, notification })
-        DeviceEventEmitter.emit('onDidReceiveNotification', notification)
+        emitToApp('onHandleNotification', { id: identifier, notification })
+        emitToApp('onDidReceiveNotification', notification)
       }
     },
     tap(request: Request) {
       system.shown.delete(request.identifier)
       system.lastResponse = { notification: { request: serialized(request) } }
-      DeviceEventEmitter.emit('onDidReceiveNotificationResponse', system.lastResponse)
+      emitToApp('onDidReceiveNotificationResponse', system.lastResponse)
     },
   }
 
@@ -53,6 +55,10 @@ export function installNotificationSystem() {
     if (system.permission === 'granted') return 'granted'
     return system.permission === 'refused' && !isAndroid ? 'blocked' : 'denied'
   }
+
+  const isAboutNotifications = (name: string) => name.includes('NOTIFICATIONS')
+  const otherStatus = (name: string) =>
+    system.refused.some(each => each.test(name)) ? 'blocked' : 'granted'
 
   function ask(): string {
     if (isAndroid && system.channels.size === 0) throw new Error('No channel yet')
@@ -63,8 +69,8 @@ export function installNotificationSystem() {
 
   const { permissions, ...expoModules } = {
     permissions: {
-      check: async () => status(),
-      request: async () => ask(),
+      check: async (name: string) => (isAboutNotifications(name) ? status() : otherStatus(name)),
+      request: async (name: string) => (isAboutNotifications(name) ? ask() : otherStatus(name)),
       checkNotifications: async () => ({ status: status(), settings: {} }),
       requestNotifications: async () => ({ status: ask(), settings: {} }),
       canScheduleExactAlarms: async () => system.exactAlarms,
@@ -112,9 +118,6 @@ export function installNotificationSystem() {
     jest.doMock(`expo-notifications/build/${name}`, () => module)
   }
   jest.doMock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }))
-  const { getEnforcing } = TurboModuleRegistry
-  Object.assign(TurboModuleRegistry, {
-    getEnforcing: (name: string) => (name === 'RNPermissions' ? permissions : getEnforcing(name)),
-  })
+  jest.doMock(PERMISSIONS_MODULE, () => permissions)
   return Object.assign(system, { scheduler: expoModules.NotificationScheduler })
 }
