@@ -1,6 +1,7 @@
 import { goBack } from '@/hooks/navigation'
 import { t } from '@/lib/i18n'
 import { countInBoard, removeBoard } from '@/stores/boardCommands'
+import { loadHistory } from '@/stores/history'
 import type { Board } from '@thoughts/core/model/records'
 import Palette from 'lucide-react-native/icons/palette'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -14,6 +15,8 @@ import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
 
 function askToDelete(board: Board): ReactElement {
   const count = countInBoard(board.id)
+  // Its finished thoughts may go too, so they are read while the user decides.
+  if (count > 0) void loadHistory()
   const remove = (thoughts: 'keep' | 'delete'): void => {
     if (removeBoard(board, thoughts)) goBack()
   }

@@ -42,6 +42,7 @@ interface Props {
   choices: readonly BoardChoice[]
   /** The chosen Board, null for the Inbox. Left out where a tap acts rather than chooses. */
   value?: string | null
+  /** A Board's id, or a starter's name. */
   suggested?: string | null
   withoutInbox?: boolean
   /** One scrolling line, rather than as many lines as it takes. */
@@ -82,7 +83,7 @@ export function BoardChips({
       {choices.map((choice, place) => {
         const board = typeof choice === 'string' ? undefined : choice
         const name = typeof choice === 'string' ? choice : choice.name
-        const isSuggested = board !== undefined && board.id === suggested
+        const isSuggested = (board?.id ?? name) === suggested
         const on = chooses ? board !== undefined && board.id === value : undefined
         return (
           <Chip

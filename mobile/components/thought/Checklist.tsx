@@ -7,7 +7,7 @@ import {
   writeChecklist,
 } from '@thoughts/core/organize/checklist'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState, type ReactNode } from 'react'
+import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CheckMark } from '../ui/CheckMark'
 import { Field } from '../ui/Field'
@@ -31,14 +31,17 @@ export function Checklist({ note, onChange }: Props): ReactNode {
   const [typed, setTyped] = useState('')
   const adding = note.endsWith(asNewLines(typed)) ? typed : ''
   const listed = note.slice(0, note.length - asNewLines(adding).length)
+  // So that a tick or a letter redraws one line of a long list, and not all of them.
+  const latest = useRef({ note, onChange })
+  useLayoutEffect(() => void (latest.current = { note, onChange }))
   const toggle = (place: number): void => {
     lightHaptic()
-    onChange(toggleChecklistLine(note, place))
+    latest.current.onChange(toggleChecklistLine(latest.current.note, place))
   }
   return (
     <>
       {listed.split('\n').map((line, place) => (
-        <Line key={place} line={line} onToggle={() => toggle(place)} />
+        <Line key={place} line={line} place={place} onToggle={toggle} />
       ))}
       <View style={styles.line}>
         <View style={styles.plus}>
@@ -63,7 +66,13 @@ export function Checklist({ note, onChange }: Props): ReactNode {
   )
 }
 
-function Line({ line, onToggle }: { line: string; onToggle(): void }): ReactNode {
+interface LineProps {
+  line: string
+  place: number
+  onToggle(place: number): void
+}
+
+const Line = memo(function Line({ line, place, onToggle }: LineProps): ReactNode {
   const item = readChecklistLine(line)
   if (!item) {
     return (
@@ -79,7 +88,7 @@ function Line({ line, onToggle }: { line: string; onToggle(): void }): ReactNode
       role="checkbox"
       aria-checked={item.ticked}
       label={item.text}
-      onPress={onToggle}
+      onPress={() => onToggle(place)}
       style={[styles.line, styles.item]}
     >
       <CheckMark round checked={item.ticked} />
@@ -91,7 +100,7 @@ function Line({ line, onToggle }: { line: string; onToggle(): void }): ReactNode
       </Text>
     </Tap>
   )
-}
+})
 
 const styles = StyleSheet.create({
   line: { minHeight: size.target, flexDirection: 'row', alignItems: 'center', gap: space.md },

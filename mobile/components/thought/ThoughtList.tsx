@@ -1,5 +1,6 @@
 import { dockClearance } from '@/constants/scales'
 import { releaseTicked, useTicks } from '@/stores/ticking'
+import type { Thought } from '@thoughts/core/model/records'
 import type { ListEntry, ListSection } from '@thoughts/core/organize/listing'
 import { useFocusEffect } from 'expo-router'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
@@ -14,6 +15,8 @@ interface Props extends RowExtras {
   /** The first rows. More are asked for as the user nears their end. */
   entriesUpTo(limit: number): readonly ListEntry[]
   empty: EmptyLook
+  /** What to show of a note, where its start is not what matters. */
+  excerptOf?(thought: Thought): string
   /** The list goes back to its top when this changes. */
   scrollResetKey?: string
   onToggleSection?(section: ListSection): void
@@ -26,6 +29,7 @@ const releaseTickedOnLeave = (): (() => void) => releaseTicked
 export function ThoughtList({
   entriesUpTo,
   empty,
+  excerptOf,
   scrollResetKey,
   onToggleSection,
   ...extras
@@ -35,8 +39,10 @@ export function ThoughtList({
   useFocusEffect(releaseTickedOnLeave)
   const entries = entriesUpTo(limit)
   const renderEntry = (item: ListEntry): ReactElement => {
-    if (!('type' in item))
-      return <ThoughtRow thought={item} ticked={ticks.has(item.id)} {...extras} />
+    if (!('type' in item)) {
+      const excerpt = item.note && excerptOf?.(item)
+      return <ThoughtRow thought={item} ticked={ticks.has(item.id)} excerpt={excerpt} {...extras} />
+    }
     if (item.type === 'day') return <DayHeading start={item.id} thoughts={item.thoughts} />
     if (item.type === 'clear') return <EmptyState inline {...empty} />
     return (

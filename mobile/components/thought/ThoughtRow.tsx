@@ -28,8 +28,6 @@ export interface RowExtras {
   withOffers?: boolean
   /** Among search results, where a row must say where it is. */
   withPlace?: boolean
-  /** What to show of the note, where its start is not what matters. */
-  excerptOf?(thought: Thought): string
   /** The buttons of a deleted thought, which can't be opened or swiped. */
   actionsOf?(thought: Thought): ReactNode
 }
@@ -38,6 +36,7 @@ interface Props extends RowExtras {
   thought: Thought
   /** Done a moment ago, and still drawn as it was so that no row moves. */
   ticked: boolean
+  excerpt: string | undefined
 }
 
 const LONG_PRESS = 350
@@ -61,7 +60,7 @@ export const ThoughtRow = memo(function ThoughtRow({
   ticked,
   withOffers,
   withPlace,
-  excerptOf,
+  excerpt,
   actionsOf,
 }: Props): ReactNode {
   const styles = useStyles()
@@ -76,7 +75,7 @@ export const ThoughtRow = memo(function ThoughtRow({
       <Text tone={isDone ? 'soft' : 'text'} numberOfLines={3} style={ticked && styles.struck}>
         {title}
       </Text>
-      {note !== '' && <Excerpt text={excerptOf?.(thought) ?? noteExcerpt(note)} lines={1} />}
+      {note !== '' && <Excerpt text={excerpt ?? noteExcerpt(note)} lines={1} />}
       <SmallPrint thought={thought} reminder={reminder} withPlace={withPlace} />
     </>
   )

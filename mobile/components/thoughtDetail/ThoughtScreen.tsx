@@ -80,14 +80,12 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
       </Header>
       <View style={styles.fill}>
         <FieldScroll contentContainerStyle={styles.content}>
-          <View style={styles.inset}>
-            <TextFields editor={editor} />
-            <ContactLines thought={thought} />
-            <LinkLine editor={editor} />
-            <View style={styles.rule} />
-            {returns && <Message text={returns} action={bringBack} />}
-            {isActive && <ReminderChips thought={thought} />}
-          </View>
+          <TextFields editor={editor} />
+          <ContactLines thought={thought} />
+          <LinkLine editor={editor} />
+          <View style={styles.rule} />
+          {returns && <Message text={returns} action={bringBack} />}
+          {isActive && <ReminderChips thought={thought} />}
           <Place thought={thought} />
         </FieldScroll>
         <FloatingSnackbar />
@@ -119,7 +117,6 @@ function Place({ thought }: { thought: Thought }): ReactNode {
   const boardId = useRecords(({ boards }) => boardOf(boards, thought)?.id ?? null)
   return (
     <BoardChips
-      line
       choices={useBoardChoices()}
       value={boardId}
       suggested={useSuggestedBoardId(boardId === null ? thought : null)}
@@ -129,8 +126,7 @@ function Place({ thought }: { thought: Thought }): ReactNode {
 }
 
 const useStyles = themed(palette => ({
-  content: { paddingBottom: dockClearance },
-  inset: { paddingHorizontal: gutter },
+  content: { paddingHorizontal: gutter, paddingBottom: dockClearance },
   fill: { flex: 1 },
   rule: {
     height: StyleSheet.hairlineWidth,

@@ -91,8 +91,10 @@ export function deleteBoard(
   thoughts: 'keep' | 'delete'
 ): UndoPatch[] {
   const { repository } = context
+  const candidates = (): Thought[] =>
+    repository.finishedCounts().get(id) ? repository.list('thought') : repository.listOpen()
   return asOneAction(context, () => {
-    for (const thought of thoughts === 'delete' ? repository.list('thought') : []) {
+    for (const thought of thoughts === 'delete' ? candidates() : []) {
       if (thought.boardId === id) repository.softDelete('thought', thought.id)
     }
     repository.softDelete('board', id)

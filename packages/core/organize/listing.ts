@@ -28,7 +28,9 @@ export function thoughtsIn(
   boards: Catalog['boards'],
   boardId: string | null
 ): Thought[] {
-  return thoughts.filter(thought => (boardOf(boards, thought)?.id ?? null) === boardId)
+  return boardId === null
+    ? thoughts.filter(thought => boardOf(boards, thought) === null)
+    : thoughts.filter(thought => thought.boardId === boardId)
 }
 
 export function groupThoughts(
