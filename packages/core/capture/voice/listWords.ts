@@ -70,15 +70,15 @@ const MORE_GOODS = singulars(`
 
 const keyOf = (words: readonly string[]): string => singular(words.join('').replace(/\W/g, ''))
 
-let known: Map<string, boolean> | undefined
+// Built as the module loads, while the user is still speaking.
+const known = new Map(
+  [...TOPICS, ...GOODS].flatMap(topic =>
+    everydayWords(topic).map(entry => [keyOf([entry]), GOODS.includes(topic)] as const)
+  )
+)
 
 /** Whether these words are one everyday thing, and if so whether it is found in a shop. */
 export function lookUp(words: readonly string[]): { isGoods: boolean } | undefined {
-  known ??= new Map(
-    [...TOPICS, ...GOODS].flatMap(topic =>
-      everydayWords(topic).map(entry => [keyOf([entry]), GOODS.includes(topic)] as const)
-    )
-  )
   const isGoods = MORE_GOODS.has(keyOf(words)) || known.get(keyOf(words))
   return isGoods === undefined ? undefined : { isGoods }
 }

@@ -20,6 +20,8 @@ const DESCRIBES = /(?:\b(?:for|about|of|from|to|the|my|our) )$/i
 /** "The trip is on Friday" would make no sense without its time. */
 const NEEDS_ITS_TIME = /(?:\b(?:is|are|due|before|after|until|till|starts|ends|closes|opens)|'s) $/i
 
+const LONGEST_TIME = 100
+
 function without(text: string, { places }: NamedTime): string {
   const lastFirst = [...places].sort((a, b) => b.start - a.start)
   return oneLine(
@@ -39,7 +41,9 @@ export const isOnlyTime = (words: string, reader: Reader): boolean => !!wholeTim
 function cutAfterTime(words: string, reader: Reader): [when: string, subject: string] {
   const lead = LEADS_SUBJECT.exec(words)
   if (lead?.index === 0) return ['', words.slice(lead[0].length)]
-  const ends = findTimes(words, reader).flatMap(({ places }) => places.map(({ end }) => end))
+  const ends = findTimes(words.slice(0, LONGEST_TIME), reader).flatMap(({ places }) =>
+    places.map(({ end }) => end)
+  )
   const end = Math.max(0, ...ends.filter(each => isOnlyTime(words.slice(0, each), reader)))
   const next = LEADS_SUBJECT.exec(words.slice(end))
   // "When I get to work" is no time that can be read, and stays among the words.
