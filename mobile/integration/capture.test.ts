@@ -83,3 +83,25 @@ test('a refused camera leads to the settings, and a refused microphone leaves ty
   await phone.tap('Save')
   expect(phone.stored()).toMatchObject([{ title: 'Ring the plumber' }])
 })
+
+test('a spoken reminder keeps the words that arrive after Stop, and is scheduled', async () => {
+  const phone = await phoneWith()
+  const hear = (transcript: string, isFinal: boolean) =>
+    phone.recognizer.emit('result', { isFinal, results: [{ transcript, confidence: 0 }] })
+  await phone.tap('Quick Capture')
+  await phone.tap('Voice')
+  await phone.after(() => phone.recognizer.emit('start', null))
+  await phone.after(() => hear('Remind me to ring the plumber', false))
+  await phone.tap('Stop')
+  await phone.after(() => {
+    hear('Remind me to ring the plumber tomorrow at 8 am', true)
+    phone.recognizer.emit('end', null)
+  })
+  await phone.tap('Save')
+  expect(phone.stored()).toMatchObject([
+    { title: expect.stringMatching(/^Ring the plumber/), source: 'voice' },
+  ])
+  expect([...phone.notifications.listed.values()]).toMatchObject([
+    { trigger: { timestamp: Date.parse('2027-01-07T08:00Z') } },
+  ])
+})

@@ -82,3 +82,11 @@ test('a double tap finishes one card, though the next is under the finger by the
   await phone.tap(firstDone())
   expect(changed(phone)).toEqual(['One: done'])
 })
+
+test('in Sort, quick taps on a button that stays put all count', async () => {
+  const phone = await inboxWith('One', 'Two', 'Three')
+  await phone.tap('Sort')
+  await phone.tap('Done', 'button', 160)
+  await phone.tap('Done')
+  expect(phone.stored().filter(({ status }) => status === 'done')).toHaveLength(2)
+})
