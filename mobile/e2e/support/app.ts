@@ -38,12 +38,13 @@ export class App {
   row = (title: string) => this.rows.filter({ has: this.page.getByText(title, { exact: true }) })
 
   /** A tap of its own, late enough not to be the second half of a double tap. */
-  async tap(given: string | RegExp | Locator) {
+  async tap(given: string | RegExp | Locator, press?) {
     this.taps++
     const target = typeof given === 'string' || given instanceof RegExp ? this.button(given) : given
-    await this.aim(target)
-    await target.tap()
+    const spot = await this.aim(target)
+    const outcome = await (press ? press(spot) : target.tap())
     this.lastTap.time = Date.now()
+    return outcome
   }
 
   private async aim(target: Locator) {
