@@ -14,9 +14,15 @@ const filed = (board: string, ...titles: string[]) =>
 export const HOUSEHOLD = {
   boards: ['School', 'Home', 'Plans', 'Personal'],
   thoughts: [
-    { title: 'Sign trip form', note: 'In the blue bag', remindAt: '2027-01-08T08:00:00.000Z' },
+    {
+      title: 'Sign trip form',
+      note: 'In the blue bag. Office: 020 7946 0123',
+      remindAt: '2027-01-08T08:00:00.000Z',
+    },
     { title: 'Lentil soup', link: 'https://example.com/recipes/17', source: 'shared' },
     { title: 'Name labels for school jumpers' },
+    { title: 'Dentist for Mia Friday 3pm' },
+    { title: 'Weekly shop', note: '[x] Bread\n[ ] Apples\n[ ] Washing-up liquid\n[ ] Pasta' },
     { title: 'Ask the plumber about the boiler', source: 'voice', createdAt: ago(1) },
     { title: 'School photo money', createdAt: ago(1.1), source: 'scan' },
     { title: 'Return library books', createdAt: ago(2) },

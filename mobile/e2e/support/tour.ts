@@ -3,6 +3,9 @@ import { expect, type App } from './app'
 import { HOUSEHOLD } from './household'
 import { installRecognizer } from './recognizer'
 
+const CLASS_MESSAGE =
+  'Hi all! Trip money is due Friday 15th, photos are on 20 January so full uniform, and assembly is 28 Jan at 9:15am. Thanks!'
+
 export const picture = (name: string) => path.join(__dirname, '../pictures', name)
 
 export async function choosePhoto(app: App, file) {
@@ -52,9 +55,16 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await stop('pasted-list')
   await app.tap('Save 3 items')
   await stop('inbox-undo')
-  await app.tap(/look like School/)
-  await stop('group')
+  await app.tap('Quick Capture')
+  await app.paste(CLASS_MESSAGE)
+  await stop('message')
+  await app.tap('Split into 3')
+  await stop('split')
+  await app.tap('Discard')
   await dismiss()
+  await app.tap(/^File \d+ suggested$/)
+  await stop('filing')
+  await app.tap(/^(Back|Close)$/)
   await app.longPress(app.row('2 lemons'))
   await stop('move')
   await dismiss()
@@ -67,12 +77,22 @@ export async function tour(app: App, look: (name: string) => Promise<void>) {
   await stop('sort')
   await app.tap('Close')
   await app.tap('Search')
+  await stop('search-start')
   await app.paste('trip')
   await stop('search')
   await app.tap(app.row('Sign trip form'))
   await stop('thought')
   await app.tap('Delete')
   await stop('confirm')
+
+  await app.tap(app.sheet.getByRole('button', { name: 'Delete' }))
+  await app.open('/search?in=deleted')
+  await stop('recently-deleted')
+  await app.open('/inbox')
+  await app.tap('Done: Lentil soup')
+  await stop('ticked')
+  await app.tap(app.row('Weekly shop'))
+  await stop('checklist')
 
   await app.open('/boards')
   await stop('boards')
