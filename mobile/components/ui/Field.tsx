@@ -1,6 +1,6 @@
 import { radius, size, space, type TypeVariant } from '@/constants/scales'
 import { useImperativeHandle, useLayoutEffect, useRef, type ReactNode, type Ref } from 'react'
-import { TextInput, type TextInputProps } from 'react-native'
+import { Platform, TextInput, type TextInputProps } from 'react-native'
 import { focusAtEnd, focusOnMount, focusProps, growingProps, returnKeyProps } from './fieldBehavior'
 import { typeStyles } from './Text'
 import { themed, usePalette } from './theme'
@@ -45,6 +45,8 @@ export function Field({
       aria-label={label}
       placeholderTextColor={palette.soft}
       cursorColor={palette.accent}
+      // An iPhone's cursor takes this colour. Android would fill a selection with it, hiding the text.
+      selectionColor={Platform.OS === 'ios' ? palette.accent : undefined}
       autoComplete="off"
       {...focusProps(autoFocus)}
       {...(multiline && growingProps)}
