@@ -5,7 +5,7 @@ const list = (...lines: string[]): Printed => lines.map((text, row) => [text, 60
 const lined = (...lines: string[]): Printed =>
   lines.map((text, row) => [text, 560, 200 + row * 100])
 
-/** The app listens for pictures from just after its first frame. */
+/** The app listens for pictures once its effects have run. */
 async function open(app: App, address = '/') {
   await app.open(address)
   await app.page.waitForLoadState('networkidle')

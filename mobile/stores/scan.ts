@@ -4,44 +4,13 @@ import { t } from '@/lib/i18n'
 import { watchDroppedImages } from '@/lib/scan/droppedImages'
 import { photos } from '@/lib/scan/photos'
 import { describeScanProblem } from '@/lib/scan/scanProblems'
-import { deviceStore } from '@/lib/storage/deviceStore'
 import { iso } from '@thoughts/core/model/time'
-import { readValue } from '@thoughts/core/storage/storedValue'
-import * as v from 'valibot'
-import { create } from 'zustand'
 import { SCAN_DRAFT, useDrafts } from './drafts'
-import { notifyProblem, tryWrite } from './notice'
+import { notifyProblem } from './notice'
 import { keepPhoto, watchPhotos } from './scanPhotos'
+import { changeShared, dropShared, sharedImages, useSharedImages } from './scanQueue'
 
-const STORED = 'scan/shared'
 const MOST_IMAGES = 20
-
-const sharedImage = v.object({
-  uri: v.string(),
-  // False while it is still the copy that the share came with.
-  isKept: v.boolean(),
-  // The images of one share become the pages of one review.
-  draftKey: v.string(),
-})
-
-export type SharedImage = v.InferOutput<typeof sharedImage>
-
-const readStored = (): SharedImage[] => readValue(deviceStore, STORED, v.array(sharedImage)) ?? []
-
-/** Shared, pasted and dropped images that are still to be read, oldest first. */
-export const useSharedImages = create<{ images: readonly SharedImage[] }>(() => ({
-  images: readStored(),
-}))
-
-export const sharedImages = (): readonly SharedImage[] => useSharedImages.getState().images
-
-function change(edit: (images: readonly SharedImage[]) => SharedImage[]): void {
-  const images = edit(sharedImages())
-  useSharedImages.setState({ images })
-  tryWrite(() =>
-    images.length ? deviceStore.set(STORED, JSON.stringify(images)) : deviceStore.remove(STORED)
-  )
-}
 
 /** The scans under review, the latest last. A share that arrives during one goes on top of it. */
 export function scanKeys({ captures } = useDrafts.getState()): string[] {
@@ -63,7 +32,7 @@ export function receiveImages(uris: string[]): void {
     ? SCAN_DRAFT
     : `${SCAN_DRAFT}/${iso(context.now())}-${String(arrivals++).padStart(4, '0')}`
   const fresh = [...new Set(uris)].filter(uri => sharedImages().every(image => image.uri !== uri))
-  change(images => [...images, ...fresh.map(uri => ({ uri, isKept: false, draftKey }))])
+  changeShared(images => [...images, ...fresh.map(uri => ({ uri, isKept: false, draftKey }))])
   void keepShared()
 }
 
@@ -74,7 +43,7 @@ export function keepShared(): Promise<void> {
   return (keeping = keeping.then(async () => {
     for (const image of sharedImages().filter(({ isKept }) => !isKept)) {
       await keepPhoto(image.uri, async uri => {
-        change(images =>
+        changeShared(images =>
           images.map(each => (each === image ? { ...image, uri, isKept: true } : each))
         )
       }).catch(error => {
@@ -85,22 +54,17 @@ export function keepShared(): Promise<void> {
   }))
 }
 
-/** For images that have been read, or that the user no longer wants. */
-export function dropShared(isOver: (image: SharedImage) => boolean): void {
-  change(images => images.filter(image => !isOver(image)))
-}
-
 /** Opens the scanner for each share of images, and for any that were unread when the app stopped. */
 export function watchImages(openScan: () => void): () => void {
   const stops = [
+    watchDroppedImages(receiveImages),
     afterPaint(() => {
       if (sharedImages().length > 0) openScan()
       stops.push(
         useSharedImages.subscribe(({ images }, before) => {
           if (images.length > before.images.length) openScan()
         }),
-        watchDroppedImages(receiveImages),
-        watchPhotos(() => sharedImages().map(({ uri }) => uri))
+        watchPhotos()
       )
     }),
   ]

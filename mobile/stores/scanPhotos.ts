@@ -4,6 +4,7 @@ import { readValue } from '@thoughts/core/storage/storedValue'
 import * as v from 'valibot'
 import { useDrafts } from './drafts'
 import { tryWrite, useNotice } from './notice'
+import { sharedImages } from './scanQueue'
 
 /** Every photo that the app has kept, so that none is left behind if it stops. */
 const STORED = 'scan/photos'
@@ -22,13 +23,12 @@ const inDrafts = (): string[] =>
   )
 
 const inUse = new Set<string>()
-let unread = (): string[] => []
 
 /** Deletes the photos that nothing needs any more. */
 export function sweepPhotos(): void {
   // The snackbar's Undo may still bring back a saved list, with its pages.
   if (useNotice.getState().notice?.action) return
-  const needed = new Set([...inUse, ...inDrafts(), ...unread()])
+  const needed = new Set([...inUse, ...inDrafts(), ...sharedImages().map(({ uri }) => uri)])
   for (const photo of readKept().filter(kept => !needed.has(kept))) {
     photos.remove(photo).then(
       () => writeKept(readKept().filter(other => other !== photo)),
@@ -53,9 +53,8 @@ export async function keepPhoto<T>(uri: string, take: (photo: string) => Promise
   }
 }
 
-/** Sweeps now and whenever a snackbar goes. `waiting` names the photos that are still to be read. */
-export function watchPhotos(waiting: () => string[]): () => void {
-  unread = waiting
+/** Sweeps now and whenever a snackbar goes. */
+export function watchPhotos(): () => void {
   // The first release kept no list of its photos.
   const kept = readKept()
   const unlisted = inDrafts().filter(photo => !kept.includes(photo))

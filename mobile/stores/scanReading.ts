@@ -12,8 +12,9 @@ import { currentReader } from './captureCommands'
 import { getDraft, putDraft } from './drafts'
 import { loadHistory } from './history'
 import { notifyProblem, tryWrite } from './notice'
-import { dropShared, keepShared, sharedImages } from './scan'
+import { keepShared } from './scan'
 import { keepPhoto, sweepPhotos } from './scanPhotos'
+import { dropShared, sharedImages } from './scanQueue'
 
 /** Where a photo's lines go. A retaken page is replaced only once the new one has been read. */
 export interface PageTarget {

@@ -8,6 +8,7 @@ import { choosePhoto } from '@/lib/scan/choosePhoto'
 import { getDraft, TYPED_DRAFT } from '@/stores/drafts'
 import { readPage, type PageTarget } from '@/stores/scanReading'
 import { CameraView } from 'expo-camera'
+import { useIsFocused } from 'expo-router'
 import Flashlight from 'lucide-react-native/icons/flashlight'
 import Image from 'lucide-react-native/icons/image'
 import { useRef, useState, type ReactNode } from 'react'
@@ -36,7 +37,7 @@ export function CameraStep({ target, inReview, onFinish }: Props): ReactNode {
   const { stage, problem, run, cancel } = useScanner()
   const [ready, setReady] = useState(false)
   const [torch, setTorch] = useState(false)
-  useDismissKey(inReview, onFinish)
+  useDismissKey(useIsFocused() && inReview, onFinish)
 
   /** `getPhoto` resolves to null if the user backs out. */
   const scan = (getPhoto: () => Promise<string | null>): Promise<void> =>

@@ -1,7 +1,7 @@
 import { gutter, radius } from '@/constants/scales'
 import { useScanner } from '@/hooks/useScanner'
 import { t } from '@/lib/i18n'
-import { useSharedImages } from '@/stores/scan'
+import { useSharedImages } from '@/stores/scanQueue'
 import { cancelShared, readShared } from '@/stores/scanReading'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'

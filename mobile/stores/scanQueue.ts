@@ -1,0 +1,39 @@
+import { deviceStore } from '@/lib/storage/deviceStore'
+import { readValue } from '@thoughts/core/storage/storedValue'
+import * as v from 'valibot'
+import { create } from 'zustand'
+import { tryWrite } from './notice'
+
+const STORED = 'scan/shared'
+
+const sharedImage = v.object({
+  uri: v.string(),
+  // False while it is still the copy that the share came with.
+  isKept: v.boolean(),
+  // The images of one share become the pages of one review.
+  draftKey: v.string(),
+})
+
+type SharedImage = v.InferOutput<typeof sharedImage>
+
+const readStored = (): SharedImage[] => readValue(deviceStore, STORED, v.array(sharedImage)) ?? []
+
+/** Shared, pasted and dropped images that are still to be read, oldest first. */
+export const useSharedImages = create<{ images: readonly SharedImage[] }>(() => ({
+  images: readStored(),
+}))
+
+export const sharedImages = (): readonly SharedImage[] => useSharedImages.getState().images
+
+export function changeShared(edit: (images: readonly SharedImage[]) => SharedImage[]): void {
+  const images = edit(sharedImages())
+  useSharedImages.setState({ images })
+  tryWrite(() =>
+    images.length ? deviceStore.set(STORED, JSON.stringify(images)) : deviceStore.remove(STORED)
+  )
+}
+
+/** For images that have been read, or that the user no longer wants. */
+export function dropShared(isOver: (image: SharedImage) => boolean): void {
+  changeShared(images => images.filter(image => !isOver(image)))
+}
