@@ -4,6 +4,7 @@ import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { BackupProblem } from '@thoughts/core/backup/backupProblem'
 import { exportBackup } from '@thoughts/core/backup/exportBackup'
+import type { Backup } from '@thoughts/core/backup/format'
 import { readBackup } from '@thoughts/core/backup/readBackup'
 import { planRestore, restoreBackup } from '@thoughts/core/backup/restore'
 import dayjs from 'dayjs'
@@ -19,7 +20,23 @@ export async function exportData(): Promise<void> {
 
 interface RestorePreview {
   summary: string
-  restore(): void
+  /** Returns what storage had no room for, in words. */
+  restore(): string | undefined
+}
+
+function restore(backup: Backup): string | undefined {
+  const leftOut = restoreBackup(context, backup)
+  const { reminders, reminderAccess } = useServices.getState()
+  const hasReminders = backup.reminders.some(({ state }) => state === 'scheduled')
+  if (hasReminders && reminderAccess?.permission === 'undetermined') void reminders?.askPermission()
+  if (!leftOut) return void notify(t('backup.restored'))
+  return t(
+    leftOut.open === 0 && leftOut.finished > 0 ? 'backup.leftOutFinished' : 'backup.leftOut',
+    {
+      open: t('backup.open', { count: leftOut.open }),
+      finished: t('backup.finished', { count: leftOut.finished }),
+    }
+  )
 }
 
 function previewRestore(text: string): RestorePreview | undefined {
@@ -37,15 +54,7 @@ function previewRestore(text: string): RestorePreview | undefined {
   ]
   return {
     summary: lines.filter(Boolean).join(' '),
-    restore: () =>
-      tryWrite(() => {
-        restoreBackup(context, backup)
-        notify(t('backup.restored'))
-        const { reminders, reminderAccess } = useServices.getState()
-        const hasReminders = backup.reminders.some(({ state }) => state === 'scheduled')
-        if (hasReminders && reminderAccess?.permission === 'undetermined')
-          void reminders?.askPermission()
-      }),
+    restore: () => tryWrite(() => restore(backup)),
   }
 }
 

@@ -1,4 +1,4 @@
-import { formatMoment } from '@/lib/formatTime'
+import { formatDate, formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
 import { tryWrite } from '@/stores/notice'
 import { useRecords } from '@/stores/records'
@@ -38,6 +38,9 @@ export function SyncCard(): ReactNode {
           kind={status.state === 'error' ? 'caution' : 'note'}
           text={t(`sync.reason.${status.reason}`)}
         />
+      )}
+      {status?.enabled && status.finishedAfter && (
+        <Message text={t('sync.finishedAfter', { date: formatDate(status.finishedAfter, now) })} />
       )}
       {status?.lastSyncAt && (
         <Message text={t('sync.last', { time: formatMoment(status.lastSyncAt, now) })} />

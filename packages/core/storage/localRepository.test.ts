@@ -38,6 +38,10 @@ test('only a change of title, note or link counts as a text edit', () => {
 test.each([
   ['damaged', () => '{"v":1,"id":'],
   ['of the wrong shape', thought => JSON.stringify({ v: 1, ...thought, title: 7 })],
+  [
+    'dated in month 13',
+    thought => encodeRecord({ ...thought, createdAt: '2027-13-06T10:00:00.000Z' }),
+  ],
   ['in a newer format', thought => JSON.stringify({ v: 3, ...thought })],
 ])('a record that is %s is set aside and never overwritten', (_, spoil) => {
   const device = testDevice()

@@ -10,6 +10,12 @@ export const settings = {
     '{{count}} stored record is damaged or from a newer version. It is set aside, untouched.',
   unreadable_other:
     '{{count}} stored records are damaged or from a newer version. They are set aside, untouched.',
+  nearlyFull: {
+    browser:
+      'This browser’s storage is nearly full. Export your data, then delete finished thoughts and empty Recently deleted. Done and Delete keep working.',
+    device:
+      'This device is nearly out of space. Free some, or new thoughts may not be saved. Done and Delete keep working.',
+  },
   about: 'About',
   version: 'Version {{version}}',
   aboutText:
@@ -24,11 +30,14 @@ export const sync = {
     signedOut: 'Sign in to iCloud to sync. Everything is kept on this device.',
     offline: 'You’re offline. Changes will sync when you’re connected.',
     accountChanged: 'The iCloud account has changed, so sync has stopped.',
-    quota: 'iCloud has no more room for this app. Everything is kept on this device.',
+    quota:
+      'iCloud has no room for all of your open thoughts, so some haven’t synced. Finishing or deleting some makes room. Nothing is lost.',
     damaged: 'A copy in iCloud couldn’t be read. Nothing on this device was lost.',
     newerFormat: 'Another device has a newer version of the app. Update this one to sync.',
     failed: 'The last sync didn’t finish. It will be tried again.',
   },
+  finishedAfter:
+    'iCloud has room for thoughts finished after {{date}}. Earlier ones stay on the devices that have them, and in their exports.',
   last: 'Last synced {{time}}',
   acceptAccount: 'Sync these thoughts to the new account',
 }
@@ -42,11 +51,19 @@ export const backup = {
   boards_one: '{{count, number}} Board',
   boards_other: '{{count, number}} Boards',
   adds: 'It adds {{boards}} and {{thoughts}}.',
-  updates_one: '{{count, number}} record is replaced by its newer version.',
-  updates_other: '{{count, number}} records are replaced by their newer versions.',
+  updates_one: '{{count, number}} record takes changes from the backup.',
+  updates_other: '{{count, number}} records take changes from the backup.',
   keeps: 'Nothing is deleted, and your newer edits are kept.',
   nothingNew: 'Everything in this backup is already here.',
   restored: 'Backup restored',
+  open_one: '{{count, number}} open thought',
+  open_other: '{{count, number}} open thoughts',
+  finished_one: '{{count, number}} finished thought',
+  finished_other: '{{count, number}} finished thoughts',
+  leftOut:
+    'Storage is full, so {{open}} and {{finished}} were left out. Free some space and restore the file again to add them.',
+  leftOutFinished:
+    'Every open thought is back. Storage is full, so it left out {{finished}}, the oldest. Keep the file, and restore it again when there is room.',
   problem: {
     notBackup: 'That file isn’t a backup from this app. Nothing was changed.',
     cutOff: 'That backup is cut off or damaged. Nothing was changed.',
