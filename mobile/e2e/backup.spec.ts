@@ -18,8 +18,8 @@ async function exported(app: App) {
   return readFileSync(await (await download).path(), 'utf8')
 }
 
-async function exportThenEmpty(app: App) {
-  await app.open('/settings', DATA)
+async function exportThenEmpty(app: App, data: object = DATA) {
+  await app.open('/settings', data)
   const text = await exported(app)
   await app.page.evaluate(() => localStorage.clear())
   await app.page.reload()
@@ -65,6 +65,30 @@ test('a backup that went through an editor restores into an empty app, once', as
 
   await pick(app, text)
   await expect(app.snackbar).toHaveText('Everything in this backup is already here.')
+})
+
+test('a restore that runs out of space brings the open thoughts, and says what is left out', async ({
+  app,
+  page,
+}) => {
+  const finished = Array.from({ length: 30 }, (_, index) => ({
+    title: `Finished ${index}`,
+    note: 'x'.repeat(1000),
+    status: 'done',
+    completedAt: '2027-01-05T10:00:00.000Z',
+  }))
+  const text = await exportThenEmpty(app, { thoughts: [...finished, 'Stamps', 'Haircut'] })
+  await page.waitForFunction(() => Object.keys(localStorage).some(key => key.includes('.reserve')))
+  await page.evaluate(() => localStorage.setItem('room', 'x'.repeat(10_000)))
+  await app.fillStorage()
+  await page.evaluate(() => localStorage.removeItem('room'))
+  await pick(app, text)
+  await app.tap('Restore')
+  await expect(page.getByRole('alert')).toContainText(
+    /^Every open thought is back.* 2\d finished thoughts/
+  )
+  await app.tab('Inbox')
+  await expect(app.rows).toHaveText(['Stamps', 'Haircut'])
 })
 
 test('a wrong, cut-off or newer file names its fault and changes nothing', async ({ app }) => {

@@ -1,4 +1,6 @@
+import released from '../../packages/core/testing/format1.json'
 import { App, expect, test } from './support/app'
+import { seed } from './support/records'
 
 test('two tabs see each other and overwrite nothing', async ({ app, context }) => {
   await app.open('/inbox', { thoughts: ['Soup'] })
@@ -33,6 +35,56 @@ test('full storage says so and keeps the text until there is room', async ({ app
   )
   await app.tap('Save')
   await expect(app.rows).toHaveText(['Permission slip'])
+})
+
+test('full storage warns in Settings, takes Done and Delete, and Delete now makes room', async ({
+  app,
+  page,
+}) => {
+  const long = { title: 'Long', note: 'x'.repeat(4000) }
+  await app.open('/settings', { thoughts: ['Soup', long] })
+  const warning = app.text(/storage is nearly full/)
+  await page.waitForFunction(() => Object.keys(localStorage).some(key => key.includes('.reserve')))
+  await expect(warning).toHaveCount(0)
+  await app.fillStorage()
+  await app.tab('Inbox')
+  await app.swipe(app.row('Soup'), 'right')
+  await app.tap(app.row('Long'))
+  await app.tap('Delete')
+  await app.tap(app.sheet.getByRole('button', { name: 'Delete' }))
+  await expect.poll(app.stored).toMatchObject([{ title: 'Soup', status: 'done' }])
+  await app.open('/settings')
+  await expect(warning).toBeVisible()
+
+  await app.open('/search')
+  await app.tap(/^Recently deleted/)
+  await app.tap('Delete all')
+  await app.tap(app.sheet.getByRole('button', { name: /^Delete/ }))
+  await app.open('/inbox')
+  await app.capture('Room again')
+  expect(await app.stored()).toMatchObject([{ title: 'Room again' }, { title: 'Soup' }])
+  expect(
+    await page.evaluate(
+      () =>
+        Object.keys(localStorage)
+          .join()
+          .match(/thought\//g).length
+    )
+  ).toBe(2)
+})
+
+test('what release 1.0.0 stored opens whole', async ({ app, page }) => {
+  await seed(
+    page,
+    Object.entries(released.phone).map(([key, text]) => [`thoughts\\${key}`, text])
+  )
+  await app.open('/boards')
+  await page.waitForFunction(() => !Object.values(localStorage).join().includes('"v":1'))
+  await app.open('/search')
+  await app.paste('bins')
+  await expect(app.text('Bins')).toBeVisible()
+  const titles = thoughts => thoughts.map(({ title, note, status }) => [title, note, status]).sort()
+  expect(titles(await app.stored())).toEqual(titles(released.phoneExport.thoughts))
 })
 
 test('blocked storage says so instead of pretending to save', async ({ app, page }) => {

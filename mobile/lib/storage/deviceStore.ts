@@ -6,6 +6,7 @@ export const deviceStore: DeviceStorage = {
   // that sharing declares, and a change of group would strand the data.
   ...openMmkv({ path: '', recoveryStrategy: 'recover-on-error' }),
   reserveSize: 1024 * 1024,
+  keepsMarkers: true,
   // Only this process writes; the share extension keeps its own storage.
   onOutsideChange: () => () => {},
 }

@@ -31,6 +31,7 @@ const blocked: Section = {
 export const deviceStore: DeviceStorage = {
   ...(isBlocked() ? { ...blocked, section: () => blocked } : openMmkv({})),
   reserveSize: 256 * 1024,
+  keepsMarkers: false,
   onOutsideChange(listener) {
     const subscription = new AbortController()
     const { signal } = subscription

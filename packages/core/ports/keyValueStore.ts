@@ -19,6 +19,8 @@ export interface DeviceStorage extends KeyValueStore, Section {
   section(name: string): Section
   /** How many characters to hold back, so that Done and Delete work when all else is full. */
   reserveSize: number
+  /** Only sync needs the marker of a purged record, and in a browser they would fill storage. */
+  keepsMarkers: boolean
 }
 
 export const MAIN = ''

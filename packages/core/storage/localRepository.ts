@@ -33,7 +33,7 @@ export function openRepository(
   editorId = (): string => deviceId
 ): LocalRepository {
   const journal = openJournal(storage)
-  const records = openRecordStore(journal)
+  const records = openRecordStore(journal, storage.keepsMarkers)
   const { batch, transaction, subscribe, write, announce } = openTransactions(records)
   journal.onOutsideChange(addresses => announce(records.reread(addresses)))
 

@@ -1,4 +1,4 @@
-import { KINDS, type Kind, type Stored } from '../model/records'
+import { isPurged, KINDS, type Kind, type Stored } from '../model/records'
 import { inGroups, type Steps } from '../model/steps'
 import { UserError } from '../model/userError'
 import { addressOf, MAIN, splitAddress } from '../ports/keyValueStore'
@@ -56,7 +56,7 @@ function addressFor(kind: Kind, { stored, archived }: Placed): string {
   return addressOf(archived ? historySection(kind, stored) : MAIN, keyOf(kind, stored.id))
 }
 
-export function openRecordStore(journal: Journal): RecordStore {
+export function openRecordStore(journal: Journal, keepsMarkers: boolean): RecordStore {
   const [main, archive] = [emptyTables(), emptyTables()]
   const unreadable = new Map<string, { address: string; problem: 'damaged' | 'newerFormat' }>()
   const outdated = new Set<string>()
@@ -112,7 +112,9 @@ export function openRecordStore(journal: Journal): RecordStore {
         writes.set(spoiled.address, null)
       }
       if (before) writes.set(addressFor(kind, before), null)
-      if (after) writes.set(addressFor(kind, after), encodeRecord(after.stored))
+      if (after && (keepsMarkers || !isPurged(after.stored))) {
+        writes.set(addressFor(kind, after), encodeRecord(after.stored))
+      }
       if (before?.archived) tally((counts ??= decodeCounts(stored)), before.stored, -1)
       if (after?.archived) tally((counts ??= decodeCounts(stored)), after.stored, 1)
     }

@@ -60,6 +60,7 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
     sections,
     section,
     reserveSize: 32 * 1024,
+    keepsMarkers: true,
     writesLeft: Infinity,
     removingWrites: false,
     capacity: Infinity,
