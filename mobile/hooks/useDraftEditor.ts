@@ -18,7 +18,7 @@ import {
 import { withTitleText } from '@thoughts/core/capture/titleText'
 import type { Thought } from '@thoughts/core/model/records'
 import { useMemo, useState } from 'react'
-import { useHugePasteRefusal } from './useHugePasteRefusal'
+import { useDirectPaste } from './useDirectPaste'
 
 type Change = (draft: Draft) => Draft
 
@@ -136,6 +136,6 @@ export function useDraftEditor(key: string, openedIn: string | null = null): Dra
   const [confirmation, confirm] = useState<DraftEditor['confirmation']>(null)
   const isUnstored = useUnstored(unstored => unstored[key] !== undefined)
   const actions = useMemo(() => actionsOn(key, openedIn, { report, confirm }), [key, openedIn])
-  useHugePasteRefusal(report)
+  useDirectPaste()
   return { ...actions, problem, confirmation, isUnstored }
 }

@@ -2,10 +2,11 @@ import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
 import { placeOfOpenTwin } from '@/stores/captureCommands'
-import { SCAN_DRAFT, useDrafts } from '@/stores/drafts'
+import { useDrafts } from '@/stores/drafts'
 import { useHistory } from '@/stores/history'
 import { showPendingShares, waitingKeys } from '@/stores/incoming'
 import { useRecords } from '@/stores/records'
+import { scanKeys } from '@/stores/scan'
 import { noteExcess, trimToFit, type Draft } from '@thoughts/core/capture/draft'
 import { findSavedLink } from '@thoughts/core/capture/text/links'
 import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
@@ -90,7 +91,7 @@ function AlreadySaved({ link, draftId }: { link: string; draftId: string }): Rea
 /** The way back to shares and scans that were left unsaved. */
 export function WaitingDrafts({ onScan }: { onScan(): void }): ReactNode {
   const count = useDrafts(drafts => waitingKeys(drafts).length)
-  const hasScan = useDrafts(({ captures }) => captures[SCAN_DRAFT] !== undefined)
+  const hasScan = useDrafts(drafts => scanKeys(drafts).length > 0)
   const close = useCloseSheet()
   const label = t('capture.resume')
   const openShares = (): void => {

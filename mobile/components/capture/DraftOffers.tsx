@@ -1,5 +1,6 @@
 import { space } from '@/constants/scales'
 import type { DraftEditor } from '@/hooks/useDraftEditor'
+import { useRestingText } from '@/hooks/useRestingText'
 import { t } from '@/lib/i18n'
 import { currentReader } from '@/stores/captureCommands'
 import { withoutLinkChip, withPageTitle, type Draft } from '@thoughts/core/capture/draft'
@@ -26,7 +27,8 @@ interface Props {
 
 /** What the app has noticed in the text. Nothing here takes effect without a tap. */
 export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNode {
-  const { title, note, remindAt, pageTitle } = draft
+  const { remindAt, pageTitle } = draft
+  const { title, note } = useRestingText(draft)
   const parts = title ? countParts({ title, note }, currentReader()) : 0
   const split = t('capture.split', { count: parts })
   return (
@@ -58,7 +60,7 @@ export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNo
           onPress={() => update(withoutLinkChip)}
         />
       )}
-      {!!pageTitle && pageTitle !== title && (
+      {!!pageTitle && pageTitle !== draft.title && (
         <Chip
           small
           outlined

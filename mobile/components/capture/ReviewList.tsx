@@ -1,49 +1,28 @@
 import { gutter, space } from '@/constants/scales'
-import type { DraftEditor } from '@/hooks/useDraftEditor'
 import { useRowFindings } from '@/hooks/useRowFindings'
 import { t } from '@/lib/i18n'
 import { newId } from '@/lib/newId'
-import { currentReader } from '@/stores/captureCommands'
 import type { Draft, ReviewRow } from '@thoughts/core/capture/draft'
-import {
-  addRow,
-  deleteRow,
-  insertRow,
-  rowsToSave,
-  withOfferedReminders,
-} from '@thoughts/core/capture/review'
+import { addRow, deleteRow, insertRow } from '@thoughts/core/capture/review'
 import { cutAt } from '@thoughts/core/capture/text/plainText'
-import Bell from 'lucide-react-native/icons/bell'
 import Plus from 'lucide-react-native/icons/plus'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { ReminderChip } from '../reminder/ReminderChip'
-import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Button } from '../ui/Button'
 import { Message } from '../ui/Message'
 import { VirtualList } from '../ui/VirtualList'
-import { DraftBoards } from './DraftBoards'
-import { EditorMessages } from './DraftMessages'
-import { ChipRow } from './DraftOffers'
+import { ReviewFooter, type FooterProps } from './ReviewFooter'
 import { ReviewRowView, type ChangeRows, type RowExtra } from './ReviewRowView'
-import { VoiceOffers } from './VoiceOffers'
 
-interface Props {
-  draft: Draft
-  editor: DraftEditor
-  onSave(): void
+interface Props extends FooterProps {
   /** Above the first row, and scrolls with the rows. */
   header?: ReactElement
   /** Under a row's text. */
   rowExtra?: RowExtra
-  /** Among the list's own messages. */
-  message?: ReactNode
-  /** Leaves the filled button to the footer's other action. */
-  quietSave?: boolean
-  /** Beside Save. */
-  children?: ReactNode
 }
 
+/** As many as show before the sheet has grown to hold the list. */
+const FIRST_PAINTED = 4
 const NO_ROWS: ReviewRow[] = []
 const QUOTED_LENGTH = 30
 
@@ -52,27 +31,14 @@ const onRows =
   (draft: Draft): Draft => ({ ...draft, rows: change(draft.rows ?? []) })
 
 /** Where pasted, shared, spoken and scanned lists are looked over before they are saved. */
-export function ReviewList({
-  draft,
-  editor,
-  onSave,
-  header,
-  rowExtra,
-  message,
-  quietSave,
-  children,
-}: Props): ReactNode {
-  const { update, updateWithUndo, report } = editor
-  const { boardId, remindAt } = draft
+export function ReviewList({ draft, editor, header, rowExtra, ...footer }: Props): ReactNode {
+  const { update, updateWithUndo } = editor
+  const { boardId } = draft
   const [addedId, setAddedId] = useState<string | null>(null)
   const [currentId, setCurrentId] = useState<string | null>(null)
   const rows = draft.rows ?? NO_ROWS
-  const findings = useRowFindings(rows)
-  const chosen = rowsToSave(rows)
-  const offered = chosen.flatMap(row => {
-    const time = findings.get(row.id)?.time
-    return time && !time.needsTime && !row.remindAt ? row.id : []
-  })
+  const isWhole = useDeferredValue(true, rows.length <= FIRST_PAINTED + 1)
+  const findings = useRowFindings(isWhole ? rows : NO_ROWS)
 
   const changeRows: ChangeRows = change => update(onRows(change))
   const add = (): void => {
@@ -99,7 +65,7 @@ export function ReviewList({
       )}
       <VirtualList
         editable
-        items={rows}
+        items={isWhole ? rows : rows.slice(0, FIRST_PAINTED)}
         header={header}
         renderItem={(row, index) => (
           <ReviewRowView
@@ -119,43 +85,7 @@ export function ReviewList({
           <Button glyph={Plus} label={t('capture.addRow')} onPress={add} style={styles.add} />
         }
       />
-      <View style={styles.messages}>
-        <ChipRow>
-          {offered.length > 0 && (
-            <Button
-              kind="washed"
-              glyph={Bell}
-              label={t('capture.setReminders', { count: offered.length })}
-              onPress={() =>
-                changeRows(current => withOfferedReminders(current, offered, currentReader()))
-              }
-            />
-          )}
-          {remindAt && (
-            <ReminderChip
-              small
-              time={remindAt}
-              onChange={time => update(current => ({ ...current, remindAt: time }))}
-            />
-          )}
-          <VoiceOffers draft={draft} onDraft={next => update(() => next)} />
-        </ChipRow>
-        {remindAt && <Message text={t('capture.reminderOnFirst')} />}
-        {[draft, ...chosen].some(each => each.remindAt) && <ReminderNotice onlyIfOff />}
-        <EditorMessages editor={editor} />
-        {message}
-      </View>
-      <DraftBoards boardId={boardId} update={update} report={report} />
-      <View style={styles.footer}>
-        {children}
-        <Button
-          kind={quietSave ? 'tonal' : 'filled'}
-          label={t('capture.saveItems', { count: chosen.length })}
-          disabled={chosen.length === 0}
-          onPress={onSave}
-          style={styles.save}
-        />
-      </View>
+      {isWhole && <ReviewFooter draft={draft} editor={editor} findings={findings} {...footer} />}
     </>
   )
 }
@@ -163,13 +93,4 @@ export function ReviewList({
 const styles = StyleSheet.create({
   add: { alignSelf: 'flex-start', marginLeft: space.md },
   shared: { paddingHorizontal: gutter, marginTop: -space.sm },
-  messages: { paddingHorizontal: gutter, paddingVertical: space.xs },
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    paddingHorizontal: gutter,
-    paddingVertical: space.sm,
-  },
-  save: { flexGrow: 1 },
 })
