@@ -44,10 +44,15 @@ export function BoardTile({ board, count = 0, newest }: Props): ReactNode {
   )
 }
 
+/** Keeps an odd last tile as wide as the others. Where large text leaves one column, each fills it. */
+export function TileFiller(): ReactNode {
+  return <View style={useStyles().cell} />
+}
+
 export const TILE_GAP = space.md
 
 const useStyles = themed(palette => ({
-  cell: { flexGrow: 0, width: '50%', minWidth: roomForText(140), padding: TILE_GAP / 2 },
+  cell: { flexGrow: 1, width: '50%', minWidth: roomForText(140), padding: TILE_GAP / 2 },
   tile: {
     flexGrow: 1,
     minHeight: 2 * size.plus + space.xxl,

@@ -14,7 +14,7 @@ import { EmptyState } from '../ui/EmptyState'
 import { Header, Screen } from '../ui/Screen'
 import { openSheet } from '../ui/sheetStack'
 import { BoardFormSheet } from '../boardPicker/BoardFormSheet'
-import { BoardTile, TILE_GAP } from './BoardTile'
+import { BoardTile, TILE_GAP, TileFiller } from './BoardTile'
 
 export function BoardsScreen(): ReactNode {
   const records = useVisibleRecords()
@@ -47,6 +47,7 @@ export function BoardsScreen(): ReactNode {
           {boards.map(board => (
             <BoardTile key={board.id} board={board} {...summaries.get(board.id)} />
           ))}
+          <TileFiller />
         </ScrollView>
       )}
       <Dock />

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
-import { ROW_INDENT } from './rowMetrics'
 import { useRowTimes } from './useRowTimes'
 
 interface Props {
@@ -40,11 +39,14 @@ function BoardOffer(props: { id: string; boardId: string; ticked?: boolean }): R
   )
 }
 
-export function SuggestedTimes({ thought, ticked }: Props): ReactNode {
+export function SuggestedTimes({ thought, ticked, indent }: Props & { indent: number }): ReactNode {
   const chips = useRowTimes(thought)
   return (
     chips && (
-      <View aria-hidden={ticked} style={[styles.times, ticked && styles.resting]}>
+      <View
+        aria-hidden={ticked}
+        style={[styles.times, { paddingLeft: indent }, ticked && styles.resting]}
+      >
         {chips}
       </View>
     )
@@ -55,10 +57,19 @@ const styles = StyleSheet.create({
   board: {
     alignSelf: 'flex-start',
     maxWidth: roomForText(128),
-    marginTop: space.xs,
+    marginVertical: space.xs,
     marginLeft: -space.sm,
     marginRight: gutter,
   },
-  times: { width: '100%', paddingLeft: ROW_INDENT, paddingRight: gutter },
+  // It takes no height once its times have gone by.
+  times: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginTop: -space.xs,
+    paddingRight: gutter,
+    paddingBottom: space.xs,
+  },
   resting: { opacity: 0, pointerEvents: 'none' },
 })

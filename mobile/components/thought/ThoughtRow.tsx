@@ -1,4 +1,4 @@
-import { gutter, roomForText } from '@/constants/scales'
+import { gutter, roomForText, size, space } from '@/constants/scales'
 import { openThought } from '@/hooks/navigation'
 import { lightHaptic } from '@/lib/haptics'
 import { t } from '@/lib/i18n'
@@ -18,7 +18,6 @@ import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
 import { Excerpt, noteExcerpt } from './Excerpt'
-import { ROW_INDENT, ROW_PADDING } from './rowMetrics'
 import { SuggestedBoard, SuggestedTimes } from './RowOffers'
 import { SmallPrint, useReminder } from './SmallPrint'
 import { DONE, NOT_NOW } from './swipeActions'
@@ -40,6 +39,8 @@ interface Props extends RowExtras {
 }
 
 const LONG_PRESS = 350
+const INDENT = gutter + size.check + space.md
+const PADDING = space.md + space.xs / 2
 
 function askWhereTo(thought: Thought): void {
   lightHaptic()
@@ -124,7 +125,9 @@ export const ThoughtRow = memo(function ThoughtRow({
           </Tap>
         )}
         {offers && <SuggestedBoard thought={thought} ticked={ticked} />}
-        {offers && !reminder && <SuggestedTimes thought={thought} ticked={ticked} />}
+        {offers && !reminder && (
+          <SuggestedTimes thought={thought} ticked={ticked} indent={INDENT} />
+        )}
         <View style={styles.rule} />
       </View>
     </Swipeable>
@@ -144,9 +147,9 @@ const useStyles = themed(palette => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: roomForText(200),
-    paddingLeft: ROW_INDENT,
+    paddingLeft: INDENT,
     paddingRight: gutter,
-    paddingVertical: ROW_PADDING,
+    paddingVertical: PADDING,
   },
   deleted: { paddingLeft: gutter },
   pressed: { backgroundColor: palette.card },
@@ -156,9 +159,13 @@ const useStyles = themed(palette => ({
     position: 'absolute',
     top: 0,
     left: 0,
-    width: ROW_INDENT,
+    boxSizing: 'content-box',
+    width: INDENT - gutter,
+    // As tall as the first line of the title, however large the text.
+    minHeight: roomForText(size.check),
+    justifyContent: 'center',
     paddingLeft: gutter,
-    paddingVertical: ROW_PADDING,
+    paddingVertical: PADDING,
   },
   rule: {
     position: 'absolute',

@@ -86,7 +86,9 @@ function ThoughtDetail({ thought }: { thought: Thought }): ReactNode {
           <View style={styles.rule} />
           {returns && <Message text={returns} action={bringBack} />}
           {isActive && <ReminderChips thought={thought} />}
-          <Place thought={thought} />
+          <View style={isActive && styles.apart}>
+            <Place thought={thought} />
+          </View>
         </FieldScroll>
         <FloatingSnackbar />
       </View>
@@ -127,6 +129,7 @@ function Place({ thought }: { thought: Thought }): ReactNode {
 
 const useStyles = themed(palette => ({
   content: { paddingHorizontal: gutter, paddingBottom: dockClearance },
+  apart: { paddingTop: space.md },
   fill: { flex: 1 },
   rule: {
     height: StyleSheet.hairlineWidth,

@@ -1,28 +1,34 @@
 import { offerTimes } from '../capture/times/offeredTime'
 import { DAY, iso } from '../model/time'
 import { TEST_NOW } from '../testing/device'
-import { timeAhead, timedWords } from './namedTimes'
+import { timedWords, wordsWithTimeAhead } from './namedTimes'
 
 const MESSAGE = 'Trip money is due Friday 15th, and photos are on 20 January.'
 const written = (title: string, note = '') => ({ title, note, createdAt: iso(TEST_NOW) })
 const after = (days: number) => ({ now: TEST_NOW + days * DAY, locale: 'en-GB' })
 
+function rowTimes(thought, days: number) {
+  const words = wordsWithTimeAhead(thought, after(days))
+  const reading = { ...after(days), writtenAt: thought.createdAt }
+  return words && offerTimes(words, reading).map(({ fireAt }) => fireAt)
+}
+
 test('a row’s time is counted from its capture, and offered only while it is ahead', () => {
   const thought = written('Dentist tomorrow 3pm')
-  expect(timeAhead(thought, after(1)).until).toBe('2027-01-07T15:00:00.000Z')
-  expect(timeAhead(thought, after(2))).toBeNull()
+  expect(rowTimes(thought, 1)).toEqual(['2027-01-07T15:00:00.000Z'])
+  expect(rowTimes(thought, 2)).toBeNull()
 })
 
 test('the note speaks where the title names no time, but not through a chat’s stamp', () => {
   const note = 'Sam, [07.01.2027 09:12]\nIt is on Friday at 4pm'
-  expect(timeAhead(written('Party', note), after(0)).until).toBe('2027-01-08T16:00:00.000Z')
-  expect(timeAhead(written('Party', 'Bring a card'), after(0))).toBeNull()
+  expect(rowTimes(written('Party', note), 0)).toEqual(['2027-01-08T16:00:00.000Z'])
+  expect(rowTimes(written('Party', 'Bring a card'), 0)).toBeNull()
 })
 
 test('a part of a message never takes another part’s date for its row', () => {
   const thought = written('Trip money is due Friday 15th', MESSAGE)
-  expect(timeAhead(thought, after(0)).until).toBe('2027-01-15T09:00:00.000Z')
-  expect(timeAhead(thought, after(11))).toBeNull()
+  expect(rowTimes(thought, 0)).toEqual(['2027-01-15T09:00:00.000Z'])
+  expect(rowTimes(thought, 11)).toBeNull()
 })
 
 test('on its own page, a part’s time comes before the others in its note', () => {

@@ -11,16 +11,15 @@ export function timedWords(thought: Written): string {
 }
 
 /**
- * The words that a row offers its time from, and the latest time that they name. A title that names
- * a time speaks alone, also once that time has gone by. Null if no time is still ahead.
+ * The words that a row offers its time from. A title that names a time speaks alone, also once that
+ * time has gone by. Null if no time is still ahead.
  */
-export function timeAhead(
+export function wordsWithTimeAhead(
   thought: Written,
   { now, locale }: { now: number; locale: string }
-): { words: string; until: string } | null {
+): string | null {
   const { title, note, createdAt: writtenAt } = thought
   const titleSpeaks = !note || offerTimes(title, { now: Date.parse(writtenAt), locale }).length > 0
   const words = titleSpeaks ? title : timedWords(thought)
-  const times = offerTimes(words, { now, locale, writtenAt }).map(({ fireAt }) => fireAt)
-  return times.length > 0 ? { words, until: times.sort().pop()! } : null
+  return offerTimes(words, { now, locale, writtenAt }).length > 0 ? words : null
 }
