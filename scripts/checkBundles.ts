@@ -37,7 +37,7 @@ try {
     )
     assert(!holds(/onnxruntime/), `${platform}: holds the browser's text recognizer`)
     assert.equal(
-      holds(/cloud-storage|core\/sync\/merge/),
+      holds(/cloud-storage|core\/sync\/cloud/),
       platform === 'ios',
       `${platform}: iCloud belongs on iOS alone`
     )
