@@ -16,8 +16,8 @@ export async function newBoard(phone: Phone, name: string): Promise<void> {
   await phone.tap('Save')
 }
 
-/** With the system's own picker, in Quick Capture or Thought Detail. */
-export async function setReminder(phone: Phone, time: number): Promise<void> {
+/** With the system's own picker. */
+async function setReminder(phone: Phone, time: number): Promise<void> {
   await phone.tap('Add reminder')
   phone.pickedTime = time
   if (isAndroid) await phone.tap(/^\d\d:\d\d$/)
