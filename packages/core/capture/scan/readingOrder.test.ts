@@ -28,6 +28,20 @@ test.each([0, 5, -5, 15, 90, -90, 84])(
   }
 )
 
+test('spaces that line up in widely spaced handwriting are no gutter', () => {
+  const lines = [
+    'take the coats back',
+    'ring the school again',
+    'find the spare keys',
+    'post the tax form',
+  ]
+  // The browser's recognizer finds such lines word by word.
+  const words = lines.flatMap((line, row) =>
+    [...line.matchAll(/\S+/g)].map((word): Written => [word[0], word.index * 20, 100 + row * 60])
+  )
+  expect(readingOrder(photograph(words, 0, 'browser'))).toEqual(lines)
+})
+
 test('a heading comes before the columns and a footer after them', () => {
   const lines: Written[] = [
     ['Things for the school trip', 60, 20],

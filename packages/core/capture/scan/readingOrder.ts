@@ -109,17 +109,26 @@ function columnsOf(pieces: Piece[]): Piece[][] {
 function marginSupport(pieces: Piece[], margin: number, height: number): number {
   const clear = pieces.filter(piece => piece.right <= margin)
   const right = pieces.filter(piece => piece.left >= margin)
-  const crossing = pieces.length - clear.length - right.length
+  const crossing = pieces.filter(piece => piece.left < margin && piece.right > margin)
   const starts = right.filter(piece => piece.left < margin + height * MARGIN_WOBBLE)
-  if (clear.length < 2 || starts.length < 2 || crossing > clear.length) return 0
+  if (clear.length < 2 || starts.length < 2 || crossing.length > clear.length) return 0
   // Lines that start just left of it show that the real margin is further over.
   const strays = pieces.filter(
     piece => piece.left < margin && piece.left > margin - height * MARGIN_WOBBLE
   )
   // Lines indented under headings are never level with them.
-  const isBeside = starts.some(start => clear.some(piece => rise(piece, start) < 0.9))
-  const gutter = margin - median(clear.map(piece => piece.right))
-  if (gutter < height * (isBeside ? GUTTER : WIDE_GUTTER)) return 0
+  const gaps = starts.flatMap(start => {
+    const beside = clear.filter(piece => rise(piece, start) < 0.9)
+    const level = beside.filter(piece => rise(piece, start) < 0.5)
+    const nearest = (level.length > 0 ? level : beside).map(piece => gapBetween(piece, start))
+    return nearest.length > 0 ? Math.min(...nearest) : []
+  })
+  const gutter = gaps.length > 0 ? median(gaps) : margin - median(clear.map(piece => piece.right))
+  if (gutter < height * (gaps.length > 0 ? GUTTER : WIDE_GUTTER)) return 0
+  // A heading or a footer may run across a gutter. Lines in between show that it is only a space.
+  const [top, bottom] = [Math.min, Math.max].map(end => end(...starts.map(({ middle }) => middle)))
+  const through = crossing.filter(({ middle }) => middle > top! && middle < bottom!)
+  if (through.length * 3 > starts.length) return 0
   return Math.max(0, starts.length - strays.length)
 }
 

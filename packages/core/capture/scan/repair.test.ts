@@ -34,6 +34,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     ['tornatoes', 'tomatoes'],
     ['clean the wiudows', 'clean the windows'],
     ['swim at 4:1S', 'swim at 4:15'],
+    ['+ake wa+er +o cu+', 'take water to cut'],
     ['vet 1o:3O o77oo 90o123', 'vet 10:30 07700 900123'],
   ])('%j becomes %j', async (read, expected) => expect(await onPhone(read)).toBe(expected))
 
@@ -43,6 +44,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     '2kg 7up 12th B12 4B 07700 900123',
     'miik@example.org www.miik.example/wiudows',
     'RSVP PTA',
+    'salt+pepper, tea + milk, A+ c++ +44',
     'O2 H2O 500ml 10oz',
     'crème fraîche',
   ])('%j is left alone', async text => expect(await onPhone(text)).toBe(text))
@@ -72,6 +74,7 @@ describe("with the browser's doubts", () => {
     ['miik', 'miik'],
     ['coffee___beans 2___Packets', 'coffee beans 2 Packets'],
     ['ask A___my', 'ask Amy'],
+    ['{uo}n{_ }formatted', 'unformatted'],
     ['the O{cu}R form', 'the OcR form'],
     ['牛奶', '牛奶'],
   ])('%j is read as %j', async (line, expected) => expect(await inBrowser(line)).toBe(expected))

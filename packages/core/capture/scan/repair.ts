@@ -3,8 +3,12 @@ import { likeliestWords } from './likeliestWords'
 import type { Doubt, Wording } from './pageTilt'
 import type { Repair } from './scannedLine'
 
-const WORD = /[\p{L}\p{M}\d]+(?:[.:](?:\d[\dSOolI]|[SOolI]\d|[Oo]{2})\b)?/gu
+const WORD =
+  /(?:\+(?=\p{Ll}))?[\p{L}\p{M}\d]+(?:(?<=\p{Ll})\+(?!\+)\p{Ll}*)*(?:[.:](?:\d[\dSOolI]|[SOolI]\d|[Oo]{2})\b)?/gu
 const ADDRESS = /[@/\\_#]|\.\p{L}{2}/u
+/** Word lists leave out most of the words that these make. */
+const PREFIX = /^(?:un|re|pre|non)(?=.{4})/
+const PREFIX_COST = 3
 const LONGEST_WORD = 40
 /** Odds of about 90 to 1 against every other reading. */
 const SURE = 4.5
@@ -63,11 +67,17 @@ function repairWord(
   isFirst: boolean
 ): string {
   if (MISREAD_NUMBER.test(read)) return read.replace(/[SOolI]/g, letter => DIGITS[letter]!)
+  const costOf = (word: string): number => Math.min(...roots.map(root => root.costOf(word)))
+  if (read.includes('+')) {
+    // A t without its hook, if that makes a word: not in "salt+pepper".
+    const word = read.replace(/\+/g, 't')
+    return costOf(word.toLowerCase()) < Infinity ? word : read
+  }
   const lower = read.toLowerCase()
   const hasDigit = /\d/.test(read)
   if (hasDigit ? !MISREAD_LETTERS.test(read) : /[^a-z]/i.test(read)) return read
   if (read.length < 2 || read.length > LONGEST_WORD) return read
-  const known = Math.min(...roots.map(root => root.costOf(lower)))
+  const known = Math.min(costOf(lower), costOf(lower.replace(PREFIX, '')) + PREFIX_COST)
   const isCapitals = read === read.toUpperCase()
   // Initials, in which a C or an S may have been read small.
   if (read.length < 4 && /^[A-Z].?[A-Z]$/.test(read)) return read
