@@ -6,7 +6,6 @@ import { blankDraft } from '@thoughts/core/capture/draft'
 import { loadLexicon } from '@thoughts/core/capture/scan/lexicon'
 import { withoutPage, withPage } from '@thoughts/core/capture/scan/pages'
 import { scannedItems } from '@thoughts/core/capture/scan/scannedItems'
-import type { Thought } from '@thoughts/core/model/records'
 import { ScanProblem, type RecognizeOptions } from '@thoughts/core/ports/textRecognizer'
 import { currentReader } from './captureCommands'
 import { getDraft, putDraft } from './drafts'
@@ -24,22 +23,23 @@ export interface PageTarget {
 }
 
 const MOST_THOUGHTS = 2000
-
-let finished: readonly Thought[] = []
+/** Milliseconds. Years of history can take longer to load than a photo to read. */
+const HISTORY_WAIT = 250
 
 /** Last month's shopping is finished by now, and is the best guide to this month's. */
-function ownTexts(): string[] {
+async function ownTexts(): Promise<string[]> {
+  const late = new Promise<void>(resolve => setTimeout(resolve, HISTORY_WAIT))
+  const finished = (await Promise.race([loadHistory(), late]))?.finished ?? []
   const { boards, thoughts } = currentReader()
   const recent = [thoughts, finished].flatMap(some => some.slice(0, MOST_THOUGHTS))
   return [...[...boards.values()].map(({ name }) => name), ...recent.map(({ title }) => title)]
 }
 
-/** Loads what reading needs while the photo is taken. A reading never waits for years of history. */
+/** Loads what reading needs while the photo is being taken. */
 export function prepareReading(): void {
   textRecognizer.prepare?.()
   // If this fails, the reading tries again and says so.
-  loadLexicon([]).catch(() => {})
-  void loadHistory().then(history => (finished = history.finished))
+  Promise.all([loadLexicon([]), loadHistory()]).catch(() => {})
 }
 
 /** False if the photo holds no text. */
@@ -48,8 +48,10 @@ async function readKept(
   { draftKey, retaken, boardId }: PageTarget,
   options: RecognizeOptions
 ): Promise<boolean> {
-  const fragments = await textRecognizer.recognize(photo, options)
-  const lexicon = await loadLexicon(ownTexts()).catch(failAs('unloaded'))
+  const [fragments, lexicon] = await Promise.all([
+    textRecognizer.recognize(photo, options),
+    ownTexts().then(loadLexicon).catch(failAs('unloaded')),
+  ])
   if (options.signal?.aborted) throw new ScanProblem('cancelled')
   const items = scannedItems(photo, fragments, lexicon, currentReader())
   if (items.rows.length === 0) return false

@@ -14,6 +14,7 @@ import Image from 'lucide-react-native/icons/image'
 import { useRef, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CloseButton } from '../shell/BackButton'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Button, IconButton } from '../ui/Button'
 import { Message } from '../ui/Message'
 import { useDismissKey } from '../ui/modality'
@@ -89,6 +90,7 @@ export function CameraStep({ target, inReview, onFinish }: Props): ReactNode {
           <NoCamera access={access} onLeave={willReturn} />
         )}
         {stage && <Progress stage={stage} onCancel={cancel} />}
+        <FloatingSnackbar />
       </View>
       <View style={styles.controls}>
         {problem ? (

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native'
 import { ReviewList } from '../capture/ReviewList'
 import type { RowExtra } from '../capture/ReviewRowView'
 import { CloseButton } from '../shell/BackButton'
+import { Snackbar } from '../shell/Snackbar'
 import { Button } from '../ui/Button'
 import { ChoiceSheet } from '../ui/ChoiceSheet'
 import { Message } from '../ui/Message'
@@ -82,6 +83,7 @@ export function ReviewStep({ draftKey, draft, onShoot }: Props): ReactNode {
         editor={editor}
         header={header}
         rowExtra={rowSource}
+        message={<Snackbar />}
         quietSave={!!title}
         onSave={() => editor.save(openScan)}
       >

@@ -6,6 +6,7 @@ import { cancelShared, readShared } from '@/stores/scanReading'
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CloseButton } from '../shell/BackButton'
+import { FloatingSnackbar } from '../shell/Snackbar'
 import { Button } from '../ui/Button'
 import { Header, Screen } from '../ui/Screen'
 import { Progress } from './Progress'
@@ -37,6 +38,7 @@ export function SharedStep(): ReactNode {
       <Header title={t('scan.title')} leading={<CloseButton />} />
       <View style={styles.card}>
         <Progress stage={stage ?? 'reading'} onCancel={discard} />
+        <FloatingSnackbar />
       </View>
     </Screen>
   )
