@@ -2,12 +2,14 @@ import { afterPaint } from '@/lib/afterPaint'
 import { currentReader, placeOfOpenTwin } from '@/stores/captureCommands'
 import { useRecords } from '@/stores/records'
 import type { ReviewRow } from '@thoughts/core/capture/draft'
+import { rowTimeWords } from '@thoughts/core/capture/reader'
 import { offerTimes, type TimeOffer } from '@thoughts/core/capture/times/offeredTime'
 import { useEffect, useState } from 'react'
 
 /** What was noticed in a row's text. */
 export interface Finding {
   text: string
+  timeWords: string
   time: TimeOffer | undefined
   /** Where the same thought is already open. */
   openIn: string | undefined
@@ -15,8 +17,11 @@ export interface Finding {
 
 const ROWS_PER_FRAME = 16
 
-function examine({ id, text }: ReviewRow): Finding {
-  return { text, time: offerTimes(text, currentReader())[0], openIn: placeOfOpenTwin(text, id) }
+function examine(row: ReviewRow): Finding {
+  const { id, text } = row
+  const timeWords = rowTimeWords(row)
+  const [time] = offerTimes(timeWords, currentReader())
+  return { text, timeWords, time, openIn: placeOfOpenTwin(text, id) }
 }
 
 /** By row id. Rows are read after they are painted, a few at a time, so no paste or key waits. */

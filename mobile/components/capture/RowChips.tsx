@@ -68,7 +68,7 @@ export function RowChips({
           <ReminderChip small time={remindAt} onChange={remind} />
         )}
         {checked && finding && (finding.time ?? remindAt) && (
-          <OfferedTimes small text={finding.text} current={remindAt} onPick={remind} />
+          <OfferedTimes small text={finding.timeWords} current={remindAt} onPick={remind} />
         )}
         {showsBoardChip && (
           <Chip

@@ -21,6 +21,8 @@ const reviewRow = v.object({
   // Its own Board, or null for the Inbox. Without one it goes where the list goes.
   boardId: v.optional(v.nullable(v.string())),
   remindAt: v.optional(v.string()),
+  // The heading above it, where that says on which day it is.
+  day: v.optional(v.string()),
   scan: v.optional(v.array(scannedLineSchema)),
 })
 

@@ -3,7 +3,7 @@ import { addBoard, readerOf } from '../testing/reader'
 import { blankDraft, type Draft } from './draft'
 import { keepAsOne } from './keepAsOne'
 import { readRows } from './reader'
-import { deleteRow, editRow, toggleRow } from './review'
+import { deleteRow, editRow, rowsToSave, toggleRow, withOfferedReminders } from './review'
 import { saveDraft } from './save'
 import { withTitleText } from './titleText'
 
@@ -90,6 +90,18 @@ test.each([
     { title: 'form', boardId: boardIds[0] },
     { title: 'bulb', boardId: boardIds[1] },
   ])
+})
+
+test.each([
+  ['Monday\n- swimming 4pm\nTuesday\n- kit', ['2027-01-11T16:00', '2027-01-12T09:00']],
+  ['Jobs for Saturday:\nhaircut at 2pm\nbuy card', ['2027-01-09T14:00', undefined]],
+  ['Monday:\nswimming 4pm\nforms by Friday', ['2027-01-11T16:00', '2027-01-08T09:00']],
+])('the heading of %j gives its rows their day', (text, times) => {
+  const draft = pasted(text)
+  const ids = draft.rows.map(({ id }) => id)
+  const rows = rowsToSave(withOfferedReminders(draft.rows, ids, reader))
+  expect(rows.map(({ remindAt }) => remindAt?.slice(0, 16))).toEqual(times)
+  expect(saveDraft(testDevice(), draft).thoughts[0].note).toBe(text.split(/:?\n/)[0])
 })
 
 test('scanned lines keep what they came with, and are never joined', () => {

@@ -2,6 +2,7 @@ import type { Board, Thought } from '../model/records'
 import type { NewId } from '../ports/context'
 import { toRows, type Draft, type ReviewRow } from './draft'
 import { findOpenTwin } from './openTwin'
+import { namesDay } from './text/dateWords'
 import { linesOf, readLines } from './text/lines'
 import { itemsOf, type ListItem } from './text/listItems'
 import { offerTimes } from './times/offeredTime'
@@ -39,6 +40,11 @@ export function readPastedRows(text: string, reader: Reader): ReviewRow[] {
   return rowsOf(itemsOf(linesOf(text), reader.boards.values()), reader)
 }
 
+/** The words in which to look for a row's time. */
+export function rowTimeWords({ text, day }: ReviewRow): string {
+  return day && !namesDay(text) ? `${day} ${text}` : text
+}
+
 /** The time that one tap would set for a text, if it names one in full. */
 export function likeliestTime(
   text: string,
@@ -58,7 +64,7 @@ export function withRows(draft: Draft, items: readonly ListItem[], reader: Reade
   // A reminder that was already set goes to the row that names its time.
   const { remindAt } = draft
   const reminded =
-    remindAt && rows.find(row => row.checked && likeliestTime(row.text, reader) === remindAt)
+    remindAt && rows.find(row => row.checked && likeliestTime(rowTimeWords(row), reader) === remindAt)
   if (reminded) reminded.remindAt = remindAt
   return {
     ...draft,

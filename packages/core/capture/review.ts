@@ -1,7 +1,7 @@
 import { LIMITS } from '../model/limits'
 import { UserError } from '../model/userError'
 import { requireWithinInputLimit, type ReviewRow } from './draft'
-import { likeliestTime, readPastedRows, type Reader } from './reader'
+import { likeliestTime, readPastedRows, rowTimeWords, type Reader } from './reader'
 import { joinLines, oneLine, tidy } from './text/plainText'
 
 type Rows = readonly ReviewRow[]
@@ -78,6 +78,6 @@ export function withOfferedReminders(
 ): ReviewRow[] {
   const chosen = new Set(ids)
   return rows.map(row =>
-    chosen.has(row.id) ? { ...row, remindAt: likeliestTime(row.text, reader) ?? undefined } : row
+    chosen.has(row.id) ? { ...row, remindAt: likeliestTime(rowTimeWords(row), reader) ?? undefined } : row
   )
 }

@@ -7,6 +7,7 @@ import type { Repository } from '../ports/repository'
 import { setReminder } from '../reminders/reminder'
 import { composeText, noteExcess, type Draft, type ReviewRow } from './draft'
 import { rowsToSave } from './review'
+import { namesDay } from './text/dateWords'
 import { joinLines } from './text/plainText'
 
 export interface SavedDraft {
@@ -26,7 +27,8 @@ function textOfRow(
     link: row.link,
   })
   const secondLink = link && shared && link !== shared ? shared : ''
-  return { title, note: joinLines(note, listNote, message, secondLink), link: link ?? shared }
+  const day = namesDay(row.text) ? '' : (row.day ?? '')
+  return { title, note: joinLines(note, day, listNote, message, secondLink), link: link ?? shared }
 }
 
 function entriesOf(draft: Draft): Entry[] {

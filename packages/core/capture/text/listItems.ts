@@ -1,4 +1,5 @@
 import type { Board } from '../../model/records'
+import { lendsDay } from './dateWords'
 import { boardFinder, findHeadings } from './headings'
 import { linesOf, readLines, type Line } from './lines'
 import { firstLink, withoutLink } from './links'
@@ -10,6 +11,7 @@ export interface ListItem {
   kind?: 'heading' | 'done'
   link?: string
   boardId?: string
+  day?: string
 }
 
 /** Markdown's "[Soup](https://…)" is the word, with its link. */
@@ -27,8 +29,8 @@ export function itemsOf(
 ): ListItem[] {
   const boardNamed = boardFinder(boards)
   const headings = findHeadings(lines, boardNamed)
-  let above: { depth: number; boardId?: string }[] = [
-    { depth: -2, boardId: title && boardNamed(title) },
+  let above: { depth: number; text: string; boardId?: string }[] = [
+    { depth: -2, text: '', boardId: title && boardNamed(title) },
   ]
 
   return lines.map(({ text, mark, indent }, place): ListItem => {
@@ -39,13 +41,15 @@ export function itemsOf(
     // A plain heading holds all lines up to the next; a bulleted one only those indented under it.
     above = above.filter(each => each.depth < depth || (!isHeading && Number.isInteger(each.depth)))
     const boardId = (isHeading && boardNamed(text)) || above.at(-1)?.boardId
-    if (isHeading) above.push({ depth, boardId })
+    const day = !isHeading && above.find(each => lendsDay(each.text, text))?.text
+    if (isHeading) above.push({ depth, text: text.replace(/[:：]$/, ''), boardId })
     const kind = isHeading ? 'heading' : mark === 'done' ? 'done' : undefined
     return {
       ...withLinkApart(text.replace(/[,;]$/, '')),
       checked: !kind,
       ...(kind && { kind }),
       ...(boardId && { boardId }),
+      ...(day && { day }),
     }
   })
 }

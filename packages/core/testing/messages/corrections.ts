@@ -1,5 +1,5 @@
 import { composeText, type Draft } from '../../capture/draft'
-import { likeliestTime, type Reader } from '../../capture/reader'
+import { likeliestTime, rowTimeWords, type Reader } from '../../capture/reader'
 import { rowsToSave } from '../../capture/review'
 import { countParts, splitDraft, wordsNamingTimes } from '../../capture/split'
 import { draftFromShare } from '../../capture/text/share'
@@ -22,7 +22,7 @@ function thoughtsOf(draft: Draft, reader: Reader) {
     return [{ ...composeText(draft), time: timeIn(wordsNamingTimes(draft)), board: undefined }]
   return rowsToSave(draft.rows).map(row => ({
     ...composeText({ title: row.text, note: '', link: row.link }),
-    time: timeIn(row.text),
+    time: timeIn(rowTimeWords(row)),
     board: reader.boards.get(row.boardId ?? draft.boardId ?? '')?.name,
   }))
 }
