@@ -80,5 +80,12 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    // Two readings of a time then fit side by side.
+    marginRight: -space.md,
+  },
 })

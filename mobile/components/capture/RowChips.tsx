@@ -123,5 +123,11 @@ const styles = StyleSheet.create({
   },
   words: { flexShrink: 1 },
   // They may run on under the row's X.
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginRight: -size.chip },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginTop: -space.xs,
+    marginRight: -size.chip,
+  },
 })

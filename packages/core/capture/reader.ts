@@ -64,7 +64,8 @@ export function withRows(draft: Draft, items: readonly ListItem[], reader: Reade
   // A reminder that was already set goes to the row that names its time.
   const { remindAt } = draft
   const reminded =
-    remindAt && rows.find(row => row.checked && likeliestTime(rowTimeWords(row), reader) === remindAt)
+    remindAt &&
+    rows.find(row => row.checked && likeliestTime(rowTimeWords(row), reader) === remindAt)
   if (reminded) reminded.remindAt = remindAt
   return {
     ...draft,

@@ -78,6 +78,8 @@ export function withOfferedReminders(
 ): ReviewRow[] {
   const chosen = new Set(ids)
   return rows.map(row =>
-    chosen.has(row.id) ? { ...row, remindAt: likeliestTime(rowTimeWords(row), reader) ?? undefined } : row
+    chosen.has(row.id)
+      ? { ...row, remindAt: likeliestTime(rowTimeWords(row), reader) ?? undefined }
+      : row
   )
 }
