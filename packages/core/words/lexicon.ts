@@ -1,4 +1,5 @@
-import { BOARD_KINDS } from './boardKinds'
+import { BOARDS_FOR_PEOPLE } from './boardKinds/people'
+import { BOARDS_FOR_UPKEEP } from './boardKinds/upkeep'
 import { everydayWords, TOPICS } from './everydayWords'
 import { FILLER_WORDS, GRAMMAR_WORDS, NAMES_LIKE_WORDS, TASK_WORDS } from './plainWords'
 import { oneSlipApart, singular } from './spelling'
@@ -59,7 +60,7 @@ export function* buildLexicon(): Generator<void, Lexicon> {
   }
 
   const named = new Map<string, TopicShares[]>()
-  const kinds = BOARD_KINDS.map(kind => {
+  const kinds = [...BOARDS_FOR_PEOPLE, ...BOARDS_FOR_UPKEEP].map(kind => {
     const amounts = TOPICS.map(topic => kind.topics[topic] ?? 0)
     const total = amounts.reduce((sum, amount) => sum + amount)
     const shares = amounts.map(amount => amount / total)

@@ -47,7 +47,8 @@ function tapsForSixty(diary: Diary): number {
 
 // The floors hold what is reached, and only ever rise.
 describe.each([
-  ['tuning', { speaks: 0.84, right: 0.95, firstSpeaks: 0.8, firstRight: 0.95, taps: 30 }],
+  ['tuning', { speaks: 0.87, right: 0.95, firstSpeaks: 0.87, firstRight: 0.95, taps: 20 }],
+  ['heldout', { speaks: 0.66, right: 0.87, firstSpeaks: 0.66, firstRight: 0.88, taps: 37 }],
 ] as const)('%s households, sorted 30 at a time from empty Boards', (set, floor) => {
   const sorts = readDiaries(set).map(diary => sortInBatches(diary, 30))
   const [all, first] = [sorts.flat(2), sorts.flatMap(([first]) => first)]

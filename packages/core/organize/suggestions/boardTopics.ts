@@ -17,7 +17,7 @@ const FROM_A_GUESS = 0.5
 const AGREEMENT = 2.5
 /** How quickly a Board is taken for one sort, and how much of any topic every sort tolerates. */
 const KIND_PACE = 0.4
-const KIND_TOLERANCE = 0.04
+const KIND_TOLERANCE = 0.15
 
 export const sum = (values: readonly number[]): number =>
   values.reduce((total, value) => total + value, 0)

@@ -43,7 +43,7 @@ const WORTH_BY_LENGTH: Record<number, Worth> = {
 }
 
 /** A title of one or two plain words. Boards of things to buy are full of them. */
-export const BARE_ITEM: Clue = { key: '#', weight: 1.6, doubt: 5 }
+export const BARE_ITEM: Clue = { key: '#', weight: 0.9, doubt: 5 }
 
 const LONGEST_PHRASE = 3
 const IN_PHRASE_WEIGHT = 0.2

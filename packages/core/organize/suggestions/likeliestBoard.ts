@@ -28,7 +28,9 @@ const USUAL_BOARDS = 5
 /** For a clue that is filed in one Board again and again. */
 const HABIT_WEIGHT = 3
 const UNFAMILIAR_WEIGHT = 0.3
-const OTHER_WORD_PENALTY = 0.5
+/** A Board of things to buy holds bare names of things, and few other words. */
+const OTHER_WORD_PENALTY = 0.9
+const BARE_ITEM_BONUS = 1.2
 const MOST_OTHER_WORDS = 4
 const NONE_LIFT = 0.5
 const NONE_AT_FIRST = -0.2
@@ -83,6 +85,7 @@ export function likeliestBoard(reading: Reading, boards: readonly BoardProfile[]
   const meanSize = sum(boards.map(({ size }) => size)) / boards.length
   const about = topicsOfText(reading.clues)
   const wordiness = OTHER_WORD_PENALTY * Math.min(MOST_OTHER_WORDS, reading.otherWords)
+  const isBare = reading.clues.includes(BARE_ITEM)
   const scores = clueScores(reading.clues, boards, meanSize)
 
   const caution = NONE_ONCE_SETTLED[about.length > 0 ? 'withTopics' : 'wordsAlone']
@@ -92,7 +95,7 @@ export function likeliestBoard(reading: Reading, boards: readonly BoardProfile[]
     scores[place]! +=
       NAME_WEIGHT * nameMatch(board, reading.stems) +
       (fit && TOPIC_WEIGHT * Math.log(TOPIC_FLOOR + fit)) -
-      wordiness * board.shopping
+      (wordiness - (isBare ? BARE_ITEM_BONUS : 0)) * board.shopping
   })
 
   const best = Math.max(...scores)

@@ -30,7 +30,7 @@ test.each([
   expect(household(FAMILY).boardFor(title)).toBe(board)
 })
 
-test.each(['Shave for Sunday', 'Haircut Sun', 'Tattoo Dec 11', 'Vet 10am', 'Rent in December'])(
+test.each(['Shave for Sunday', 'Haircut Sun', 'Tattoo Dec 11', 'Vet 10am', 'Will in December'])(
   'a shared day, hour or number is no reason to suggest a Board for %j',
   title => {
     const Football = ['Match Sunday 10am', 'Sunday lift', 'Final Sun Dec 11', 'Subs in December']

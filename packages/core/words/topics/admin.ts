@@ -26,7 +26,11 @@ export const admin = {
     odometer km_service miles_service coe erp salik odyssey sienna corolla camry civic crv rav4
     prius outback forester highlander fiesta focus_st golf_gti polo_vivo qashqai octavia astra
     corsa yaris swift innova creta ranger peugeot renault citroen mercedes fiat mitsubishi suzuki
-    chevy chevrolet dodge lexus land_rover`,
+    chevy chevrolet dodge lexus land_rover chip_in_windscreen headlight_bulb boot car_boot warrant
+    ruc car_seat park_brake battery_flat flat_battery flat_tyre flat_tire slow_puncture mot_due
+    service_due warning dash top_up_oil seat_belt aircon_regas scratch matatu ntsa lto
+    casa_service pms change_oil rfid autosweep easytrip mulkiya rta_fine traffic_fine fines_check
+    e_toll tracker licence_renewal disc_renewal cashcard season_parking vicom tuv`,
   moneyBills: `
     money finance bill pay payment budget bank banking transfer deposit withdraw cash atm cheque
     statement balance overdraft credit credit_card debit_card direct_debit standing_order
@@ -66,7 +70,7 @@ export const admin = {
     fsa hsa open_enrollment benefits child_tax_credit family_tax_benefit owed lend borrowed repay
     reimbursement health_ins house_insurance motor_tax sky disney hulu netflix spotify prime
     amazon_prime bill_due going_up broker mortgage_broker fix_ends lpt heating_oil bin_charges
-    school_fees`,
+    school_fees dd life_cover gym_dd`,
   taxAccounts: `
     tax money finance accounts accounting accountant bookkeeping bookkeeper tax_return
     self_assessment hmrc irs ato sars efiling itr vat vat_return gst gstr bas tds payg paye
@@ -90,19 +94,19 @@ export const admin = {
     shred document certificate birth_certificate marriage_certificate passport passport_photo
     licence license permit id id_card aadhaar pan_card kyc social_security ssn home_affairs mygov
     council municipality electoral_roll vote voter ballot census jury_duty power_of_attorney
-    probate solicitor lawyer attorney legal notary affidavit certify witness court appeal custody
+    probate solicitor lawyer attorney legal notary affidavit certify witness court appeal
     citizenship immigration embassy visa insurance home_insurance policy warranty guarantee
     complaint dispute contract change_of_address proof_of_address expire expiry form
     driving_licence drivers_license drivers_licence driver_license licence_photo real_id
     green_card work_permit residency pr_card oci pps ppsn sin_card nric medicare_card voter_id
     update_address name_change deed title_deed wills my_will make_a_will guardianship
     estate_planning lpa death_certificate life_certificate renew_passport police_check
-    police_clearance blue_card wwcc mediation mediator parenting_plan custody_schedule
-    child_maintenance divorce separation consent_order court_date hearing_date barrister paralegal
-    retainer_fee disclosure executor uscis ircc home_office biometrics ilr brp sponsor_letter
-    naturalization naturalisation citizenship_test apostille notarize notarise translation
-    certified_copy consulate iqama emirates_id visa_renewal ni_number social_security_card dla pip
-    ehcp ndis tribunal sin_application sin_number`,
+    police_clearance blue_card wwcc court_date hearing_date retainer_fee executor uscis ircc
+    home_office biometrics ilr brp sponsor_letter naturalization naturalisation citizenship_test
+    apostille notarize notarise translation certified_copy consulate iqama emirates_id
+    visa_renewal ni_number social_security_card dla pip ehcp ndis tribunal sin_application
+    sin_number update_will life_cover life_insurance contents_insurance dd direct_debit cancel_gym
+    pension_statement nomination bus_pass railcard library_card`,
   errandsPost: `
     errand out_and_about post post_office mail parcel package stamp postage postbox royal_mail
     usps ups fedex dhl evri dpd auspost postnet courier return exchange refund drop_off pick_up
@@ -118,4 +122,17 @@ export const admin = {
     upload reset reboot software firmware app windows ios gmail unsubscribe spam parental_control
     screen_time alexa chromecast smart_tv domain hosting currys best_buy jb_hi_fi vodafone verizon
     telstra jio airtel vodacom new_phone phone_storage phone_repair photos_backup`,
+  legalMatters: `
+    solicitor lawyer attorney barrister paralegal legal legal_aid court hearing judge mediation
+    mediator custody parenting_plan parenting_time handover exchange_day swap_weekend visitation
+    child_support child_maintenance alimony divorce separation decree consent_order affidavit
+    statement evidence disclosure settlement cafcass guardian ourfamilywizard ex probate executor
+    estate death_certificate funeral_director headstone inheritance beneficiary uscis ircc
+    home_office visa green_card citizenship naturalization biometrics sponsor petition i_130 n_400
+    ilr brp residency work_permit police_clearance apostille notarize translation civics_test
+    foster fostering adoption social_worker home_study placement contact_visit cps dcf casa gal
+    court_report lac_review pep_meeting supervising_social_worker foster_training licensing
+    fingerprints visit_log daily_log life_story birth_mum bio_mom reunification kinship
+    guardianship_order special_guardianship mileage_claim pickup_swap his_weekend her_weekend
+    my_weekend drop_off_time split_costs half_of`,
 }

@@ -53,19 +53,34 @@ export const children = {
     guided_reading dictation tables sums long_division algebra_test social_studies history_project
     science_project art_project model_volcano egypt roman viking tudor solar_system worksheet_due
     topic_homework mental_maths remedial enrichment gifted cca co_curricular parents_night
-    open_house back_to_school_night sports_uniform pe_bag pe_shoes daps gym_shoes lunch_bag
-    drink_bottle name_tape iron_on_label uniform_shop second_hand_uniform donation_day odd_socks
-    own_clothes comic_relief pudsey anzac_assembly 100th_day valentines_for_class carol_service
-    harvest end_of_term start_of_term last_day_of_school first_day_of_school school_closed
-    no_school school_admission school_application school_registration trip_form trip_payment
-    consent photo_order photo_consent headphones_for_class head_lice nit exam revision revise slip
-    sign_slip reply_slip excursion_note permission_note school_note note_for_teacher
-    homework_journal reading_group reading_minutes math_facts multiplication_facts parents_eve
-    teacher_conference conferences grandparents_day residential_trip cake_stall school_raffle
-    school_cardigan lost_jumper lost_cardigan school_tie poster_board trifold project_board
-    book_rental voluntary_contribution school_contribution stationery_list supply_list aide
-    teacher_aide sna sen_review speech_assessment ed_psych school_disco_ticket hat_day civvies_day
-    bus_form spelling_words tingxie`,
+    open_house sports_uniform pe_bag pe_shoes daps gym_shoes lunch_bag drink_bottle name_tape
+    iron_on_label uniform_shop second_hand_uniform donation_day odd_socks own_clothes comic_relief
+    pudsey anzac_assembly 100th_day valentines_for_class carol_service harvest end_of_term
+    start_of_term school_closed no_school school_admission school_application school_registration
+    trip_form trip_payment consent photo_order photo_consent headphones_for_class head_lice nit
+    exam revision revise slip sign_slip reply_slip excursion_note permission_note school_note
+    note_for_teacher homework_journal reading_group reading_minutes math_facts
+    multiplication_facts parents_eve teacher_conference conferences grandparents_day
+    residential_trip cake_stall school_raffle school_cardigan lost_jumper lost_cardigan school_tie
+    poster_board trifold project_board book_rental voluntary_contribution school_contribution
+    stationery_list supply_list aide teacher_aide sna sen_review speech_assessment ed_psych
+    school_disco_ticket hat_day civvies_day bus_form spelling_words tingxie byod intermediate
+    sunhat kapa_haka whanau_hui mihi speech_topic camp_form school_camp_form parent_help
+    cross_country athletics_day swimming_sports goal_setting parent_interview stationery_pack
+    school_donation mufti_day kindo hero_app fevicol notebooks cover_books map_work poem
+    fancy_dress republic_day independence_day van_fees school_van canvas_shoes class_test
+    cycle_test almanac circular id_card diary_sign project_work holiday_hw cahier tarea ejaan
+    tuition_centre learning_journey aftercare tuckshop_money cake_and_candy sasp picture_retakes
+    field_day spirit_wear book_order reading_challenge learning_log show_and_share news_day tie
+    ysgol eisteddfod urdd welsh cymraeg chinese higher_chinese mother_tongue malay tamil arabic
+    islamic_studies filipino kiswahili cbc zulu xhosa sepedi compo composition oral_practice
+    weighted_assessment wa1 wa2 sa1 sa2 parents_gateway sls student_care bookshop form_teacher dsa
+    ezlink racial_harmony childrens_day teachers_day baon periodical_exam card_day recognition_day
+    buwan_ng_wika school_service shule fees_balance opening_day closing_day visiting_day mid_term
+    half_term_pickup staar fast_test map_testing iready lexia prodigy zearn co_op nature_study
+    read_aloud copywork unit_study lapbook manipulatives saxon portfolio_review attendance_log d6
+    karri inter_house derby_day market_day entrepreneur_day grade_r robotics_club kita hort
+    elternabend schulranzen uniform_sale disco movie_night school_transfer new_school pta_meeting`,
   childcare: `
     baby toddler kid child childcare nursery daycare creche preschool kindy playgroup playschool
     childminder nanny au_pair babysitter sitter babysit ayah aftercare nappy diaper pull_up
@@ -93,18 +108,10 @@ export const children = {
     maternity_leave parental_leave paternity register_birth hospital_bag birth_plan doula
     nct_class anomaly_scan due_date postpartum postnatal daycare_tour daycare_waitlist nursery_bag
     extra_clothes change_of_clothes lovey comforter_toy training_pants kohanga
-    kindergarten_enrolment`,
-  exams: `
-    exam revision revise mock gcse a_level hsc vce matric eleven_plus entrance_exam hall_ticket
-    admit_card board_exam pre_board past_paper practice_paper study_guide psat gpa midterm finals
-    o_level junior_cert leaving_cert ncea sace waec kcse psle sixth_form prom prospectus
-    transcript scholarship bursary mock_exam prelim trials exam_timetable exam_fee exam_paper
-    exam_entry study_timetable study_plan study_leave evening_study revision_guide revision_card
-    flashcard grinds tutor tuition coaching_class oral aural practical coursework nea
-    predicted_grade results_day remark resit cao ucas common_app personal_statement college_essay
-    college_tour college_visit campus_tour open_day recommendation_letter rec_letter fafsa susi
-    nsfas atar uac qtac jamb sat_prep act_prep sat_score ap_exam ap ib guidance_counsellor
-    guidance_counselor careers_advisor work_experience subject_choice options_evening
-    accommodation digs halls student_finance biology chemistry physics maths higher_level
-    calculator debs formal assessment_book`,
+    kindergarten_enrolment joggers spare_joggers spare_pants puddle_suit splash_suit waterproofs
+    wellies indoor_shoes sun_cream snack_fund stay_and_play key_person room_leader educator
+    late_pickup late_fee funded_place free_hours 30_hours holiday_cover closure closed_day famly
+    storypark brightwheel procare learning_journal accident_form incident_form chickenpox gastro
+    bookbug nap_mat cot_sheet label_clothes family_photo settling transition_visit preschool_room
+    toddler_room baby_room`,
 }

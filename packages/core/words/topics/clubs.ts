@@ -11,7 +11,7 @@ export const clubs = {
     club_shop clubhouse presentation_night presentation_day awards_night end_of_season preseason
     trial team_manager volunteer_roster canteen_duty concession_stand carpool lifts
     working_with_children safeguarding term_fee waitlist camp kit_bag uniform_order tourney
-    team_hotel team_dinner`,
+    team_hotel team_dinner gear pics fees dues`,
   teamSports: `
     match game fixture league referee umpire jersey football soccer footy rugby cricket netball
     hockey basketball baseball softball t_ball little_league volleyball lacrosse tennis badminton
@@ -20,14 +20,17 @@ export const clubs = {
     goalie_glove batting_glove mitt hockey_stick cricket_bat half_time_orange hurling camogie gaa
     gaelic ringette skate_sharpening ice_time rink arena pitch oval field_hockey flag_football
     touch_football softball_glove scrimmage kickoff_time team_snack snack_parent rec_league
-    travel_team football_kit goalkeeper goalie oranges_for_half_time spond teamsnap half_time
-    full_time kick_off away_kit home_kit away_match home_match bibs cones corner_flag linesman ref
-    striker defender keeper keeper_glove studs astro astroturf 3g futsal five_a_side lineup
-    batting bowling_practice wicket innings nets dugout pitching catcher infield outfield
-    batting_cage puck skates stick_tape hockey_tape neck_guard hurl sliotar blitz tackle scrum
-    tag_rugby rippa flag_belt shoulder_pads hoops dribbling drills pinnies team_sheet cup_game
-    friendly derby grand_final semis player player_of_the_match goal_post oranges boot shin
-    pitch_inspection fa_registration playhq gamechanger`,
+    travel_team football_kit goalkeeper goalie spond teamsnap half_time full_time kick_off
+    away_kit home_kit away_match home_match bibs cones corner_flag linesman ref striker defender
+    keeper keeper_glove studs astro astroturf 3g futsal five_a_side lineup batting
+    bowling_practice wicket innings nets dugout pitching catcher infield outfield batting_cage
+    puck skates stick_tape hockey_tape neck_guard hurl sliotar blitz tackle scrum tag_rugby rippa
+    flag_belt shoulder_pads hoops dribbling drills pinnies team_sheet cup_game friendly derby
+    grand_final semis player goal_post oranges boot shin pitch_inspection fa_registration playhq
+    gamechanger ice_fees ice breezers hockey_pants gear_bag hockey_bag stick skate_guards
+    sharpen_skates tryouts jamboree_game team_pics team_photos tournament_hotel scorekeeper
+    scoresheet scoreboard penalty_box locker_room glove bat_bag snack_schedule draw ladder
+    bye_week home_ground away_ground umpiring oranges_duty bib_wash netball_dress`,
   waterSports: `
     nippers swim swimming swim_lesson gala goggle swim_cap rowing sailing surfing diving
     water_polo swim_meet swim_team swim_school swimming_lesson swim_class swimming_bag swim_nappy
@@ -50,11 +53,12 @@ export const clubs = {
     theory_exam music_theory music_stand music_book strings bow metronome tuner instrument
     instrument_hire accompanist ensemble singing singing_lesson voice_lesson soprano alto tenor
     setlist gig soundcheck amp mic drumstick rehearsal recital ukulele oboe cornet bagpipes sitar
-    harmonium ameb suzuki`,
+    harmonium ameb suzuki chanter pipe_band pipes kilt practice_book grade_exam recorder
+    marching_band band_camp valve_oil`,
   scouts: `
     scout cub beaver brownies guides rainbows badge cadet girl_scout boy_scout cub_camp woggle
     duke_of_edinburgh dofe joeys sparks pack_meeting jamboree troop den_meeting pack_night
     patrol_leader merit_badge sew_badges sew_patches patches sash necker neckerchief campout
     pinewood_derby cookie_booth cookie_order girl_guides scout_hall scoutmaster akela investiture
-    knots`,
+    knots neckie guide_camp brownie_camp scout_camp promise`,
 }

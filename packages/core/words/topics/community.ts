@@ -14,7 +14,11 @@ export const community = {
     godparent godmother godfather catechism ccd confirmation first_communion holy_communion
     first_confession novena easter_vigil relief_society salah namaz wudu surah tajweed hifz
     taraweeh suhoor sadaqah halaqa khutbah qurbani dua seder torah kiddush challah_bake purim
-    rosh_hashanah yom_kippur sukkot aarti prasad havan kirtan seva`,
+    rosh_hashanah yom_kippur sukkot aarti prasad havan kirtan seva flower_rota coffee_rota
+    tea_rota creche_rota readings intercessions sunday_lesson lesson_for_sunday craft_for_sunday
+    nativity harvest_festival carol_service prayer_list prayer_request visit_sick meal_for
+    casserole_for building_fund harvest_thanksgiving vigil revival convention fasting testimony
+    calling ward_council primary_lesson seminary`,
   volunteering: `
     community volunteer volunteering charity donate donation fundraising sponsor food_bank
     committee agm treasurer petition rotary stokvel residents_association working_bee litter_pick
@@ -23,7 +27,11 @@ export const community = {
     cake_stall stall fete fair summer_fair float minutes agenda secretary chairperson quorum
     constitution grant_application gift_aid food_drive coat_drive toy_drive food_pantry
     soup_kitchen shelter hall hall_booking village_hall community_centre flyers posters
-    sausage_sizzle cook_off dbs wwcc garda_vetting risk_assessment`,
+    sausage_sizzle cook_off dbs wwcc garda_vetting risk_assessment disco movie_night uniform_sale
+    ice_pops tuck class_reps pta_meeting bank_mandate accounts_for_agm cash_box sumup
+    lottery_licence bouncy_castle prizes sponsor_letter newsletter chama susu ajo burial_society
+    contribution payout merry_go_round members member_list register fines dues harambee
+    agm_minutes 4_h booster_club boosters concessions frg`,
   familySocial: `
     family friend mum mom dad mother father grandma grandpa granny gran nan nana grandad ouma oupa
     nani dadi aunt auntie uncle cousin sister brother niece nephew in_law wife husband partner
@@ -33,7 +41,11 @@ export const community = {
     nanny_and_grandad gramps grandparents grandmother grandfather granddad grampa abuela abuelo
     nonna nonno oma opa lola lolo gogo ah_ma tia tita mausi chacha bua didi bhaiya bhabhi
     godmother godson goddaughter siblings relatives family_dinner family_photo video_call wish
-    birthday anniversary sympathy_card check_on check_in_on`,
+    birthday anniversary sympathy_card check_on check_in_on taid nain mamgu tadcu nanay tatay inay
+    kuya ate ninang ninong abuelita tio primo prima bubbe zayde saba savta teta jiddo khala mamu
+    phupho dado nano koro kuia cucu shosho guka makhulu mkhulu tannie oom ah_gong popo gong_gong
+    yeye nainai meemaw mawmaw pawpaw_visit mimi gigi papaw grammy yiayia pappou babcia dziadek
+    care_package`,
   eldercare: `
     care_home nursing_home aged_care assisted_living retirement_village carer caregiver home_help
     home_care care_plan care_agency respite social_worker attendance_allowance carers_allowance
@@ -47,5 +59,10 @@ export const community = {
     chiropodist podiatrist cataract depends tena pads ensure wiltshire_farm_foods ready_meals
     pension pension_credit winter_fuel medicare medicaid social_security my_aged_care acat
     fair_deal lpa poa advance_directive dnr occupational_therapist ot_assessment patient_transport
-    discharge large_print bingo slippers`,
+    discharge large_print bingo slippers mediclaim bp bp_tablets sugar_test sugar_levels
+    knee_replacement cardiologist reports medicines tablets meds prescription hospital_bill
+    home_nurse attendant maintenance_meds senior_id senior_discount padala remittance send_money
+    allowance_for_mum adult_diapers bed_pads milk_powder ensure_milk day_care_centre
+    physio_exercises walker_wheels hearing_aid_batteries false_teeth care_home_fees visit_sunday
+    nightie name_labels toiletries_for`,
 }

@@ -58,7 +58,13 @@ export const health = {
     med_refill repeat shoppers_drug_mart rite_aid lloyds_pharmacy weigh_in_clinic consult
     ortho_consult nit_treatment smear_test embryo egg_retrieval trigger_shot progesterone dexcom
     libre sensor_change lancet a1c endo carb_count ketone aba sensory assessment_report neuro
-    infusion_appt`,
+    infusion_appt spectacles specs mediclaim hospital_bill lab_report reports oncology_appt port
+    scan_results chemo_day radiation nausea_meds pre_admission cgm pump_site pod_change glucagon
+    hypo t1d endocrinology omnipod tslim insulin_pump pump_supplies infusion_set reservoir
+    transmitter basal bolus lows glucose_tabs hypo_treats sharps sharps_bin dietician seizure
+    epilepsy eeg keppra neurology allergy_test food_challenge action_plan dermatologist_appt
+    polyclinic_appt chas medisave tcm sinseh nhif tricare hmo chronic_meds chronic_script clicks
+    day_surgery stitches_removed wound_check dialysis_day transplant`,
   fitness: `
     fitness gym workout exercise run running jog walk parkrun 5k 10k marathon couch_to_5k yoga
     pilates zumba crossfit hiit cardio dumbbell kettlebell squat deadlift push_up plank stretch
@@ -71,5 +77,6 @@ export const health = {
     gym_bag gym_class f45 orangetheory puregym planet_fitness lose_weight slimming_world
     weight_watchers macros protein_powder physio_exercises lengths miles tempo taper gels
     energy_gel race_bib race_entry hill_repeats fartlek easy_run pace hydration_vest physio
-    foam_roll chafing zwift`,
+    foam_roll chafing zwift training_plan race_day half long_ride brick_session wetsuit turbo
+    shoes_mileage shin_splints calf achilles it_band recovery rest_day warmup pr_attempt wod`,
 }

@@ -43,7 +43,10 @@ export const home = {
     laundry_room basement_stairs hallway_light landing_light outside_light porch_light
     home_insurance contents_insurance house_insurance meter_reading landlord property_manager
     strata hoa load_shedding fence_panel rates_notice hydro geyser_element prepaid_meter
-    dryer_noise stair_gate blown_down storm_damage`,
+    dryer_noise stair_gate blown_down storm_damage ranch_slider sleepout septic_tank
+    heat_pump_filter spouting_clean log_fire flue_clean water_pump water_filter_change istri
+    electrician_visit society carpenter_visit aquaguard kent_ro pest_spray aircon_gas ceiling_leak
+    water_heater_leak burst_geyser pool_pump gate_remote alarm_battery`,
   buildingMaterials: `
     hardware material tool diy site b&q screwfix toolstation wickes homebase travis_perkins jewson
     selco howdens home_depot lowes ace_hardware bunnings mitre_10 builders_warehouse merchant
@@ -89,7 +92,10 @@ export const home = {
     cooktop induction under_cabinet recessed pot_lights lvp subfloor drywall framing permit
     permit_status building_regs party_wall structural_engineer engineer_drawings contractor gc
     change_order punch_list snag dumpster bifold rooflight toilet_suite freestanding_bath
-    shower_niche`,
+    shower_niche id_meeting interior_designer carpentry hacking false_ceiling tiling_works
+    3d_render renders lighting_plan electrical_plan aircon_trunking laminate_samples vinyl_samples
+    blinds_quote grille fundi mason plastering_quote first_fix second_fix building_inspector
+    steels screeding glazing`,
   cleaningChores: `
     chore housework clean cleaning tidy declutter clear_out spring_clean deep_clean hoover vacuum
     mop sweep dust polish scrub wipe wash rinse unload descale defrost laundry washing ironing
@@ -108,7 +114,8 @@ export const home = {
     wash_sheets beds windows wash_windows power_wash power_hose waterblast oven_clean fridge_clean
     vacuuming hoovering mopping dusting tidying sweeping folding cleaning_lady helper house_help
     cook_leave raddi junk_removal garage_sale yard_sale car_boot donate_clothes vinnies salvos
-    value_village thrift_store shed garage attic loft spare_room hard_rubbish_booking`,
+    value_village thrift_store shed garage attic loft spare_room hard_rubbish_booking dump_run
+    istri press_clothes cook maid_salary bai helper_day_off wash_curtains air_out`,
   garden: `
     garden gardening yard backyard outdoor allotment lawn grass mow mower lawnmower strim strimmer
     whipper_snipper weed weeding weedkiller prune trim hedge tree shrub bush leaf leaves rake dig
@@ -133,7 +140,15 @@ export const home = {
     bottlebrush wattle gum_tree frangipani protea spekboom azalea rhododendron hosta lily iris
     crocus snowdrop allium foxglove lupin cosmos zinnia nasturtium begonia wildflower box_hedge
     laurel privet bamboo maple oak_tree citrus vine runner_beans seed_potato onion_set
-    garlic_bulbs money_plant pothos fiddle_leaf`,
+    garlic_bulbs money_plant pothos fiddle_leaf chit earlies maincrop sets canes bamboo_cane net
+    fleece cloche woodchip path plot_rent plot_holder windowsill germinate prick_out harden_off
+    plant_out earth_up thin_out pinch_out bolt bolted rotavator fork comfrey blood_and_bone
+    feed_tomatoes tomato_feed brassica kale leek broad_bean beans peas courgette zucchini squash
+    pumpkin rhubarb raspberry strawberry gooseberry currant garlic onion beetroot parsnip chard
+    lettuce spinach radish chilli sweetcorn basil asparagus artichoke apricot plum_tree fig_tree
+    passionfruit_vine silverbeet kumara potatoes carrots cabbage gorse ride_on ride_on_mower
+    spray_weeds stack_wood firewood wood_pile bindweed couch_grass shed_roof compost_bin
+    leaf_mould pigeons`,
   movingProperty: `
     moving moving_house removal removalist mover packing_tape bubble_wrap unpack storage_unit
     u_haul estate_agent realtor letting_agent landlord tenant tenancy lease rental property
@@ -149,5 +164,21 @@ export const home = {
     freeholder leasehold service_charge strata condo condo_board condo_fee maintenance_fee
     special_assessment agm proxy concierge superintendent building_manager fob buzzer elevator
     lift_booking mailroom storage_locker bike_room party_room visitor_parking parking_spot
-    guest_checkin changeover turnover lockbox superhost welcome_pack`,
+    guest_checkin changeover turnover lockbox superhost welcome_pack move earnest_money
+    walkthrough final_walkthrough inspection offer counteroffer under_contract title_company
+    lender rate_lock loan_estimate homeowners_insurance new_house new_place old_house new_address
+    utilities transfer_utilities connect_internet internet_install disconnect pack packing
+    packing_paper declutter goodwill storage pod moving_truck keys new_keys change_locks
+    new_school school_transfer bond_clean exit_clean agent listing open_home realtor_photos stager
+    curb_appeal chain solicitor survey ta6 fixtures_and_fittings bto hdb resale_flat
+    key_collection defects defect_check mcst town_council ejari dewa municipal_account
+    rates_and_taxes levies tenant_rent rent_received late_rent reference_check credit_check
+    vacancy inventory turnover_clean linen_change guest guest_review check_in_instructions
+    nightly_rate calendar_block cleaner_changeover co_host pcs orders_copy tmo hhg base_housing
+    bah ppm weight_tickets out_processing sea_freight shipping_container`,
+  householdHelp: `
+    helper maid domestic domestic_worker housekeeper nanny au_pair yaya ayah kasambahay house_help
+    driver gardener cook salary wages payslip day_off rest_day off_day home_leave leave levy
+    work_permit permit_renewal medical_check agency contract uif nssf sss philhealth pag_ibig
+    13th_month bonus taxi_fare transport_money`,
 }

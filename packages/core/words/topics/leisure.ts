@@ -33,7 +33,14 @@ export const leisure = {
     luggage_scale pack passport_expiry international_licence idp hotel_deposit kids_club_resort
     park_tickets dining_reservation lightning_lane magic_band ubud seminyak sanur phuket bangkok
     hanoi seoul osaka manila cebu lagos accra nairobi lahore karachi dhaka delhi mumbai jamaica
-    cuba morocco egypt_trip istanbul makkah madinah ihram balikbayan pasalubong`,
+    cuba morocco egypt_trip istanbul makkah madinah ihram balikbayan pasalubong pet_sitter kennels
+    sim_card airport_lounge airport_pickup gifts_to_take shipping_barrel kids_passports
+    consent_letter yellow_fever park_hopper genie dining character_breakfast campervan_hire
+    sleeper_train road_snacks car_snacks omiyage gifts_for_cousins jabs malaria naira cedi
+    shillings rand_cash excess_baggage ghana nigeria kenya philippines pakistan poland germany
+    china hong_kong taiwan korea malaysia penang jb hokkaido perth melbourne auckland toronto
+    vancouver chicago boston seattle denver yellowstone yosemite grand_canyon drakensberg ballito
+    mombasa diani boracay palawan baguio`,
   camping: `
     camping camp campsite campground caravan campervan camper rv motorhome glamping festival hike
     hiking trek outdoor tent tent_peg guy_rope mallet groundsheet tarp awning gazebo swag
@@ -42,7 +49,9 @@ export const leisure = {
     firewood kindling firelighter charcoal campfire marshmallow smores flask thermos mess_tin
     penknife compass rope hammock windbreak bug_spray insect_repellent mozzie midge waterproof
     walking_boot welly rucksack picnic fishing bait kayak paddleboard wetsuit binocular
-    national_park trail first_aid`,
+    national_park trail first_aid awning_pole caravan_service pitch_fees site_fees static hitch
+    tow_bar leisure_battery hook_up chemical_toilet toilet_fluid levelling_blocks
+    winterise_caravan drain_down damp_check annexe 12v fridge_12v jerry_can recovery_tracks`,
   parties: `
     party birthday bday celebration invite invitation rsvp guest guest_list venue cake candle
     cupcake balloon banner bunting streamer decoration confetti party_bag goodie_bag loot_bag
@@ -55,7 +64,12 @@ export const leisure = {
     communion confirmation bar_mitzvah quinceanera christening_party decor_for_party guest_numbers
     final_count function_room hall_hire photo_booth slideshow centerpiece cake_order order_cake
     theme evite goody_bag thank_you_notes chair_hire table_hire tent_rental mariachi speeches
-    photographer`,
+    photographer quince chambelan damas court_practice padrinos madrina vals tiara crown ramo
+    recuerdos salon_deposit banda taquero last_doll debut cotillion lechon bat_mitzvah parsha
+    torah_portion haftarah dvar_torah tallit kippot yarmulkes mitzvah_project candle_lighting
+    montage sign_in_board place_cards aso_ebi gele souvenirs small_chops mc canopy chairs tables
+    linens backdrop balloon_arch dessert_table guest_count headcount save_the_date deposit seating
+    tribute photo_slideshow`,
   wedding: `
     wedding bride groom bridesmaid best_man groomsman engagement hen_do stag_do bachelorette
     ceremony registrar celebrant vow wedding_ring wedding_dress veil suit fitting bouquet florist
@@ -66,7 +80,11 @@ export const leisure = {
     menu_tasting cake_tasting tasting dress_fitting alterations tux tuxedo suit_hire hair_trial
     makeup_trial hair_and_makeup mua corsage boutonniere centerpiece favours seating_chart
     plus_one hotel_block room_block guest_book photo_booth toast rings haldi baraat nikah walima
-    henna lehenga sherwani mandap asoebi`,
+    henna lehenga sherwani mandap asoebi shagun sagai roka tilak pandit muhurat trousseau
+    jewellery jeweller gold bangles saree blouse_stitching kurta dupatta safa dhol makeup_artist
+    mehendi choreographer decorator caterer invitation_cards wedding_cards guest_rooms hotel_rooms
+    return_gifts dry_fruit mithai_boxes bride_side in_laws outfits wedding_gift wedding_band
+    deposit rsvp invites guest_list dj band flowers hen stag`,
   giftsChristmas: `
     gift present pressie prezzie christmas xmas birthday wishlist birthday_card christmas_card
     thank_you_card gift_card voucher wrapping wrapping_paper gift_bag gift_tag ribbon santa
@@ -77,9 +95,9 @@ export const leisure = {
     valentine easter easter_egg thanksgiving hanukkah eid diwali holi rakhi diya rangoli mithai
     moonpig black_friday flowers gift_idea present_idea xmas_present christmas_present
     birthday_present presents_for nutcracker christmas_eve christmas_day christmas_dinner
-    christmas_list santa_list father_christmas elf_on_the_shelf gingerbread_house mistletoe
-    white_elephant chinese_new_year lunar_new_year ang_pow red_packet eidi eid_outfit eid_gifts
-    lanterns hongbao reunion_dinner menorah latkes`,
+    christmas_list santa_list father_christmas gingerbread_house mistletoe white_elephant
+    chinese_new_year lunar_new_year ang_pow red_packet eidi eid_outfit eid_gifts lanterns hongbao
+    reunion_dinner menorah latkes`,
   booksFilms: `
     reading to_read novel fiction non_fiction biography memoir poetry author chapter paperback
     kindle audiobook audible goodreads library book_club bookshop waterstones magazine comic manga
@@ -116,5 +134,12 @@ export const leisure = {
     goal resolution routine morning_routine early_night sleep_earlier drink_more_water no_phone
     digital_detox dry_january therapy life_coach learn evening_class night_class pottery_class
     language duolingo hobby volunteering bucket_list vision_board affirmation declutter_wardrobe
-    day_off lie_in bath_bomb text_back call_back reply_to`,
+    day_off lie_in bath_bomb text_back call_back reply_to knitting_class art_class book_club
+    girls_weekend girls_night coffee_w coffee_with massage haircut hair_color nails spa_day
+    pedicure`,
+  boating: `
+    boat boating yacht dinghy tinny outboard hull keel mast sail rigging mooring marina berth
+    slipway boat_ramp haul_out antifoul bilge bilge_pump anchor fender impeller propeller flares
+    vhf life_jacket boat_trailer fishing fishing_licence rod reel tackle lure bait tide nets pots
+    hunting`,
 }

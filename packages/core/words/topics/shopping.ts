@@ -96,7 +96,19 @@ export const shopping = {
     patis ube malunggay siopao dashi furikake daikon napa shiitake enoki bihun kecap sambal
     ikan_bilis tauhu laksa_paste frijoles nopales crema jamaica_flower pan_dulce arepa harina
     chayote jicama kielbasa_sausage twarog kasza smetana matzo challah kosher mealie maas wors
-    amarula mrs_balls ouma_rusks`,
+    amarula mrs_balls ouma_rusks chippies trim_milk toast_bread lolly_cake mealie_meal maize_meal
+    white_star pap braai_pack simba niknaks oros ricoffy five_roses jungle_oats pronutro aromat
+    koo tastic melrose vetkoek koeksister kangkung chye_sim xiao_bai_cai taugeh tau_pok
+    minced_pork pork_belly pork_ribs batang pomfret threadfin gardenia meiji kopi_o prata
+    yong_tau_foo dark_soy light_soy century_egg lap_cheong wolfberries red_dates ginseng congee
+    gari elubo amala ugu bitter_leaf tatashe ata_rodo iru titus shaki ponmo agege_bread malt
+    supermalt puff_puff moi_moi kenkey shito banku waakye ndengu matoke nduma managu terere royco
+    blue_band mala bigas toyo suka ulam tuyo tinapa sinigang_mix monggo sayote talong sitaw
+    ampalaya pechay lumpia lumpia_wrapper sardinas kakanin carne pollo fajita_meat barbacoa
+    queso_fresco serrano topo_chico fideo tajin conchas hojas hominy grape_juice gefilte schnitzel
+    pareve bamba rugelach lox khubz laban ajwa foul tahina vine_leaves freekeh akkawi bulla
+    hardo_bread pimento dasheen breadfruit cho_cho bammy welsh_cakes bara_brith laverbread cawl
+    quark brezel apfelschorle hagelslag`,
   drinks: `
     drink alcohol booze wine red_wine white_wine beer lager ale cider stout ipa prosecco champagne
     cava fizz gin tonic vodka whisky whiskey rum brandy tequila bourbon sherry baileys pimms
@@ -125,7 +137,8 @@ export const shopping = {
     aluminium_foil aluminum_foil saran_wrap dunny_paper loo_paper bog_roll kitchen_towel
     garbage_liner firelighter cleaning_spray kitchen_spray bathroom_spray antibac_wipe nappy
     diaper baby_wipe toothpaste shampoo deodorant shower_gel soap tampon dog_food cat_food
-    paper_plate baggie ziplock cotton_pad wet_wipe mosquito_coil`,
+    paper_plate baggie ziplock cotton_pad wet_wipe mosquito_coil washing_pod pods rubbish_bag
+    dish_tabs vitamins kids_vitamins bulk`,
   cooking: `
     cook cooking meal meal_plan meal_prep menu recipe dinner lunch breakfast supper brunch dessert
     pudding bake baking roast grill fry boil simmer marinate marinade defrost thaw soak knead peel
@@ -137,8 +150,8 @@ export const shopping = {
     bbq barbecue takeaway takeout hellofresh gousto swiggy zomato deliveroo saucepan frying_pan
     tupperware tray_bake one_pot sheet_pan weeknight pasta_bake carbonara ragu paella quesadilla
     chowder minestrone ramen_bowl pad_thai teriyaki katsu tikka korma butter_chicken dhal tagine
-    shakshuka frittata fish_pie toad_in_the_hole pot_roast pulled_pork meatballs goulash
-    stroganoff moussaka gratin mash roast_dinner sunday_roast cheesecake tiramisu tart muffins
-    sourdough_starter overnight_oats homemade vegetarian ottolenghi nigella jamie_oliver recipetin
-    bbc_good_food cookbook thermomix adobo laksa fried_rice`,
+    shakshuka frittata fish_pie pot_roast pulled_pork meatballs goulash stroganoff moussaka gratin
+    mash roast_dinner sunday_roast cheesecake tiramisu tart muffins sourdough_starter
+    overnight_oats homemade vegetarian ottolenghi nigella jamie_oliver recipetin bbc_good_food
+    cookbook thermomix adobo laksa fried_rice`,
 }
