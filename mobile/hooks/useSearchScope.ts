@@ -1,4 +1,5 @@
 import { useHistory } from '@/stores/history'
+import { useBeforeTicking } from '@/stores/ticking'
 import type { Thought } from '@thoughts/core/model/records'
 import { comingUp, withLinks, type Collection } from '@thoughts/core/organize/search/collections'
 import { useVisibleRecords } from './useVisibleRecords'
@@ -17,18 +18,18 @@ const NONE: readonly Thought[] = []
 export function useSearchScope(collection: Collection | undefined): SearchScope {
   const records = useVisibleRecords()
   const history = useHistory(collection !== 'comingUp')
-  const { finished = NONE, deleted = NONE } = history ?? {}
+  const [thoughts, finished] = useBeforeTicking(records.thoughts, history?.finished ?? NONE)
   const loaded = history !== undefined
   switch (collection) {
     case 'comingUp':
-      return { open: comingUp(records, records.now), past: NONE, loaded: true }
+      return { open: comingUp(thoughts, records.reminders, records.now), past: NONE, loaded: true }
     case 'links':
-      return { open: withLinks(records.thoughts), past: withLinks(finished), loaded }
+      return { open: withLinks(thoughts), past: withLinks(finished), loaded }
     case 'finished':
       return { open: NONE, past: finished, loaded }
     case 'deleted':
-      return { open: NONE, past: deleted, loaded }
+      return { open: NONE, past: history?.deleted ?? NONE, loaded }
     default:
-      return { open: records.thoughts, past: finished, loaded }
+      return { open: thoughts, past: finished, loaded }
   }
 }

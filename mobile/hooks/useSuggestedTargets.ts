@@ -1,3 +1,4 @@
+import { afterPaint } from '@/lib/afterPaint'
 import { inSlices } from '@/lib/inSlices'
 import { useSuggester, useSuggestionsWanted } from '@/stores/suggestions'
 import type { Thought } from '@thoughts/core/model/records'
@@ -18,7 +19,8 @@ export function useSuggestedTargets(
   useEffect(() => {
     if (!suggester || fixed) return
     const stale = new AbortController()
-    void inSlices(suggester.suggestAll(unsorted), stale.signal).then(setTargets)
+    // Not before the frame that shows the change.
+    afterPaint(() => void inSlices(suggester.suggestAll(unsorted), stale.signal).then(setTargets))
     return () => stale.abort()
   }, [suggester, revision, unsorted, fixed])
   return targets

@@ -34,6 +34,8 @@ function learn(thoughts: Parameters<Suggester['learn']>[0]): void {
   if (!suggester) return
   lessons = lessons
     .then(async () => {
+      // The frame that answers the user comes first.
+      await new Promise<void>(afterPaint)
       suggester.setBoards(boardsToSuggest())
       await inSlices(suggester.learn(thoughts))
       const { revision } = suggester

@@ -1,4 +1,5 @@
 import { gutter, space } from '@/constants/scales'
+import { useRowsWhileTyping } from '@/hooks/useRowsWhileTyping'
 import { useSearchResults } from '@/hooks/useSearchResults'
 import { t } from '@/lib/i18n'
 import type { Thought } from '@thoughts/core/model/records'
@@ -34,9 +35,10 @@ export function SearchResults({ collection, scope, query }: Props): ReactNode {
   const { found, complete } = useSearchResults(scope.open, scope.past, query)
   const words = readQuery(query)
   const browsing = words.length === 0 ? collection : undefined
+  const thoughts = browsing ? scope.open.concat(scope.past) : found
+  const rowLimit = useRowsWhileTyping(thoughts, query)
   if (words.length === 0 && !browsing) return <CollectionMenu />
 
-  const thoughts = browsing ? scope.open.concat(scope.past) : found
   const line = browsing
     ? t(`search.${browsing}.hint`)
     : t('search.results', { count: thoughts.length })
@@ -48,7 +50,7 @@ export function SearchResults({ collection, scope, query }: Props): ReactNode {
       </Text>
       <ThoughtList
         withPlace
-        entriesUpTo={limit => thoughts.slice(0, limit)}
+        entriesUpTo={limit => thoughts.slice(0, Math.min(limit, rowLimit))}
         excerptOf={thought => excerptFor(thought, words)}
         actionsOf={actionsOf}
         scrollResetKey={query}

@@ -1,5 +1,5 @@
 import type { Thought } from '../../model/records'
-import { compareText, iso } from '../../model/time'
+import { compareText } from '../../model/time'
 import { ringsAt } from '../../reminders/reminder'
 import type { Catalog } from '../catalog'
 
@@ -8,15 +8,15 @@ export const COLLECTIONS = ['comingUp', 'links', 'finished', 'deleted'] as const
 export type Collection = (typeof COLLECTIONS)[number]
 
 /** Open thoughts whose reminder is still ahead, soonest first. */
-export function comingUp({ reminders, findThought }: Catalog, now: number): Thought[] {
-  const from = iso(now)
-  return [...reminders.values()]
-    .filter(({ fireAt }) => fireAt > from)
-    .sort((a, b) => compareText(a.fireAt, b.fireAt))
-    .flatMap(reminder => {
-      const thought = findThought(reminder.thoughtId)
-      return thought && ringsAt(thought, reminder, now) ? [thought] : []
-    })
+export function comingUp(
+  open: readonly Thought[],
+  reminders: Catalog['reminders'],
+  now: number
+): Thought[] {
+  const fireAt = ({ id }: Thought): string => reminders.get(id)!.fireAt
+  return open
+    .filter(thought => ringsAt(thought, reminders.get(thought.id), now))
+    .sort((a, b) => compareText(fireAt(a), fireAt(b)))
 }
 
 export const withLinks = (thoughts: readonly Thought[]): Thought[] =>
