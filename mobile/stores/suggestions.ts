@@ -76,8 +76,8 @@ export function startSuggesting(): () => void {
   )
 }
 
+/** A Board's id, or the name of a starter Board that isn't made yet. */
 export function useSuggestedBoardId(text: ThoughtText | null): string | null {
   useSuggestionsWanted(text !== null)
-  const target = useSuggester(({ suggester }) => (text && suggester?.suggest(text)) ?? null)
-  return target !== null && STARTER_NAMES.includes(target) ? null : target
+  return useSuggester(({ suggester }) => (text && suggester?.suggest(text)) ?? null)
 }

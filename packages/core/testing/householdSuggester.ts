@@ -3,9 +3,9 @@ import { newThought, type Thought } from '../model/records'
 import { iso } from '../model/time'
 import { createSuggester } from '../organize/suggestions/suggester'
 import { buildLexicon } from '../words/lexicon'
-import { finish } from './steps'
+import { atOnce } from '../model/steps'
 
-export const lexicon = finish(buildLexicon())
+export const lexicon = atOnce(buildLexicon())
 
 let made = 0
 
@@ -20,10 +20,10 @@ export function thoughtOf(text: string, boardId: string | null = null, note = ''
 export function household(boards: Record<string, string[]>) {
   const suggester = createSuggester(lexicon)
   const file = (title: string, board: string | null) =>
-    finish(suggester.learn([thoughtOf(title, board)]))
+    atOnce(suggester.learn([thoughtOf(title, board)]))
   suggester.setBoards(Object.keys(boards).map(name => ({ id: name, name })))
   const filed = Object.entries(boards).flatMap(([name, all]) => all.map(t => thoughtOf(t, name)))
-  finish(suggester.learn(filed))
+  atOnce(suggester.learn(filed))
   const boardFor = (title: string, note?: string) => suggester.suggest(thoughtOf(title, null, note))
   return { suggester, file, boardFor }
 }

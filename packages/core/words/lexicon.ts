@@ -1,3 +1,4 @@
+import { inGroups, type Steps } from '../model/steps'
 import { BOARDS_FOR_PEOPLE } from './boardKinds/people'
 import { BOARDS_FOR_UPKEEP } from './boardKinds/upkeep'
 import { everydayWords, TOPICS } from './everydayWords'
@@ -28,6 +29,7 @@ export interface Lexicon {
 
 /** Shorter words have too many neighbours, in English and in other languages. */
 const SHORTEST_MISSPELT = 6
+const ENTRIES_PER_STEP = 100
 
 // Without spaces, so that "tea bags" and "teabag" are one entry. But "1:1" is not 11.
 const keyOf = (words: readonly string[]): string =>
@@ -46,17 +48,18 @@ function rootsOf(word: string): string[] {
   return root ? [root, `${root}e`, root.replace(/(.)\1$/, '$1')] : []
 }
 
-/** Pauses after each topic, for its caller to let a frame be drawn. */
-export function* buildLexicon(): Generator<void, Lexicon> {
+export function* buildLexicon(): Steps<Lexicon> {
   const topics = new Map<string, number[]>()
   const byStart = new Map<string, string[]>()
   for (const [place, topic] of TOPICS.entries()) {
-    for (const entry of everydayWords(topic)) {
-      const key = keyOf(entry.split(/[ &:]/))
-      if (!topics.has(key)) addTo(byStart, startOf(key), key)
-      addTo(topics, key, place)
+    for (const entries of inGroups(everydayWords(topic), ENTRIES_PER_STEP)) {
+      for (const entry of entries) {
+        const key = keyOf(entry.split(/[ &:]/))
+        if (!topics.has(key)) addTo(byStart, startOf(key), key)
+        addTo(topics, key, place)
+      }
+      yield
     }
-    yield
   }
 
   const named = new Map<string, TopicShares[]>()
@@ -67,6 +70,7 @@ export function* buildLexicon(): Generator<void, Lexicon> {
     for (const name of kind.names.split(/\s+/)) addTo(named, keyOf(name.split('_')), shares)
     return shares
   })
+  yield
 
   function guessTopics(word: string): number[] | undefined {
     const root = rootsOf(word).find(root => topics.has(singular(root)))

@@ -2,7 +2,7 @@ import fc from 'fast-check'
 import { newThought, type Thought } from '../../model/records'
 import { iso } from '../../model/time'
 import { TEST_NOW } from '../../testing/device'
-import { finish } from '../../testing/steps'
+import { atOnce } from '../../model/steps'
 import { excerptFor } from './excerpt'
 import { readQuery } from './queryWords'
 import { bestFirst, findMatches, findMatchesInSteps } from './searchThoughts'
@@ -80,13 +80,13 @@ test('title matches come first, then active before done, then the given order', 
     thought('Milk jug'),
   ]
   const [open, done] = ['active', 'done'].map(status => thoughts.filter(t => t.status === status))
-  const found = bestFirst(findMatches(open, 'milk'), finish(findMatchesInSteps(done, 'milk')))
+  const found = bestFirst(findMatches(open, 'milk'), atOnce(findMatchesInSteps(done, 'milk')))
   expect(found.map(t => t.title)).toEqual(['Oat milk', 'Milk jug', 'Milk', 'List', 'Old list'])
 })
 
 test('an edited thought is found by its new words only', () => {
   const before = thought('Milk')
-  finish(findMatchesInSteps([before], ''))
+  atOnce(findMatchesInSteps([before], ''))
   const after = { ...before, title: 'Bread' }
   expect([titles([after], 'milk'), titles([after], 'bread')]).toEqual([[], ['Bread']])
 })

@@ -1,4 +1,5 @@
 import type { Thought } from '../../model/records'
+import type { Steps } from '../../model/steps'
 import { normalizeForSearch } from './normalize'
 import { LONG_WORD, readQuery, withoutJoiners, type QueryWord, type Spelling } from './queryWords'
 
@@ -86,10 +87,7 @@ export function findMatches(thoughts: readonly Thought[], query: string): Matche
 }
 
 /** The same for a long list, with pauses. A blank query readies the list for the first letter. */
-export function* findMatchesInSteps(
-  thoughts: readonly Thought[],
-  query: string
-): Generator<void, Matches> {
+export function* findMatchesInSteps(thoughts: readonly Thought[], query: string): Steps<Matches> {
   const [words, matches] = [readQuery(query), noMatches()]
   for (let start = 0; start < thoughts.length; start += THOUGHTS_PER_STEP) {
     const some = thoughts.slice(start, start + THOUGHTS_PER_STEP)

@@ -1,16 +1,14 @@
+const IN_ENGLISH = `january february march april may june july august september october november
+  december monday tuesday wednesday thursday friday saturday sunday`.split(/\s+/)
+
 // Steps of 31 days land in every month, and on every day of the week.
 const DATES = Array.from({ length: 12 }, (_, step) => new Date(2000, 0, 1 + 31 * step))
-const FORMS = [
-  { weekday: 'long', month: 'long' },
-  { weekday: 'short', month: 'short' },
-] as const
 
-/** The names of weekdays and months, whole and short, in the device's language and in English. */
+/** The names of weekdays and months, whole and short, in English and in the device's language. */
 export function calendarNames(): string[] {
-  return [undefined, 'en'].flatMap(locale =>
-    FORMS.flatMap(form => {
-      const calendar = new Intl.DateTimeFormat(locale, form)
-      return DATES.map(date => calendar.format(date))
-    })
-  )
+  const local = (['long', 'short'] as const).flatMap(form => {
+    const calendar = new Intl.DateTimeFormat(undefined, { weekday: form, month: form })
+    return DATES.map(date => calendar.format(date))
+  })
+  return [...IN_ENGLISH, ...IN_ENGLISH.map(name => name.slice(0, 3)), ...local]
 }

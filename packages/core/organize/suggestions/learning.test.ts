@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import type { Thought } from '../../model/records'
 import { household, lexicon, thoughtOf } from '../../testing/householdSuggester'
-import { finish } from '../../testing/steps'
+import { atOnce } from '../../model/steps'
 import { createSuggester } from './suggester'
 
 test('one correction changes the next suggestion, even against a habit', () => {
@@ -49,16 +49,16 @@ test('other languages are learned from their words, however long they have been 
 test('Done, Not now and a save to the Inbox cause no relearning, and Delete forgets', () => {
   const { suggester, boardFor } = household({ Alfa: [], Bravo: [] })
   const thought = thoughtOf('Zorbing', 'Alfa')
-  finish(suggester.learn([thought]))
+  atOnce(suggester.learn([thought]))
   const { revision } = suggester
   const changed: Thought[] = [
     { ...thought, notNowCount: 1 },
     { ...thought, status: 'done' },
   ]
-  finish(suggester.learn([...changed, thoughtOf('Milk')]))
+  atOnce(suggester.learn([...changed, thoughtOf('Milk')]))
   suggester.setBoards(['Bravo', 'Alfa'].map(name => ({ id: name, name })))
   expect([suggester.revision, boardFor('Zorbing')]).toEqual([revision, 'Alfa'])
-  finish(suggester.learn([{ id: thought.id }]))
+  atOnce(suggester.learn([{ id: thought.id }]))
   expect(boardFor('Zorbing')).toBeNull()
 })
 
@@ -88,7 +88,7 @@ test('suggesting for a whole Inbox pauses after each thought', () => {
   const { suggester } = household({ Groceries: [], Car: [] })
   const inbox = ['Milk', 'Hmm', 'New tyres'].map(title => thoughtOf(title))
   expect([...suggester.suggestAll(inbox)]).toHaveLength(3)
-  expect([...finish(suggester.suggestAll(inbox))]).toEqual([
+  expect([...atOnce(suggester.suggestAll(inbox))]).toEqual([
     [inbox[0].id, 'Groceries'],
     [inbox[2].id, 'Car'],
   ])
@@ -122,11 +122,11 @@ test('after any changes it answers as one built afresh', () => {
         if (after) thoughts.set(id, after)
         else thoughts.delete(id)
         suggester.setBoards(boards)
-        finish(suggester.learn([{ id, after }]))
+        atOnce(suggester.learn([{ id, after }]))
 
         const fresh = createSuggester(lexicon)
         fresh.setBoards(boards)
-        finish(fresh.learn([...thoughts.values()]))
+        atOnce(fresh.learn([...thoughts.values()]))
         const answers = probes.map(suggester.suggest)
         expect(answers).toEqual(probes.map(fresh.suggest))
         expect(answers.filter(answer => answer && !boards.some(({ id }) => id === answer))).toEqual(

@@ -1,10 +1,11 @@
 import { sameText, type Board, type Thought, type ThoughtText } from '../../model/records'
+import type { Steps } from '../../model/steps'
 import { compareText } from '../../model/time'
 import { buildLexicon, type Lexicon } from '../../words/lexicon'
 import { sum, topicLift, topicsOfName, topicsOfText } from './boardTopics'
 import { readText, type Reading } from './clues'
 import { likeliestBoard, type BoardProfile } from './likeliestBoard'
-import { stemOf, wordsOf } from './textWords'
+import { isIncidental, stemOf, wordsOf } from './textWords'
 
 export type NamedBoard = Pick<Board, 'id' | 'name'>
 
@@ -17,11 +18,11 @@ export interface Suggester {
   readonly revision: number
   setBoards(boards: readonly NamedBoard[]): void
   /** Give the latest first: of a long list, only the start of each Board is learned. */
-  learn(lessons: readonly Lesson[]): Generator<void, void>
+  learn(lessons: readonly Lesson[]): Steps
   /** The id of the Board that a text most likely belongs in, or null when unsure. */
   suggest(text: ThoughtText): string | null
   /** The suggested Board by the id of each thought that has one. */
-  suggestAll(thoughts: readonly Thought[]): Generator<void, Map<string, string>>
+  suggestAll(thoughts: readonly Thought[]): Steps<Map<string, string>>
 }
 
 interface Tally {
@@ -38,7 +39,12 @@ const LATEST_PER_BOARD = 200
 const SKIPS_PER_STEP = 500
 
 /** An empty suggester that knows the everyday words. */
-export function* prepareSuggester(): Generator<void, Suggester> {
+export function* prepareSuggester(): Steps<Suggester> {
+  // The first use of each loads tables of Unicode or of the calendar, which is a step in itself.
+  wordsOf('é')
+  yield
+  isIncidental('')
+  yield
   return createSuggester(yield* buildLexicon())
 }
 
