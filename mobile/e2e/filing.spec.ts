@@ -113,3 +113,12 @@ test('sixty thoughts are filed rightly in thirty taps, from empty Boards', async
   expect(await places(app)).toEqual(meant)
   expect(app.taps).toBeLessThanOrEqual(30)
 })
+
+test('Sort suggests a starter Board before there is any, and learns from a correction', async ({
+  app,
+}) => {
+  await app.open('/sort', { thoughts: ['Bleed the radiators', 'Bleed radiators'] })
+  await expect(app.button('File in Home, suggested')).toBeVisible()
+  await app.tap('File in Plans')
+  await expect(app.button('File in Plans, suggested')).toBeVisible()
+})

@@ -98,3 +98,16 @@ test('Recently deleted puts a thought back, and asks before deleting for good', 
   await app.page.reload()
   await expect(app.text('Nothing recently deleted')).toBeVisible()
 })
+
+test('results stay still while they are ticked, and all come after the first few', async ({
+  app,
+}) => {
+  const thoughts = Array.from({ length: 8 }, (_, n) => `Milk ${n}`)
+  await app.open('/search', { thoughts })
+  await app.field('Search').fill('milk')
+  await expect(app.rows).toHaveCount(8)
+  await app.tap('Done: Milk 0')
+  await app.tap('Done: Milk 1')
+  expect(await app.titles()).toEqual(thoughts)
+  expect((await app.stored()).filter(({ status }) => status === 'done')).toHaveLength(2)
+})

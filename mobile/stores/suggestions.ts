@@ -39,8 +39,10 @@ function learn(thoughts: Parameters<Suggester['learn']>[0]): void {
       suggester.setBoards(boardsToSuggest())
       await inSlices(suggester.learn(thoughts))
       const { revision } = suggester
-      if (revision !== useSuggester.getState().revision)
-        useSuggester.setState({ suggester, revision })
+      if (revision === useSuggester.getState().revision) return
+      // Drawing the answers is a task of its own.
+      await new Promise(resume => setTimeout(resume, 0))
+      useSuggester.setState({ suggester, revision })
     })
     .catch(crashLogger.record)
 }
@@ -52,7 +54,8 @@ async function load(): Promise<void> {
     learn(useRecords.getState().thoughts)
     await lessons
   }
-  learn((await loadHistory()).finished)
+  const finishedIn = [...useRecords.getState().finishedCounts.keys()]
+  if (finishedIn.some(boardId => boardId !== null)) learn((await loadHistory()).finished)
 }
 
 /** Nothing is loaded or learned until a screen first wants a suggestion. */
