@@ -58,7 +58,7 @@ test('full storage warns in Settings, takes Done and Delete, and Delete now make
 
   await app.open('/search')
   await app.tap(/^Recently deleted/)
-  await app.tap('Delete all')
+  await app.tap('Delete now')
   await app.tap(app.sheet.getByRole('button', { name: /^Delete/ }))
   await app.open('/inbox')
   await app.capture('Room again')

@@ -2,16 +2,19 @@ import { backupFiles } from '@/lib/backup/backupFiles'
 import { context } from '@/lib/context'
 import { explain } from '@/lib/explain'
 import { t } from '@/lib/i18n'
+import { inSlices } from '@/lib/inSlices'
 import { BackupProblem } from '@thoughts/core/backup/backupProblem'
 import { exportBackup } from '@thoughts/core/backup/exportBackup'
 import type { Backup } from '@thoughts/core/backup/format'
 import { readBackup } from '@thoughts/core/backup/readBackup'
-import { planRestore, restoreBackup } from '@thoughts/core/backup/restore'
+import { planRestore, restoreInSteps } from '@thoughts/core/backup/restore'
+import { HOUR } from '@thoughts/core/model/time'
 import dayjs from 'dayjs'
-import { notify, notifyProblem, tryWrite } from './notice'
+import { notify, notifyProblem } from './notice'
 import { useServices } from './services'
 
 export async function exportData(): Promise<void> {
+  await inSlices(context.repository.readAll())
   const name = `thoughts-${dayjs(context.now()).format('YYYY-MM-DD')}.json`
   await backupFiles
     .save(name, exportBackup(context))
@@ -21,15 +24,17 @@ export async function exportData(): Promise<void> {
 interface RestorePreview {
   summary: string
   /** Returns what storage had no room for, in words. */
-  restore(): string | undefined
+  restore(): Promise<string | undefined>
 }
 
-function restore(backup: Backup): string | undefined {
-  const leftOut = restoreBackup(context, backup)
+async function restore(backup: Backup): Promise<string | undefined> {
+  notify(t('backup.restoring'), { life: HOUR })
+  const leftOut = await inSlices(restoreInSteps(context, backup))
   const { reminders, reminderAccess } = useServices.getState()
   const hasReminders = backup.reminders.some(({ state }) => state === 'scheduled')
   if (hasReminders && reminderAccess?.permission === 'undetermined') void reminders?.askPermission()
   if (!leftOut) return void notify(t('backup.restored'))
+  notifyProblem(t('backup.partly'))
   return t(
     leftOut.open === 0 && leftOut.finished > 0 ? 'backup.leftOutFinished' : 'backup.leftOut',
     {
@@ -54,7 +59,7 @@ function previewRestore(text: string): RestorePreview | undefined {
   ]
   return {
     summary: lines.filter(Boolean).join(' '),
-    restore: () => tryWrite(() => restore(backup)),
+    restore: () => restore(backup),
   }
 }
 

@@ -16,7 +16,9 @@ import { StorageWarning } from './StorageWarning'
 async function restore(onLeftOut: (text: string | undefined) => void): Promise<void> {
   const preview = await chooseBackup()
   if (!preview) return
-  const choices = [{ label: t('backup.restore'), run: () => onLeftOut(preview.restore()) }]
+  const choices = [
+    { label: t('backup.restore'), run: () => run(() => preview.restore().then(onLeftOut)) },
+  ]
   openSheet(<ChoiceSheet title={t('backup.confirm')} text={preview.summary} choices={choices} />)
 }
 
@@ -34,7 +36,7 @@ export function BackupCard(): ReactNode {
         label={t('backup.restoreFrom')}
         onPress={() => run(() => restore(setLeftOut))}
       />
-      {leftOut && <Message kind="problem" text={leftOut} />}
+      {leftOut && <Message kind="caution" text={leftOut} />}
       <StorageWarning />
       {unreadable > 0 && (
         <Message kind="caution" text={t('settings.unreadable', { count: unreadable })} />

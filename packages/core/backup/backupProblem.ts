@@ -1,5 +1,5 @@
 export type BackupProblemReason =
-  'notBackup' | 'cutOff' | 'newer' | 'tooLarge' | 'badRecord' | 'unreadable'
+  'notBackup' | 'cutOff' | 'brokenJson' | 'newer' | 'tooLarge' | 'badRecord' | 'unreadable'
 
 /** Why a file can't be restored. `place` is a path such as `thoughts[3].title`, never its text. */
 export class BackupProblem extends Error {

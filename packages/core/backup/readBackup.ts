@@ -24,7 +24,7 @@ function parseJson(json: string): unknown {
   } catch {
     // The parser's own message quotes the file, so it goes no further.
     const ours = /"(exportedAt|boards|thoughts)"\s*:/.test(json)
-    throw new BackupProblem(!ours ? 'notBackup' : endsEarly(json) ? 'cutOff' : 'unreadable')
+    throw new BackupProblem(!ours ? 'notBackup' : endsEarly(json) ? 'cutOff' : 'brokenJson')
   }
 }
 

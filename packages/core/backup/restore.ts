@@ -1,4 +1,4 @@
-import { inGroups } from '../model/steps'
+import { atOnce, inGroups, type Steps } from '../model/steps'
 import { compareText } from '../model/time'
 import { UserError } from '../model/userError'
 import type { Context } from '../ports/context'
@@ -51,28 +51,34 @@ function failureOf(repository: LocalRepository, steps: RestoreStep[]): UserError
   }
 }
 
+/** The first of the steps that storage has no room for, if any. Those before it are written. */
+function writeOneByOne(repository: LocalRepository, steps: RestoreStep[], setAside: UserError[]) {
+  return steps.find(step => {
+    const failure = failureOf(repository, [step])
+    // One record that a newer release stored must not keep the later ones from coming back.
+    if (failure && failure.reason !== 'storageFull') setAside.push(failure)
+    return failure?.reason === 'storageFull'
+  })
+}
+
 /** Merges a backup into the device's records, as far as storage has room. It can be repeated. */
-export function restoreBackup(context: Context, backup: Backup): LeftOut | undefined {
+export function* restoreInSteps(context: Context, backup: Backup): Steps<LeftOut | undefined> {
   const { repository } = context
+  yield* repository.readAll()
   const { steps } = planRestore(context, backup)
-  let setAside: UserError | undefined
-
-  function writeAll(): RestoreStep[] {
-    for (const group of inGroups(steps, WRITTEN_AT_A_TIME)) {
-      if (!failureOf(repository, group)) continue
-      for (const step of group) {
-        const failure = failureOf(repository, [step])
-        if (failure?.reason === 'storageFull') return steps.slice(steps.indexOf(step))
-        // One record that a newer release stored must not keep the later ones from coming back.
-        setAside ??= failure
-      }
-    }
-    return []
+  const setAside: UserError[] = []
+  for (const group of inGroups(steps, WRITTEN_AT_A_TIME)) {
+    yield
+    const refused = failureOf(repository, group) && writeOneByOne(repository, group, setAside)
+    if (!refused) continue
+    const rest = steps.slice(steps.indexOf(refused))
+    const count = (isFinished: boolean): number =>
+      rest.filter(step => step.isFinished === isFinished).length
+    return { open: count(false), finished: count(true) }
   }
+  if (setAside[0]) throw setAside[0]
+}
 
-  const rest = repository.batch(writeAll)
-  const count = (isFinished: boolean): number =>
-    rest.filter(step => step.isFinished === isFinished).length
-  if (rest.length > 0) return { open: count(false), finished: count(true) }
-  if (setAside) throw setAside
+export function restoreBackup(context: Context, backup: Backup): LeftOut | undefined {
+  return atOnce(restoreInSteps(context, backup))
 }

@@ -55,6 +55,8 @@ export const backup = {
   updates_other: '{{count, number}} records take changes from the backup.',
   keeps: 'Nothing is deleted, and your newer edits are kept.',
   nothingNew: 'Everything in this backup is already here.',
+  partly: 'Storage is full. Only part of the backup was restored.',
+  restoring: 'Restoring…',
   restored: 'Backup restored',
   open_one: '{{count, number}} open thought',
   open_other: '{{count, number}} open thoughts',
@@ -63,10 +65,12 @@ export const backup = {
   leftOut:
     'Storage is full, so {{open}} and {{finished}} were left out. Free some space and restore the file again to add them.',
   leftOutFinished:
-    'Every open thought is back. Storage is full, so it left out {{finished}}, the oldest. Keep the file, and restore it again when there is room.',
+    'Every open thought is back. There was no room for {{finished}}, the oldest. Keep the file, and restore it again when there is room.',
   problem: {
     notBackup: 'That file isn’t a backup from this app. Nothing was changed.',
     cutOff: 'That backup is cut off or damaged. Nothing was changed.',
+    brokenJson:
+      'That backup isn’t valid JSON, as can happen when it is edited. Nothing was changed.',
     newer: 'That backup is from a newer version. Update the app first. Nothing was changed.',
     tooLarge: 'That file is over 50 MB, too large for a backup. Nothing was changed.',
     badRecord: 'That backup has a wrong value at {{place}}. Nothing was changed.',

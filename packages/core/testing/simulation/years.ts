@@ -61,7 +61,7 @@ export async function playYears({
 
   function close(device: SyncedDevice): void {
     // Mostly recent ones, so that some stay open for years.
-    const [id] = open.splice(Math.floor(open.length * (1 - random() ** 4)), 1) as [string]
+    const [id] = open.splice(-1 - Math.floor(open.length * random() ** 4), 1) as [string]
     if (random() < deleted) return void deleteThoughts(device, [id])
     markDone(device, [id])
     finishedAt.set(id, iso(device.time))
