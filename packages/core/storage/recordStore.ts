@@ -171,6 +171,7 @@ export function openRecordStore(journal: Journal, keepsMarkers: boolean): Record
     *read(sections) {
       for (const section of sections) {
         if (sectionsRead.has(section)) continue
+        yield
         for (const keys of inGroups(journal.keys(section), READ_AT_A_TIME)) {
           yield
           for (const key of keys) load(section, key)

@@ -72,7 +72,7 @@ function openValueFor(before: Share | undefined, header: Header, open: readonly 
   return joinValue(chunks, packHeader(header))
 }
 
-/** Other devices' keys, in the order in which they give way, until `excess` bytes are free. */
+/** Other devices' keys, in the order in which they give way, if that frees `excess` bytes. */
 function keysToEvict({ leaving, staying, ownId }: Situation, short: boolean, excess: number) {
   const months = [...staying.values()]
     .flat()
@@ -89,7 +89,8 @@ function keysToEvict({ leaving, staying, ownId }: Situation, short: boolean, exc
     keys.push(key)
     excess -= sizeOf(key, value)
   }
-  return keys
+  // Otherwise their owners would write them again, only to have them removed again.
+  return excess <= 0 ? keys : []
 }
 
 /** What to write and remove, so that iCloud holds all that is open and the newest of the rest. */
