@@ -1,3 +1,4 @@
+import { LIMITS } from '../../model/limits'
 import type { Reader } from '../reader'
 import { boardFinder } from '../text/headings'
 import { comparable } from '../text/plainText'
@@ -56,6 +57,8 @@ function placeFinder({ boards }: Reader): (words: string) => Place | undefined {
 
 /** "Add milk to Shopping", "… and put it in School", "Shopping list: milk". */
 export function readDestination(said: string, reader: Reader): Destination | undefined {
+  // Each "to" or "in" is tried against all that follows it, and no request is longer than a note.
+  if (said.length > LIMITS.note) return undefined
   const placeOf = placeFinder(reader)
   for (const { 0: into, index } of said.matchAll(LEADS_TO_NAME)) {
     const [name = '', ...afterthoughts] = said.slice(index + into.length).split(AFTERTHOUGHT)
