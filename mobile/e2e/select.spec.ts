@@ -120,3 +120,15 @@ test('merged thoughts are one list, which is ticked in place and is one card', a
   await app.tab('For you')
   await expect(app.cards).toHaveText([/^ShopMilk · Limes · Brown rice · Tea.*1 of 5/])
 })
+
+test('leaving the list ends Select, and lets ticked rows go', async ({ app, page }) => {
+  await app.open('/inbox', { thoughts: ['Milk', 'Eggs'] })
+  await app.tap('Select')
+  await app.tab('Boards')
+  await app.tab('Inbox')
+  await app.tap('Done: Milk')
+  await app.tab('Boards')
+  await app.tab('Inbox')
+  expect(await app.titles()).toEqual(['Eggs'])
+  await expect(page.getByRole('checkbox')).toHaveCount(0)
+})

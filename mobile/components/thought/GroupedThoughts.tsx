@@ -11,12 +11,12 @@ import {
   type ListSection,
   type ThoughtGroups,
 } from '@thoughts/core/organize/listing'
-import { useFocusEffect } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Dock } from '../capture/Dock'
 import { FloatingSnackbar } from '../shell/Snackbar'
 import { Button } from '../ui/Button'
+import { OnLeave } from './OnLeave'
 import { SelectionActions, SelectionHeader } from './Selection'
 import { ThoughtList, type EmptyLook } from './ThoughtList'
 
@@ -30,13 +30,10 @@ interface Props {
   children: ReactNode
 }
 
-const stopSelectingOnLeave = (): (() => void) => stopSelecting
-
 /** The body of the Inbox and of a Board. */
 export function GroupedThoughts({ groups, boardId, empty, strip, children }: Props): ReactNode {
   const [open, setOpen] = useState({ later: true, done: false })
   const selecting = useSelection(({ ids }) => ids !== null)
-  useFocusEffect(stopSelectingOnLeave)
   const toggleSection = (section: ListSection): void =>
     setOpen(sections => ({ ...sections, [section]: !sections[section] }))
 
@@ -58,6 +55,7 @@ export function GroupedThoughts({ groups, boardId, empty, strip, children }: Pro
   const inInbox = boardId === null
   return (
     <>
+      <OnLeave run={stopSelecting} />
       {selecting ? <SelectionHeader shown={selectable} /> : children}
       {listed.current.length > 0 && strip}
       <View style={styles.fill}>

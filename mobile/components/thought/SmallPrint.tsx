@@ -4,7 +4,7 @@ import { t } from '@/lib/i18n'
 import { useRecords } from '@/stores/records'
 import { useServices } from '@/stores/services'
 import { domainOf } from '@thoughts/core/model/link'
-import type { Reminder, Source, Thought } from '@thoughts/core/model/records'
+import type { Reminder, Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
 import { countChecklist } from '@thoughts/core/organize/checklist'
 import { ringsAt } from '@thoughts/core/reminders/reminder'
@@ -17,21 +17,12 @@ import Check from 'lucide-react-native/icons/check'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Link from 'lucide-react-native/icons/link'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import Mic from 'lucide-react-native/icons/mic'
 import Moon from 'lucide-react-native/icons/moon'
-import ScanLine from 'lucide-react-native/icons/scan-line'
-import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Dot } from '../ui/Dot'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
-
-const SOURCE_MARKS: Partial<Record<Source, LucideIcon>> = {
-  shared: Share,
-  scan: ScanLine,
-  voice: Mic,
-}
 
 interface DetailProps {
   /** An icon, or a mark that is drawn already. */
@@ -104,8 +95,8 @@ function Times({ thought, reminder, onCard }: Props): ReactNode {
 export function SmallPrint({ thought, reminder, withPlace, onCard }: Props): ReactNode {
   const progress = countChecklist(thought.note)
   const hasTimes = reminder !== undefined || thought.snoozeUntil !== null
-  const mark = SOURCE_MARKS[thought.source]
-  if (!withPlace && !progress && !hasTimes && !thought.link && !mark) return null
+  const wasTyped = thought.source === 'typed'
+  if (!withPlace && !progress && !hasTimes && !thought.link && wasTyped) return null
   return (
     <View style={styles.details}>
       {withPlace && <PlaceDetail thought={thought} />}
@@ -113,7 +104,11 @@ export function SmallPrint({ thought, reminder, withPlace, onCard }: Props): Rea
       {progress && <Detail glyph={ListChecks} text={t('thought.progress', progress)} />}
       {hasTimes && <Times thought={thought} reminder={reminder} onCard={onCard} />}
       {thought.link && <Detail glyph={Link} text={domainOf(thought.link)} />}
-      {mark && <Detail glyph={mark} text={t(`thought.source.${thought.source}`)} />}
+      {!wasTyped && (
+        <Text variant="meta" tone="soft" style={styles.source}>
+          {t(`thought.source.${thought.source}`)}
+        </Text>
+      )}
     </View>
   )
 }
@@ -128,5 +123,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingTop: space.xs / 2,
   },
+  source: { paddingTop: space.xs / 2 },
   text: { flexShrink: 1 },
 })

@@ -2,11 +2,11 @@ import { dockClearance } from '@/constants/scales'
 import { releaseTicked, useTicks } from '@/stores/ticking'
 import type { Thought } from '@thoughts/core/model/records'
 import type { ListEntry, ListSection } from '@thoughts/core/organize/listing'
-import { useFocusEffect } from 'expo-router'
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { EmptyState } from '../ui/EmptyState'
 import { VirtualList } from '../ui/VirtualList'
 import { DayHeading, SectionHeading } from './ListHeadings'
+import { OnLeave } from './OnLeave'
 import { ThoughtRow, type RowExtras } from './ThoughtRow'
 
 export type EmptyLook = ComponentProps<typeof EmptyState>
@@ -24,8 +24,6 @@ interface Props extends RowExtras {
 
 const FIRST_ROWS = 200
 
-const releaseTickedOnLeave = (): (() => void) => releaseTicked
-
 export function ThoughtList({
   entriesUpTo,
   empty,
@@ -36,7 +34,6 @@ export function ThoughtList({
 }: Props): ReactNode {
   const [limit, setLimit] = useState(FIRST_ROWS)
   const ticks = useTicks(state => state.ticks)
-  useFocusEffect(releaseTickedOnLeave)
   const entries = entriesUpTo(limit)
   const renderEntry = (item: ListEntry): ReactElement => {
     if (!('type' in item)) {
@@ -56,12 +53,15 @@ export function ThoughtList({
   }
   if (entries.every(entry => entry.id === 'clear')) return <EmptyState {...empty} />
   return (
-    <VirtualList
-      items={entries}
-      renderItem={renderEntry}
-      scrollResetKey={scrollResetKey}
-      onNearEnd={() => entries.length >= limit && setLimit(2 * limit)}
-      paddingBottom={dockClearance}
-    />
+    <>
+      <OnLeave run={releaseTicked} />
+      <VirtualList
+        items={entries}
+        renderItem={renderEntry}
+        scrollResetKey={scrollResetKey}
+        onNearEnd={() => entries.length >= limit && setLimit(2 * limit)}
+        paddingBottom={dockClearance}
+      />
+    </>
   )
 }
