@@ -46,8 +46,8 @@ test('a pasted picture outlives a restart, and leaves a review in progress alone
   await page.evaluate(() => void (Worker.prototype.postMessage = () => {}))
   await bringPictures(app, 'paste', list('stamps', 'glue'))
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toMatch(/isKept\\":true/)
+    .poll(() => page.evaluate(() => localStorage['thoughts\\scan/shared']), ENGINE)
+    .toMatch(/"isKept":true/)
   await app.open('/')
   await expect.poll(app.reviewTexts, ENGINE).toEqual(['stamps', 'glue'])
   await expect(app.text('Your earlier scan is kept, and comes next.')).toBeVisible()

@@ -11,7 +11,7 @@ function seen(line: string): Step[] {
     first
       ? [
           [first.replace('_', ''), 0.7],
-          [second, 0.3],
+          [second.replace('_', ''), 0.3],
         ]
       : [[letter.replace('_', ''), 1]],
     [['', 1]],
@@ -74,6 +74,9 @@ describe("with the browser's doubts", () => {
     ['miik', 'miik'],
     ['coffee___beans 2___Packets', 'coffee beans 2 Packets'],
     ['ask A___my', 'ask Amy'],
+    ['post{_ }thelettertomorrowmorning', 'post the letter tomorrow morning'],
+    ['Nottin{gq}hamshire', 'Nottinghamshire'],
+    ['Sainsbury{s_}', 'Sainsburys'],
     ['{uo}n{_ }formatted', 'unformatted'],
     ['the O{cu}R form', 'the OcR form'],
     ['牛奶', '牛奶'],

@@ -7,8 +7,8 @@ const WORD =
   /(?:\+(?=\p{Ll}))?[\p{L}\p{M}\d]+(?:(?<=\p{Ll})\+(?!\+)\p{Ll}*)*(?:[.:](?:\d[\dSOolI]|[SOolI]\d|[Oo]{2})\b)?/gu
 const ADDRESS = /[@/\\_#]|\.\p{L}{2}/u
 /** Word lists leave out most of the words that these make. */
-const PREFIX = /^(?:un|re|pre|non)(?=.{4})/
-const PREFIX_COST = 3
+const AFFIX = /^(?:un|re|pre|non)(?=.{4})|(?<=.{4})s$/
+const AFFIX_COST = 3
 const LONGEST_WORD = 40
 /** Odds of about 90 to 1 against every other reading. */
 const SURE = 4.5
@@ -77,7 +77,7 @@ function repairWord(
   const hasDigit = /\d/.test(read)
   if (hasDigit ? !MISREAD_LETTERS.test(read) : /[^a-z]/i.test(read)) return read
   if (read.length < 2 || read.length > LONGEST_WORD) return read
-  const known = Math.min(costOf(lower), costOf(lower.replace(PREFIX, '')) + PREFIX_COST)
+  const known = Math.min(costOf(lower), costOf(lower.replace(AFFIX, '')) + AFFIX_COST)
   const isCapitals = read === read.toUpperCase()
   // Initials, in which a C or an S may have been read small.
   if (read.length < 4 && /^[A-Z].?[A-Z]$/.test(read)) return read
@@ -88,7 +88,9 @@ function repairWord(
   const isName = isCapitalised && !isFirst
   // What it costs to leave it: less for a capital, as in a name, and more for a digit in a word.
   const unknown = 11 + 1.1 * read.length - (isName ? 4 : isCapitalised ? 2 : 0) + (hasDigit ? 4 : 0)
-  const limit = Math.min(known - 0.5, unknown)
+  // A long unknown word is most likely several that ran together, though names can be long.
+  const overlong = doubts ? 2 * Math.max(0, read.length - (isCapitalised ? 15 : 8)) : 0
+  const limit = Math.min(known - 0.5, unknown + overlong)
   // With no doubts to go by, a name can only become one that the user has written before.
   const words = likeliestWords(lower, doubts, isName && !doubts ? roots.slice(0, 1) : roots, limit)
   if (!words || words === lower) return read
