@@ -23,7 +23,7 @@ const ASKS = /^(?:can|could|would|just|are|do|did|is|we|i|it|please|hope|sorry|d
 const LONGEST_ADDRESS = 6
 
 /** The text after any "Hi all!" that it opens with. */
-export function withoutGreeting(text: string): string {
+function withoutGreeting(text: string): string {
   const hello = GREETING.exec(text)
   if (!hello) return text
   const after = text.slice(hello[0].length)

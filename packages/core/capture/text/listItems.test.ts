@@ -1,5 +1,8 @@
 import fc from 'fast-check'
-import { readListItem, readListItems } from './listItems'
+import { linesOf } from './lines'
+import { itemsOf, readListItem } from './listItems'
+
+const readListItems = (text: string) => itemsOf(linesOf(text))
 
 test('marks go and quantities stay', () => {
   expect(readListItems('[ ] 2 lemons\r\n\r\n- 1.5 kg rice\r\n• oat milk\r\n3) foil')).toEqual(

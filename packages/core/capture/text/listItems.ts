@@ -1,7 +1,7 @@
 import type { Board } from '../../model/records'
 import { lendsDay } from './dateWords'
 import { boardFinder, findHeadings } from './headings'
-import { linesOf, readLines, type Line } from './lines'
+import { readLines, type Line } from './lines'
 import { firstLink, withoutLink } from './links'
 
 export interface ListItem {
@@ -57,8 +57,4 @@ export function itemsOf(
 /** One line, read with no list around it, or null if it holds only marks. */
 export function readListItem(line: string): ListItem | null {
   return itemsOf(readLines([line]))[0] ?? null
-}
-
-export function readListItems(text: string): ListItem[] {
-  return itemsOf(linesOf(text))
 }
