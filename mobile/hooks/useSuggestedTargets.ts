@@ -2,6 +2,7 @@ import { afterPaint } from '@/lib/afterPaint'
 import { inSlices } from '@/lib/inSlices'
 import { useSuggester, useSuggestionsWanted } from '@/stores/suggestions'
 import type { Thought } from '@thoughts/core/model/records'
+import { useIsFocused } from 'expo-router'
 import { useEffect, useState } from 'react'
 
 /**
@@ -15,13 +16,13 @@ export function useSuggestedTargets(
   useSuggestionsWanted(unsorted.length > 0)
   const { suggester, revision } = useSuggester()
   const [targets, setTargets] = useState<ReadonlyMap<string, string>>()
-  const fixed = !follow && targets !== undefined
+  const resting = !useIsFocused() || (!follow && targets !== undefined)
   useEffect(() => {
-    if (!suggester || fixed) return
+    if (!suggester || resting) return
     const stale = new AbortController()
     // Not before the frame that shows the change.
     afterPaint(() => void inSlices(suggester.suggestAll(unsorted), stale.signal).then(setTargets))
     return () => stale.abort()
-  }, [suggester, revision, unsorted, fixed])
+  }, [suggester, revision, unsorted, resting])
   return targets
 }

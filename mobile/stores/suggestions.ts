@@ -3,8 +3,9 @@ import { context } from '@/lib/context'
 import { crashLogger } from '@/lib/crash/crashLogger'
 import { inSlices } from '@/lib/inSlices'
 import type { ThoughtText } from '@thoughts/core/model/records'
+import { inGroups } from '@thoughts/core/model/steps'
 import type { NamedBoard, Suggester } from '@thoughts/core/organize/suggestions/suggester'
-import { useEffect } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { create } from 'zustand'
 import { offeredStarters, STARTER_NAMES } from './boardCommands'
 import { loadHistory } from './history'
@@ -39,10 +40,8 @@ function learn(thoughts: Parameters<Suggester['learn']>[0]): void {
       suggester.setBoards(boardsToSuggest())
       await inSlices(suggester.learn(thoughts))
       const { revision } = suggester
-      if (revision === useSuggester.getState().revision) return
-      // Drawing the answers is a task of its own.
-      await new Promise(resume => setTimeout(resume, 0))
-      useSuggester.setState({ suggester, revision })
+      if (revision !== useSuggester.getState().revision)
+        useSuggester.setState({ suggester, revision })
     })
     .catch(crashLogger.record)
 }
@@ -79,8 +78,25 @@ export function startSuggesting(): () => void {
   )
 }
 
+const READERS_PER_TASK = 4
+const readers = new Set<() => void>()
+
+function addReader(reader: () => void): () => void {
+  readers.add(reader)
+  return () => readers.delete(reader)
+}
+
+// A few at a time: drawing a screenful of chips at once would hold up a tap on a slow phone.
+useSuggester.subscribe(() => {
+  for (const group of inGroups([...readers], READERS_PER_TASK))
+    setTimeout(() => group.forEach(reader => readers.has(reader) && reader()), 0)
+})
+
 /** A Board's id, or the name of a starter Board that isn't made yet. */
 export function useSuggestedBoardId(text: ThoughtText | null): string | null {
   useSuggestionsWanted(text !== null)
-  return useSuggester(({ suggester }) => (text && suggester?.suggest(text)) ?? null)
+  return useSyncExternalStore(
+    addReader,
+    () => (text && useSuggester.getState().suggester?.suggest(text)) ?? null
+  )
 }
