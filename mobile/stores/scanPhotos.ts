@@ -1,7 +1,7 @@
 import { photos } from '@/lib/scan/photos'
 import { deviceStore } from '@/lib/storage/deviceStore'
+import { keptPhotosSchema } from '@thoughts/core/capture/scan/storedPhotos'
 import { readValue } from '@thoughts/core/storage/storedValue'
-import * as v from 'valibot'
 import { useDrafts } from './drafts'
 import { tryWrite, useNotice } from './notice'
 import { sharedImages } from './scanQueue'
@@ -9,7 +9,7 @@ import { sharedImages } from './scanQueue'
 /** Every photo that the app has kept, so that none is left behind if it stops. */
 const STORED = 'scan/photos'
 
-const readKept = (): string[] => readValue(deviceStore, STORED, v.array(v.string())) ?? []
+const readKept = (): string[] => readValue(deviceStore, STORED, keptPhotosSchema) ?? []
 
 function writeKept(kept: readonly string[]): void {
   tryWrite(() =>

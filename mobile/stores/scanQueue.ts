@@ -1,22 +1,12 @@
 import { deviceStore } from '@/lib/storage/deviceStore'
+import { sharedImagesSchema, type SharedImage } from '@thoughts/core/capture/scan/storedPhotos'
 import { readValue } from '@thoughts/core/storage/storedValue'
-import * as v from 'valibot'
 import { create } from 'zustand'
 import { tryWrite } from './notice'
 
 const STORED = 'scan/shared'
 
-const sharedImage = v.object({
-  uri: v.string(),
-  // False while it is still the copy that the share came with.
-  isKept: v.boolean(),
-  // The images of one share become the pages of one review.
-  draftKey: v.string(),
-})
-
-type SharedImage = v.InferOutput<typeof sharedImage>
-
-const readStored = (): SharedImage[] => readValue(deviceStore, STORED, v.array(sharedImage)) ?? []
+const readStored = (): SharedImage[] => readValue(deviceStore, STORED, sharedImagesSchema) ?? []
 
 /** Shared, pasted and dropped images that are still to be read, oldest first. */
 export const useSharedImages = create<{ images: readonly SharedImage[] }>(() => ({

@@ -25,11 +25,10 @@ function isPoster(lines: readonly PageLine[]): boolean {
   const hasLink = texts.some(text => firstLink(text))
   // On a list, a time stands beside its item, and a day alone is a heading.
   const hasWhen = texts.some(text => /\d/.test(text) && isDetail(text) && namesDayOrTime(text))
-  if (isCentred) return largest > size * 1.35
-  return (
-    largest > size * 1.7 &&
-    (hasLink || hasWhen || (largest > size * 2.2 && texts.some(namesDayOrTime)))
-  )
+  // Capitals have no tails, so a title twice the size may have a box only half as tall again.
+  if (isCentred || (hasLink && hasWhen)) return largest > size * 1.35
+  if (hasLink || hasWhen) return largest > size * 1.55
+  return largest > size * 2.2 && texts.some(namesDayOrTime)
 }
 
 function isLetter(lines: readonly PageLine[]): boolean {
