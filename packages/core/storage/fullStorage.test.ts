@@ -108,6 +108,19 @@ describe('storage that has no character left', () => {
     }
   })
 
+  test('is not blocked by an action that only just fitted', () => {
+    const { device, ids } = fullDevice()
+    device.store.capacity += 120_000
+    asOneAction(device, () => {
+      for (let n = 0; n < 50; n++) device.capture(`Row ${n}`, { note: 'x'.repeat(2000) })
+    })
+    expect(device.store.get('journal')).toBeUndefined()
+    device.store.capacity = device.store.used()
+    markDone(device, [ids[0]])
+    device.restart()
+    expect(device.catalog().thoughts).toHaveLength(110)
+  })
+
   test('has room again after Delete now', () => {
     const { device, long } = fullDevice()
     deleteThoughts(device, [long])

@@ -42,13 +42,32 @@ export function openJournal(storage: DeviceStorage): Journal {
     if (section.get(key) !== undefined) throw new UserError('storageFull')
   }
 
-  function copyWaiting(): void {
+  function store(writes: Writes): void {
+    write(KEY, writes.size > 0 ? JSON.stringify([...writes]) : null)
+    waiting = writes
+  }
+
+  /** Copies until storage refuses, and returns the rest. */
+  function copySome(): Writes {
+    const rest = new Map(waiting)
     try {
       // Removals first: they make room.
-      waiting.forEach((value, address) => value === null && write(address, value))
-      waiting.forEach((value, address) => value !== null && write(address, value))
-      write(KEY, null)
-      waiting = new Map()
+      for (const isRemoval of [true, false]) {
+        for (const [address, value] of waiting) {
+          if ((value === null) !== isRemoval) continue
+          write(address, value)
+          rest.delete(address)
+        }
+      }
+    } catch {
+      // Taking what was copied out of the journal may make room for more.
+    }
+    return rest
+  }
+
+  function copyWaiting(): void {
+    try {
+      for (let rest = copySome(); rest.size < waiting.size; rest = copySome()) store(rest)
     } catch {
       // They are committed all the same, and the next write or launch tries again.
     }
@@ -62,9 +81,7 @@ export function openJournal(storage: DeviceStorage): Journal {
   function commit(writes: Writes): void {
     catchUp()
     if (waiting.size + writes.size <= 1) return writes.forEach((value, key) => write(key, value))
-    const all = new Map([...waiting, ...writes])
-    storage.set(KEY, JSON.stringify([...all]))
-    waiting = all
+    store(new Map([...waiting, ...writes]))
     copyWaiting()
   }
 

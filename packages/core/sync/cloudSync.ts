@@ -13,6 +13,7 @@ import { statusOf, type SyncControls, type SyncReason, type SyncReport } from '.
 
 const ENABLED = 'sync/enabled'
 const LAST_SYNC = 'sync/lastSyncAt'
+const WAS_FULL = 'sync/wasFull'
 const TURNED_DOWN = 'sync/turnedDown'
 // Long enough that sorting the Inbox is one push and not one for each card.
 const QUIET_AFTER_WRITE = 2000
@@ -60,7 +61,8 @@ export function startCloudSync(
   const { repository } = context
   const replica = openReplica(context, settings)
   const link = openAccountLink(context, cloud, settings)
-  let reason: SyncReason | null = null
+  // Until the first round ends, a launch must not say On while open thoughts are missing.
+  let reason: SyncReason | null = settings.get(WAS_FULL) ? 'quota' : null
   let finishedAfter: string | undefined
   let reported = ''
   let stopped = false
@@ -96,11 +98,11 @@ export function startCloudSync(
       // What those keys held may have room in this device's.
       if (keys.length > 0) requested = true
     }
-    settings.remove(TURNED_DOWN)
     await removeAll(plan.evict)
-    const refused = !(await writeAll(cloud, writes))
-    if (!refused) await removeAll(plan.reclaim)
-    return refused ? 'quota' : null
+    if (!(await writeAll(cloud, writes))) return 'quota'
+    settings.remove(TURNED_DOWN)
+    await removeAll(plan.reclaim)
+    return null
   }
 
   async function round(): Promise<SyncReason | null> {
@@ -114,6 +116,8 @@ export function startCloudSync(
     finishedAfter = plan?.leftOut || undefined
     const refusal = plan ? await push(plan, cloudValues) : null
     const obstacle = refusal ?? (wasTurnedDown() || plan?.short ? 'quota' : problem)
+    if (obstacle === 'quota') settings.set(WAS_FULL, 'true')
+    else if (settings.get(WAS_FULL)) settings.remove(WAS_FULL)
     if (obstacle === null && isActive()) settings.set(LAST_SYNC, iso(context.now()))
     return obstacle
   }

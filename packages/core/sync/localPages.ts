@@ -6,7 +6,7 @@ import { OPEN } from './cloudValue'
 import type { TicketSet } from './tickets'
 import type { Entry } from './versions'
 
-const FILED_AT_A_TIME = 500
+const FILED_AT_A_TIME = 250
 
 /** A record, with the time that orders it on its page. A reminder's is its thought's. */
 export type Filed = Entry & { at: string }

@@ -78,7 +78,11 @@ function needsTicket(merged: Thought, versions: readonly Version[]): boolean {
   const opening = (thought: Thought): string =>
     rankOf(thought, 'status') + rankOf(thought, 'deletedAt')
   const records = versions.filter((version): version is Thought => !isPurged(version))
+  // Format 1 reopens a thought under the ticket that it had.
+  const isSpent = (version: Version): boolean =>
+    !isOpen(shared(version)) && merged.tickets.every(ticket => version.tickets.includes(ticket))
   return (
+    versions.some(isSpent) ||
     records.some(({ standing }) => standing === 'reopened') ||
     !records.some(record => record.tickets.length > 0 && opening(record) === opening(merged))
   )

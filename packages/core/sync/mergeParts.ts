@@ -8,7 +8,7 @@ import {
 } from '../model/records'
 import { digestOf, rankOf } from '../model/stamps'
 import { compareText, iso } from '../model/time'
-import { greatest, hasUnseenEdits } from './versions'
+import { greatest, hasUnseenEdits, joinEdits } from './versions'
 
 const isBlank = (thought: Thought, part: Part): boolean =>
   !thought[part] || (part === 'status' && thought.status === 'active')
@@ -55,13 +55,18 @@ function overrules(lower: Thought, higher: Thought, part: Part): boolean {
  * Stamps a value that a merge has put in `thought`, just after `after`, so that it beats what it
  * replaces and no later change. Every device stamps it alike.
  */
-export function stampAfter(thought: Thought, part: Part, after: string): Thought {
-  const [at, editor] = [iso(Date.parse(after) + 1), digestOf(thought, part)]
-  const stamp: Stamp = isText(part) ? [at, editor, 1, ''] : [at]
+export function stampAfter(
+  thought: Thought,
+  part: Part,
+  after: string,
+  [editor, count]: readonly [string, number] = [digestOf(thought, part), 1]
+): Thought {
+  const at = iso(Date.parse(after) + 1)
+  const stamp: Stamp = isText(part) ? [at, editor, count, ''] : [at]
   return {
     ...thought,
     stamps: { ...thought.stamps, [part]: stamp },
-    edits: isText(part) ? { ...thought.edits, [editor]: 1 } : thought.edits,
+    edits: isText(part) ? joinEdits(thought.edits, { [editor]: count }) : thought.edits,
     updatedAt: greatest(thought.updatedAt, at),
   }
 }
@@ -82,7 +87,11 @@ export function mergePart(
   const [higher, lower] = order >= 0 ? [a, b] : [b, a]
   if (overrules(lower, higher, part)) {
     const after = greatest(timeOf(a, part), timeOf(b, part))
-    const overruled = stampAfter({ ...merged, ...fieldsOf(lower) }, part, after)
+    // Format 1 says whose edit it was, so that device's next one is known to replace it.
+    const edit = Object.entries(lower.imported?.[1] ?? {})
+      .sort()
+      .find(([editor, count]) => count > (higher.edits[editor] ?? 0))
+    const overruled = stampAfter({ ...merged, ...fieldsOf(lower) }, part, after, edit)
     return { merged: overruled, winner: lower, loser: higher }
   }
   const stamp = higher.stamps[part]

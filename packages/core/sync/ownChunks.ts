@@ -1,15 +1,19 @@
 import type { Steps } from '../model/steps'
 import { compareText } from '../model/time'
 import { packChunk, type Chunk } from './chunk'
+import { OPEN } from './cloudValue'
 import type { Share } from './cloudView'
 import type { Filed } from './localPages'
 import { canonical, sameVersion, type Entry } from './versions'
 
-// In characters before packing: about 45 thoughts, which is little work, yet compresses well.
-const CHUNKS_PER_QUOTA = 64
+// A chunk's size before packing, as a share of the quota. Large is about 45 thoughts, which compress
+// well. Open ones are packed again at every change, so they go in small ones while room is no worry.
+const [LARGE, SMALL] = [1 / 64, 1 / 256]
+const MANY_OPEN = 2000
 
 export interface PageContent {
   ownId: string
+  page: string
   local: ReadonlyMap<string, Filed>
   /** The shares that will stay in iCloud, the device's own included. */
   shares: readonly Share[]
@@ -45,8 +49,9 @@ function entriesToHold({ ownId, local, shares, isSetAside }: PageContent): Map<s
 
 /** The chunks that this device would put on a page, given room. Only changed ones are packed. */
 export function* ownChunks(content: PageContent, quota: number): Steps<Chunk[]> {
-  const largest = quota / CHUNKS_PER_QUOTA
+  const largest = quota * (content.page === OPEN && content.local.size < MANY_OPEN ? SMALL : LARGE)
   const wanted = entriesToHold(content)
+  yield
   const loose = new Map(wanted)
   const inCloud = content.shares.find(({ device }) => device === content.ownId)
   const chunks: Chunk[] = []
@@ -77,5 +82,7 @@ export function* ownChunks(content: PageContent, quota: number): Steps<Chunk[]> 
     chunks.push(packChunk(group))
     ;[group, size] = [[], 0]
   }
-  return group.length > 0 ? [...chunks, packChunk(group)] : chunks
+  if (group.length === 0) return chunks
+  yield
+  return [...chunks, packChunk(group)]
 }

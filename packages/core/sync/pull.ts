@@ -1,17 +1,23 @@
+import type { Board } from '../model/records'
 import { inGroups, type Steps } from '../model/steps'
 import { UserError } from '../model/userError'
-import type { LocalRepository } from '../ports/repository'
+import type { Context } from '../ports/context'
 import type { Chunk } from './chunk'
 import { applyWrites, writesToMerge } from './mergeIn'
 import type { TicketSet } from './tickets'
+import { foldTwins } from './twinBoards'
 import { sameVersion, type Entry } from './versions'
 
 // Listeners hear of a merge once. Only a large download comes in parts.
-const LARGEST_BATCH = 100
+const LARGEST_BATCH = 60
 
-function mergeEntry(repository: LocalRepository, entry: Entry, retired: TicketSet): void {
+function mergeEntry(context: Context, entry: Entry, retired: TicketSet, boards: Board[]): void {
+  const { repository } = context
   try {
-    applyWrites(repository, writesToMerge(repository, entry, retired.has))
+    repository.transaction(() => {
+      applyWrites(repository, writesToMerge(repository, entry, retired.has))
+      if (entry.kind === 'board') foldTwins(context, boards)
+    })
   } catch (error) {
     // A record that a newer release stored stays as it is, and doesn't hold up the others.
     if (!(error instanceof UserError && error.reason === 'recordUnreadable')) throw error
@@ -20,10 +26,12 @@ function mergeEntry(repository: LocalRepository, entry: Entry, retired: TicketSe
 
 /** Merges the chunks' records into the device's own, in order, and returns those that differed. */
 export function* pull(
-  repository: LocalRepository,
+  context: Context,
   chunks: readonly Chunk[],
   retired: TicketSet
 ): Steps<Entry[]> {
+  const { repository } = context
+  const boards = repository.list('board')
   const incoming: Entry[] = []
   for (const { entries } of chunks) {
     yield
@@ -37,7 +45,7 @@ export function* pull(
   const ordered = [...incoming.filter(isBoard), ...incoming.filter(entry => !isBoard(entry))]
   for (const group of inGroups(ordered, LARGEST_BATCH)) {
     yield
-    repository.batch(() => group.forEach(entry => mergeEntry(repository, entry, retired)))
+    repository.batch(() => group.forEach(entry => mergeEntry(context, entry, retired, boards)))
   }
   return incoming
 }

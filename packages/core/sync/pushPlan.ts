@@ -113,6 +113,7 @@ export function* planPush(situation: Situation): Steps<PushPlan> {
   const fitted = yield* fitMonths({ ...situation, shares: staying, used: used + headerRoom })
   const header = { ...draft, leftOut: fitted.leftOut, short }
 
+  yield
   const own = new Map<string, string>()
   const openValue = openValueFor(before, header, open)
   if (openValue) own.set(openKey, openValue)

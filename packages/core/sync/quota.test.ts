@@ -162,6 +162,8 @@ test('when the open thoughts alone are too many, no device says On, until some a
   await settle(phone, newPhone)
   expect([phone.status, newPhone.status]).toMatchObject([FULL, FULL])
   expect(openIds(newPhone)).toEqual(before)
+  await phone.relaunch()
+  expect(phone.status).toMatchObject(FULL)
 
   markDone(
     phone,

@@ -1,8 +1,8 @@
-import { inGroups, type Steps } from '../model/steps'
+import type { Steps } from '../model/steps'
 import { compareText } from '../model/time'
 import type { Context } from '../ports/context'
 import type { KeyValueStore } from '../ports/keyValueStore'
-import type { Change, LocalRepository } from '../ports/repository'
+import type { Change } from '../ports/repository'
 import type { Chunk } from './chunk'
 import { readCloudView, sharesNotIn, type CloudView, type Share } from './cloudView'
 import { openLocalPages } from './localPages'
@@ -10,11 +10,10 @@ import { ownChunks } from './ownChunks'
 import { pull } from './pull'
 import { planPush, type PushPlan } from './pushPlan'
 import { retiredDevices } from './retiredDevices'
-import { parseTicket, ticketFor, ticketSet, withPresumption, type TicketSet } from './tickets'
-import { foldTwins, needsRefiling, refile } from './twinBoards'
+import { closeRetired, issueTickets } from './settleTickets'
+import { countOf, ticketSet } from './tickets'
+import { needsRefiling, refile } from './twinBoards'
 import { sameVersion, type Entry } from './versions'
-
-const WRITTEN_AT_A_TIME = 100
 
 export interface Reconciled {
   /** Undefined if a newer release wrote this device's keys. */
@@ -30,34 +29,6 @@ export interface Replica {
   reconcile(cloudValues: Record<string, string>, quota: number): Steps<Reconciled>
 }
 
-/** Gives a ticket to each open thought that lacks one, and closes those whose tickets are retired. */
-function* settleTickets(repository: LocalRepository, retired: TicketSet): Steps {
-  const open = repository.listOpen()
-  const lacksTicket = ({ tickets, standing }: (typeof open)[number]): boolean =>
-    tickets.length === 0 || standing === 'reopened'
-  const due = open.filter(thought => lacksTicket(thought) || thought.tickets.every(retired.has))
-  if (due.length === 0) return
-  // Every ticket of this device's is retired or on an open thought, so no counter is stored.
-  const issuer = repository.editorId()
-  let last = retired.ranges[issuer]?.at(-1)?.[1] ?? 0
-  for (const [name, number] of open.flatMap(({ tickets }) => tickets.map(parseTicket))) {
-    if (name === issuer) last = Math.max(last, number)
-  }
-  for (const group of inGroups(due, WRITTEN_AT_A_TIME)) {
-    repository.transaction(() => {
-      for (const { id } of group) {
-        const thought = repository.get('thought', id)
-        if (thought?.status !== 'active') continue
-        const tickets =
-          lacksTicket(thought) && [...thought.tickets, ticketFor(issuer, ++last)].sort()
-        const ticketed = tickets ? { ...thought, tickets, standing: null } : thought
-        repository.putVerbatim('thought', withPresumption(ticketed, retired.has))
-      }
-    })
-    yield
-  }
-}
-
 /** All that it remembers is a shortcut: after a restart it is worked out again from the records. */
 export function openReplica(context: Context, settings: KeyValueStore): Replica {
   const { repository, now } = context
@@ -69,20 +40,26 @@ export function openReplica(context: Context, settings: KeyValueStore): Replica 
   let merged: CloudView = new Map()
   let wasLeaving = ''
   let mayNeedRefiling = true
+  let hasRetiredMore = true
 
   function* mergeIn(view: CloudView): Steps {
     // The open page sorts first, then the months from the newest, in case storage runs out.
     const arrived = sharesNotIn(merged, view).sort((a, b) => compareText(b.page, a.page))
     for (const { page } of [...arrived, ...sharesNotIn(view, merged)]) upToDate.delete(page)
+    const wereRetired = countOf(retired.ranges)
     for (const { header } of arrived) if (header) retired.addAll(header.retired)
+    hasRetiredMore ||= countOf(retired.ranges) > wereRetired
     const chunks = arrived.flatMap(({ key, page, chunks }) => {
       const known = [...(merged.get(key)?.chunks ?? []), ...(packed.get(page) ?? [])]
       return chunks.filter(chunk => !known.includes(chunk))
     })
-    const boards = repository.list('board')
-    const pulled = yield* pull(repository, chunks, retired)
-    const folded = pulled.some(({ kind }) => kind === 'board') && foldTwins(context, boards)
-    mayNeedRefiling ||= folded || pulled.some(({ stored }) => needsRefiling(repository, stored))
+    // Set first, in case the pull is cut short.
+    const wasDue = mayNeedRefiling
+    mayNeedRefiling = true
+    const pulled = yield* pull(context, chunks, retired)
+    mayNeedRefiling =
+      wasDue ||
+      pulled.some(({ kind, stored }) => kind === 'board' || needsRefiling(repository, stored))
     if (mayNeedRefiling) yield* refile(repository)
     mayNeedRefiling = false
     merged = view
@@ -111,7 +88,7 @@ export function openReplica(context: Context, settings: KeyValueStore): Replica 
         const earlier = packed.get(page) ?? []
         packed.set(
           page,
-          yield* ownChunks({ ...content, ownId, packed: earlier, isSetAside }, quota)
+          yield* ownChunks({ ...content, page, ownId, packed: earlier, isSetAside }, quota)
         )
         upToDate.add(page)
       }
@@ -141,7 +118,9 @@ export function openReplica(context: Context, settings: KeyValueStore): Replica 
       const view = yield* readCloudView(values, merged, page => packed.get(page) ?? [])
       yield* mergeIn(view)
       yield* local.update()
-      yield* settleTickets(repository, retired)
+      yield* issueTickets(repository, retired)
+      if (hasRetiredMore) yield* closeRetired(repository, retired)
+      hasRetiredMore = false
       yield* local.update()
 
       const shares = [...view.values()]

@@ -49,7 +49,9 @@ export function deletedUnseen(holder: Thought, deletion: Stored<'thought'>): Los
  */
 function copyIdFor({ holder, part }: Loss): string {
   const [, editor, , context] = holder.stamps[part] ?? []
-  const run = editor === undefined ? TEXT_PARTS.map(each => holder[each]) : [editor, context]
+  const run = isFromBackup({ holder, part })
+    ? TEXT_PARTS.map(each => holder[each])
+    : [editor, context]
   return derivedId(JSON.stringify([holder.id, run]))
 }
 
@@ -58,7 +60,7 @@ export function copiesFor(losses: readonly Loss[], merged: Stored<'thought'>): T
   const copies = new Map<string, Thought>()
   for (const loss of losses) {
     const id = copyIdFor(loss)
-    const { title, note, link, source, createdAt, stamps } = loss.holder
+    const { title, note, link, source, createdAt, stamps, imported } = loss.holder
     const copy = copies.get(id) ?? newThought({ id, title, note, link, source, createdAt })
     copies.set(id, copy)
     const stamp = stamps[loss.part]
@@ -67,7 +69,10 @@ export function copiesFor(losses: readonly Loss[], merged: Stored<'thought'>): T
       copy.stamps[loss.part] = stamp
       copy.edits = joinEdits(copy.edits, { [stamp[1]]: stamp[2] })
       copy.updatedAt = greatest(copy.updatedAt, stamp[0])
-    } else if (isFromBackup(loss) && !isPurged(merged) && merged.completedAt) {
+    } else if (imported?.[1]) {
+      // Format 1's counts let that device's next edit replace the copy's words.
+      Object.assign(copy, { imported, edits: imported[1], updatedAt: imported[0] })
+    } else if (!isPurged(merged) && merged.completedAt) {
       // An old backup's wording of something finished is kept, but is nothing to do.
       Object.assign(copy, { status: 'done', completedAt: merged.completedAt })
     }

@@ -19,8 +19,8 @@ export function ticketFor(issuer: string, number: number): string {
 }
 
 export function parseTicket(ticket: string): [issuer: string, number: number] {
-  const [issuer = '', number] = ticket.split(':')
-  return [issuer, Number(number)]
+  const colon = ticket.lastIndexOf(':')
+  return [ticket.slice(0, colon), Number(ticket.slice(colon + 1))]
 }
 
 /** The first range that ends at `number` or later. */

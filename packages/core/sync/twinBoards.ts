@@ -10,21 +10,18 @@ const REFILED_AT_A_TIME = 200
 
 /**
  * A Board that arrives with the name of one that was here is the same Board, made twice. Every
- * device keeps the older. True if any was folded.
+ * device keeps the older.
  */
-export function foldTwins({ repository, now }: Context, earlier: readonly Board[]): boolean {
+export function foldTwins({ repository, now }: Context, earlier: readonly Board[]): void {
   const boards = repository.list('board')
   const wasHere = (board: Board): boolean => earlier.some(({ id }) => id === board.id)
-  let folded = false
   for (const arrived of boards.filter(board => !wasHere(board))) {
     const twin = boardNamed(repository.list('board').filter(wasHere), arrived.name)
     if (!twin) continue
     const order = compareText(twin.createdAt, arrived.createdAt) || compareText(twin.id, arrived.id)
     const [kept, gone] = order < 0 ? [twin, arrived] : [arrived, twin]
     repository.put('board', { ...gone, deletedAt: iso(now()), sameAs: kept.id })
-    folded = true
   }
-  return folded
 }
 
 /** The Board that now stands for this one, which is itself unless it was folded. */

@@ -2,7 +2,7 @@ import { isPurged, KINDS, visible, type Kind, type Stored } from '../../model/re
 import { atOnce } from '../../model/steps'
 import { iso } from '../../model/time'
 import { reminderIdFor } from '../../reminders/reminder'
-import { parseKey } from '../../storage/codec'
+import { keyOf, parseKey } from '../../storage/codec'
 import { readCloudView } from '../../sync/cloudView'
 import type { SyncedDevice } from '../syncedDevice'
 import type { History } from './history'
@@ -84,8 +84,18 @@ function lastWriteStands(history: History): boolean {
 }
 
 /** In the end iCloud has room for everything, so no device is left guessing. */
-function nothingPresumed({ repository }: SyncedDevice): boolean {
-  return repository.list('thought').every(({ standing }) => standing === null)
+function nothingPresumed({ devices, ledger }: History): boolean {
+  // One that was deleted and put back while it showed as finished stays so.
+  const wasPutBack = ({ version, changed }: UserWrite): boolean =>
+    changed.includes('deletedAt') &&
+    visible(version) !== undefined &&
+    'standing' in version &&
+    version.standing === 'presumedDone'
+  return devices
+    .flatMap(({ repository }) => repository.list('thought'))
+    .every(
+      ({ id, standing }) => !standing || ledger.writes.get(keyOf('thought', id))?.some(wasPutBack)
+    )
 }
 
 /** A rescued copy needs a cause: typing on one device, unseen by a write on another. */
@@ -135,7 +145,7 @@ export function faultsIn(history: History): string[] {
     'what is deleted stays deleted': keptDeletions(history),
     'no Done or move is lost to another change': lastChangeStands(history),
     'no reminder or Board is lost': lastWriteStands(history),
-    'nothing open is taken for finished': history.devices.every(nothingPresumed),
+    'nothing open is taken for finished': nothingPresumed(history),
     'only a conflict makes a copy': copiedOnlyOnConflict(history),
     'notifications match the records': history.devices.every(alarmsMatch),
     'the cloud holds each record once': storedOnce(history),
