@@ -39,6 +39,19 @@ for (const [action, outcome] of [
   })
 }
 
+test('Select has one bar, in the tabs’ place', async ({ app, page }) => {
+  await app.open('/inbox', { thoughts: numbered(2) })
+  await app.tap('Select')
+  await app.tap(app.row('Thought 1'))
+  await expect(page.getByRole('tab')).toHaveCount(0)
+  await expect(app.button('Merge')).toBeDisabled()
+  const labels = ['Move', 'Done', 'Not now', 'Copy', 'Merge', 'Delete']
+  const boxes = await Promise.all(labels.map(label => app.button(label).boundingBox()))
+  expect(new Set(boxes.map(({ y }) => y)).size).toBe(1)
+  await app.tap('Close')
+  await expect(page.getByRole('tab')).toHaveCount(4)
+})
+
 test('Select all takes only what is shown', async ({ app }) => {
   await app.open('/inbox', { thoughts: ['Milk', deferred('Rice'), done('Eggs')] })
   await app.tap('Later · 1')

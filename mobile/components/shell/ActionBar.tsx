@@ -8,7 +8,7 @@ import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
 
 interface Props {
-  actions: readonly { label: string; glyph: LucideIcon; run(): void }[]
+  actions: readonly { label: string; glyph: LucideIcon; disabled?: boolean; run(): void }[]
   disabled?: boolean
 }
 
@@ -16,8 +16,14 @@ export function ActionBar({ actions, disabled }: Props): ReactNode {
   const styles = useStyles()
   return (
     <View style={styles.bar}>
-      {actions.map(({ label, glyph, run }) => (
-        <Tap key={label} label={label} disabled={disabled} onPress={run} style={styles.action}>
+      {actions.map(({ label, glyph, run, ...action }) => (
+        <Tap
+          key={label}
+          label={label}
+          disabled={disabled || action.disabled}
+          onPress={run}
+          style={styles.action}
+        >
           <Icon glyph={glyph} size="large" tone="text" stroke={1.75} />
           <Text variant="caption" style={styles.label}>
             {label}

@@ -1,5 +1,6 @@
 import { radius, size, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
+import { useSelection } from '@/stores/selection'
 import type { BottomTabBarProps } from 'expo-router/js-tabs'
 import type { LucideIcon } from 'lucide-react-native'
 import Inbox from 'lucide-react-native/icons/inbox'
@@ -27,11 +28,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const current = state.routes[state.index]?.name
   const place = TABS.findIndex(({ name }) => name === current)
   const glide = useEasing('transform')
+  const selecting = useSelection(({ ids }) => ids !== null)
   const clear = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   }
+  // Select's actions take the tabs' place.
+  if (selecting) return <View style={clear} />
   return (
     <View role="navigation" style={[styles.bar, clear]}>
       <View role="tablist" aria-label={t('common.tabs')} style={styles.tabs}>

@@ -14,7 +14,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import Sunrise from 'lucide-react-native/icons/sunrise'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { MoveSheet } from '../boardPicker/MoveSheet'
 import { ActionBar } from '../shell/ActionBar'
 import { CloseButton } from '../shell/BackButton'
@@ -22,7 +22,6 @@ import { Button } from '../ui/Button'
 import { useDismissKey } from '../ui/modality'
 import { Header } from '../ui/Screen'
 import { openSheet } from '../ui/sheetStack'
-import { themed } from '../ui/theme'
 import { MergeSheet } from './MergeSheet'
 
 interface Props {
@@ -55,7 +54,6 @@ export function SelectionActions({
   shown,
   boardId,
 }: Props & { boardId: string | null }): ReactNode {
-  const styles = useStyles()
   const selected = useSelected(shown)
   const now = useRecords(state => state.now)
   const ids = selected.map(({ id }) => id)
@@ -74,50 +72,54 @@ export function SelectionActions({
   const notNow = { label: t('thought.notNow'), glyph: Moon, run: action('notNow') }
   const reopen = { label: t('thought.reopen'), glyph: RotateCcw, run: action('reopen') }
   const remove = { label: t('common.delete'), glyph: Trash, run: action('delete') }
+  const copy = {
+    label: t('inbox.copy'),
+    glyph: Copy,
+    run: () => void copyThoughts(selected).then(copied => copied && stopSelecting()),
+  }
+  const merge = {
+    label: t('inbox.merge'),
+    glyph: ListChecks,
+    disabled: ids.length < 2,
+    run: () => openSheet(<MergeSheet thoughts={selected} boardId={boardId} />),
+  }
   const onlyDone = hasDone && active.length === 0
+  const finish = onlyDone ? [reopen, { ...notNow, disabled: true }] : [done, notNow]
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.more}
-        contentContainerStyle={styles.moreContent}
-      >
-        <Button
-          glyph={Copy}
-          label={t('inbox.copy')}
-          disabled={ids.length === 0}
-          onPress={() => void copyThoughts(selected).then(copied => copied && stopSelecting())}
-        />
-        <Button
-          glyph={ListChecks}
-          label={t('inbox.merge')}
-          disabled={ids.length < 2}
-          onPress={() => openSheet(<MergeSheet thoughts={selected} boardId={boardId} />)}
-        />
-        {/* Last, so that nothing moves when they come and go. */}
+      <View style={styles.returns}>
         {active.some(snoozedAt(now)) && (
-          <Button glyph={Sunrise} label={t('thought.bringBack')} onPress={action('bringBack')} />
+          <Button
+            kind="washed"
+            glyph={Sunrise}
+            label={t('thought.bringBack')}
+            onPress={action('bringBack')}
+            style={styles.spaced}
+          />
         )}
         {hasDone && !onlyDone && (
-          <Button glyph={reopen.glyph} label={reopen.label} onPress={reopen.run} />
+          <Button
+            kind="washed"
+            glyph={reopen.glyph}
+            label={reopen.label}
+            onPress={reopen.run}
+            style={styles.spaced}
+          />
         )}
-      </ScrollView>
-      <ActionBar
-        disabled={ids.length === 0}
-        actions={onlyDone ? [move, reopen, remove] : [move, done, notNow, remove]}
-      />
+      </View>
+      <ActionBar disabled={ids.length === 0} actions={[move, ...finish, copy, merge, remove]} />
     </>
   )
 }
 
-const useStyles = themed(palette => ({
-  more: {
-    flexGrow: 0,
-    flexShrink: 0,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.hairline,
+const styles = StyleSheet.create({
+  // It has no height until a deferred or a done thought is selected.
+  returns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.sm,
   },
-  moreContent: { paddingHorizontal: space.sm },
-}))
+  spaced: { marginVertical: space.sm },
+})
