@@ -2,9 +2,10 @@ import { radius, space } from '@/constants/scales'
 import { openThought } from '@/hooks/navigation'
 import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Thought } from '@thoughts/core/model/records'
+import { noteExcerpt } from '@thoughts/core/organize/noteExcerpt'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Excerpt, noteExcerpt } from '../thought/Excerpt'
+import { Excerpt } from '../thought/Excerpt'
 import { SmallPrint, useReminder } from '../thought/SmallPrint'
 import { DONE, NOT_NOW } from '../thought/swipeActions'
 import { Button } from '../ui/Button'
@@ -23,7 +24,7 @@ export function ForYouCard({ thought }: { thought: Thought }): ReactNode {
           <Text variant="entry" numberOfLines={4}>
             {shownTitle(thought)}
           </Text>
-          {thought.note !== '' && <Excerpt text={noteExcerpt(thought.note)} lines={2} />}
+          {thought.note !== '' && <Excerpt text={noteExcerpt(thought)} lines={2} />}
           <SmallPrint thought={thought} reminder={reminder} withPlace onCard />
         </Tap>
         <View style={styles.buttons}>

@@ -8,6 +8,7 @@ import { toggleDone } from '@/stores/ticking'
 import { shownTitle } from '@thoughts/core/capture/text/linkTitle'
 import type { Thought } from '@thoughts/core/model/records'
 import { boardOf } from '@thoughts/core/organize/catalog'
+import { noteExcerpt } from '@thoughts/core/organize/noteExcerpt'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { MoveSheet } from '../boardPicker/MoveSheet'
@@ -17,7 +18,7 @@ import { Swipeable } from '../ui/Swipeable'
 import { Tap } from '../ui/Tap'
 import { Text } from '../ui/Text'
 import { themed } from '../ui/theme'
-import { Excerpt, noteExcerpt } from './Excerpt'
+import { Excerpt } from './Excerpt'
 import { SuggestedBoard, SuggestedTimes } from './RowOffers'
 import { SmallPrint, useReminder } from './SmallPrint'
 import { DONE, NOT_NOW } from './swipeActions'
@@ -76,7 +77,7 @@ export const ThoughtRow = memo(function ThoughtRow({
       <Text tone={isDone ? 'soft' : 'text'} numberOfLines={3} style={ticked && styles.struck}>
         {title}
       </Text>
-      {note !== '' && <Excerpt text={excerpt ?? noteExcerpt(note)} lines={1} />}
+      {note !== '' && <Excerpt text={excerpt ?? noteExcerpt(thought)} lines={1} />}
       <SmallPrint thought={thought} reminder={reminder} withPlace={withPlace} />
     </>
   )

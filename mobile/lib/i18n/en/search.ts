@@ -1,6 +1,6 @@
 export const search = {
   title: 'Search',
-  hint: 'Finds titles, notes and links in every Board, done or not.',
+  hint: 'Searches every Board, done or not.',
   looking: 'Looking…',
   noResults: 'Nothing matches',
   noResultsHint: 'Try fewer or different words.',

@@ -1,4 +1,5 @@
 import type { ThoughtText } from '../../model/records'
+import { noteBeyondTitle } from '../noteExcerpt'
 import { normalizeForSearch } from './normalize'
 import type { QueryWord } from './queryWords'
 
@@ -32,7 +33,8 @@ export function excerptFor({ title, note }: ThoughtText, words: readonly QueryWo
     .filter(({ exact }) => !plainTitle.includes(exact))
     .map(word => placeOf(plainNote, word))
     .find(place => place >= 0)
-  if (found === undefined || found <= LEAD_IN) return note
+  if (found === undefined) return noteBeyondTitle({ title, note })
+  if (found <= LEAD_IN) return note
   const place = placeInOriginal(note, found)
   const before = note.slice(Math.max(0, place - LEAD_IN), place + 1)
   const gap = before.includes('\n') ? before.lastIndexOf('\n') : before.search(/\s/)
