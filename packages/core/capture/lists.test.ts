@@ -96,6 +96,14 @@ test.each([
   ['Monday\n- swimming 4pm\nTuesday\n- kit', ['2027-01-11T16:00', '2027-01-12T09:00']],
   ['Jobs for Saturday:\nhaircut at 2pm\nbuy card', ['2027-01-09T14:00', undefined]],
   ['Monday:\nswimming 4pm\nforms by Friday', ['2027-01-11T16:00', '2027-01-08T09:00']],
+  ['Next week:\nMon - kit\nFri - disco 6pm', ['2027-01-11T09:00', '2027-01-15T18:00']],
+  ['Next week:\nswimming on Friday\nbuy card', ['2027-01-15T09:00', undefined]],
+  [
+    'Week beginning 18 January\nMonday: kit\nFriday: assembly 9am',
+    ['2027-01-18T09:00', '2027-01-22T09:00'],
+  ],
+  ['w/c Mon 18th Jan\n- test on Thursday\n- trip 2 Feb', ['2027-01-21T09:00', '2027-02-02T09:00']],
+  ['February half term\n- 19th cinema 2pm\n- Leo’s 5th birthday', ['2027-02-19T14:00', undefined]],
 ])('the heading of %j gives its rows their day', (text, times) => {
   const draft = pasted(text)
   const ids = draft.rows.map(({ id }) => id)

@@ -146,3 +146,23 @@ test.each([
 ])('%j splits into %j', (text, parts) => {
   expect(partsOf(text)).toEqual(parts)
 })
+
+test('a letter with dates and a kit list stays one thought, and splits at its dates', () => {
+  const letter =
+    'Subject: Museum trip\n\nDear families,\n\nOn Thursday 21 January we are going to the museum. Please pay £12.50 by Monday 18th.\n\nChildren will need:\n- a packed lunch\n- a coat\n- a water bottle\n\nThank you,\nMr Okafor'
+  expect(pasted(letter)).toMatchObject({ title: 'Museum trip', note: letter, rows: null })
+  expect(partsOf(letter)).toEqual([
+    'On Thursday 21 January we are going to the museum',
+    'Please pay £12.50 by Monday 18th',
+  ])
+})
+
+test('a message that opens with its week has its weekdays in that week', () => {
+  const text = 'Next week is busy! Swimming is on Tuesday and the disco is on Friday at 6pm.'
+  const { rows } = splitDraft(pasted(text), reader)
+  const ids = rows.map(({ id }) => id)
+  expect(withOfferedReminders(rows, ids, reader)).toMatchObject([
+    { text: 'Swimming is on Tuesday', remindAt: '2027-01-12T09:00:00.000Z' },
+    { text: 'The disco is on Friday at 6pm', remindAt: '2027-01-15T18:00:00.000Z' },
+  ])
+})

@@ -2,7 +2,7 @@ import type { Board, Thought } from '../model/records'
 import type { NewId } from '../ports/context'
 import { toRows, type Draft, type ReviewRow } from './draft'
 import { findOpenTwin } from './openTwin'
-import { namesDay } from './text/dateWords'
+import { datedBy } from './text/dateWords'
 import { linesOf, readLines } from './text/lines'
 import { itemsOf, type ListItem } from './text/listItems'
 import { offerTimes } from './times/offeredTime'
@@ -42,7 +42,7 @@ export function readPastedRows(text: string, reader: Reader): ReviewRow[] {
 
 /** The words in which to look for a row's time. */
 export function rowTimeWords({ text, day }: ReviewRow): string {
-  return day && !namesDay(text) ? `${day} ${text}` : text
+  return (day && datedBy(day, text)) || text
 }
 
 /** The time that one tap would set for a text, if it names one in full. */

@@ -7,7 +7,7 @@ import type { Repository } from '../ports/repository'
 import { setReminder } from '../reminders/reminder'
 import { composeText, noteExcess, type Draft, type ReviewRow } from './draft'
 import { rowsToSave } from './review'
-import { namesDay } from './text/dateWords'
+import { datedBy } from './text/dateWords'
 import { joinLines } from './text/plainText'
 
 export interface SavedDraft {
@@ -27,8 +27,9 @@ function textOfRow(
     link: row.link,
   })
   const secondLink = link && shared && link !== shared ? shared : ''
-  const day = namesDay(row.text) ? '' : (row.day ?? '')
-  return { title, note: joinLines(note, day, listNote, message, secondLink), link: link ?? shared }
+  // First in the note, where the thought's time is read from it later.
+  const day = row.day && datedBy(row.day, row.text) ? row.day : ''
+  return { title, note: joinLines(day, note, listNote, message, secondLink), link: link ?? shared }
 }
 
 function entriesOf(draft: Draft): Entry[] {

@@ -38,3 +38,16 @@ test('on its own page, a part’s time comes before the others in its note', () 
     '2027-01-15',
   ])
 })
+
+test.each([
+  ['dentist 4pm', 'Friday', '2027-01-08T16:00'],
+  ['pick up Sam 3.15', 'Tomorrow', '2027-01-07T15:15'],
+  ['Fri - own clothes', 'Next week', '2027-01-15T09:00'],
+  ['19th cinema 2pm', 'February half term', '2027-02-19T14:00'],
+  ['Dentist 4pm', 'Bring the card\nIt is on Friday', '2027-01-08T16:00'],
+  ['Dentist 4pm', 'Bring the card', '2027-01-06T16:00'],
+])('%j with the note %j is offered one time, in its row and on its page', (title, note, time) => {
+  const thought = written(title, note)
+  const onPage = offerTimes(timedWords(thought), after(0)).map(({ fireAt }) => fireAt)
+  expect([rowTimes(thought, 0), onPage]).toEqual(Array(2).fill([`${time}:00.000Z`]))
+})

@@ -12,18 +12,45 @@ const WHEN = new RegExp(
   `\\b(?:${DAY}|${MONTH}|\\d+(?:[ap]m?)?|[ap]\\.?m|noon|midday|morning|afternoon|evening|week|sharp)\\b`,
   'gi'
 )
-const BETWEEN = /\b(?:on|at|by|from|to|until|till|the|of|this|next|and|or|in|between|starting)\b/gi
+const BETWEEN =
+  /\b(?:on|at|by|from|to|until|till|the|of|this|next|and|or|in|between|starting|beginning|commencing|w\/c)\b/gi
 
 export function namesDay(text: string): boolean {
   return NAMES_DAY.test(text)
 }
 
-const HOUR = /\d ?[ap]\.?m\b|\d:\d\d|\bat \d/i
+const HOUR = /\d ?[ap]\.?m\b|\d:\d\d|\d\.\d\d$|\bat \d/i
+const WEEK =
+  /\b(?:next week(?!['’])|week after next|(?:w\/c|week (?:beginning|commencing|starting|of)) [^.:!]*\d[^.:!]*)\b/i
+const A_MONTH = new RegExp(`\\b(?:${MONTH})\\b`, 'i')
+const A_WEEKDAY = new RegExp(`\\b${WEEKDAY}\\b`, 'i')
+const A_DATE = /\d(?:st|nd|rd|th)\b|\d\/\d|\b(?:this|next|week)\b/i
+const LEADING_DATE = new RegExp(`(?:^|\\bon the |\\b${WEEKDAY} )\\d\\d?(?:st|nd|rd|th)\\b`, 'i')
 
-/** "Monday" dates every row under it, and "Jobs for Monday" those that give an hour. */
-export function lendsDay(heading: string, row: string): boolean {
-  if (!namesDay(heading) || namesDay(row)) return false
-  return HOUR.test(row) ? !HOUR.test(heading) : isOnlyWhen(heading)
+/** The "Next week" that a message opens with, which its weekdays are then in. */
+export function openingWeek(text: string): string | undefined {
+  const week = WEEK.exec(text)
+  return week?.index === 0 ? week[0] : undefined
+}
+
+/**
+ * A row's words with what its heading adds to their date, or null if it adds nothing. "Monday" dates
+ * every row under it, and "Jobs for Monday" those that give an hour. "Next week" says which Friday
+ * is meant, and "February" which 19th.
+ */
+export function datedBy(heading: string, row: string): string | null {
+  const [week] = WEEK.exec(heading) ?? []
+  if (week)
+    return A_WEEKDAY.test(row) && !A_DATE.test(row) && !A_MONTH.test(row) ? `${week} ${row}` : null
+  if (!namesDay(row) && namesDay(heading)) {
+    return (HOUR.test(row) ? !HOUR.test(heading) : isOnlyWhen(heading)) ? `${heading} ${row}` : null
+  }
+  const [month] = A_MONTH.exec(heading) ?? []
+  // "May" is as often a name or a verb.
+  const isMonth = month && (!/^may$/i.test(month) || isOnlyWhen(heading))
+  return isMonth && LEADING_DATE.test(row) && !A_MONTH.test(row)
+    ? row.replace(LEADING_DATE, `$& ${month}`)
+    : null
 }
 
 /** "Friday 15 January, 2-4pm": it says when, and not what. */

@@ -1,6 +1,6 @@
 import { DAY } from '../../model/time'
 import { findTimes, offerTimes } from '../times/offeredTime'
-import { isOnlyWhen, namesDay } from './dateWords'
+import { datedBy, isOnlyWhen, namesDay, openingWeek } from './dateWords'
 import { firstLink } from './links'
 import type { ListItem } from './listItems'
 import { asOpening, asTitle } from './sentences'
@@ -21,12 +21,12 @@ interface Piece {
   names: 'day' | 'hour' | null
 }
 
-function pieceOf(text: string, clock: Clock): Piece {
+export function whatIsNamed(text: string, clock: Clock): Piece['names'] {
   const [offer] = offerTimes(text, clock)
-  if (!offer) return { text, names: null }
+  if (!offer) return null
   // An hour alone means today or tomorrow, in whatever language.
   const hasDay = namesDay(text) || Date.parse(offer.fireAt) > clock.now + DAY
-  return { text, names: hasDay ? 'day' : 'hour' }
+  return hasDay ? 'day' : 'hour'
 }
 
 /** Never cut between the words of one time, as in "Thursday, January 28". */
@@ -55,7 +55,10 @@ function startsPart(
 
 /** A sentence, cut wherever a clause brings its own subject and its own time. */
 function partsOfSentence(sentence: string, clock: Clock): Piece[] {
-  const clauses = clausesOf(sentence, clock).map(text => pieceOf(text, clock))
+  const clauses = clausesOf(sentence, clock).map(text => ({
+    text,
+    names: whatIsNamed(text, clock),
+  }))
   const unit = clauses.some(({ names }) => names === 'day') ? 'day' : 'hour'
   const parts: Piece[] = []
   clauses.forEach((clause, place) => {
@@ -69,6 +72,14 @@ function partsOfSentence(sentence: string, clock: Clock): Piece[] {
     }
   })
   return parts
+}
+
+/** In "Next week is busy! Swimming is on Tuesday", the week only says which Tuesday. */
+function inOpeningWeek(parts: ListItem[], opening = ''): ListItem[] {
+  const day = openingWeek(opening)
+  if (!day) return parts
+  const dated = parts.map(part => (datedBy(day, part.text) ? { ...part, day } : part))
+  return dated.some(part => part.day) && !namesDay(dated[0]!.text) ? dated.slice(1) : dated
 }
 
 /** The parts of a message that each name a time. What lies between them stays in the message. */
@@ -91,5 +102,5 @@ export function datedParts(sentences: readonly string[], clock: Clock): ListItem
       open.link ??= firstLink(text)?.href
     }
   })
-  return parts
+  return inOpeningWeek(parts, sentences[0])
 }

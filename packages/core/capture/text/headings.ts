@@ -8,7 +8,7 @@ const TITLE =
   /\b(?:(?:check)?list|to[ -]?dos?|ingredients|groceries|jobs|chores|errands|einkaufsliste)\b|^(?:shopping|packing|(?:weekly|big|food) shop|(?:things )?to (?:buy|get|pack|bring))\b(?! bags?| tape)/i
 const SECTION =
   /^(?:dairy|produce|fridge|freezer|frozen|bakery|pantry|cupboard|household|toiletries|clothes|other|misc|fruit (?:&|and) veg|tesco|asda|aldi|lidl|sainsbury['’]?s|morrisons|waitrose|costco|walmart|target|ikea|chemist|pharmacy)$/i
-const LONGEST_HEADING = 6
+export const LONGEST_HEADING = 6
 
 /** Finds the Board that a heading such as "School", "SCHOOL:" or "For school" names. */
 export function boardFinder(boards: Iterable<Board>): (heading: string) => string | undefined {

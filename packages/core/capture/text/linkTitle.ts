@@ -1,7 +1,9 @@
+import { domainOf } from '../../model/link'
 import type { ThoughtText } from '../../model/records'
 import { capitalized } from './plainText'
 
 const ORIGIN = /^(?:https?:\/\/)?(?:[^/?#]*@)?(?:www\.)?/i
+const LEADS_TO_LINK = / (?:at|via|from|visit)$/
 const FILE_ENDING = /\.(?:s?html?|php|aspx?|jsp|pdf|docx?)$/i
 // Long numbers, and runs that mix letters with digits, are a site's own references.
 const REFERENCE = /^(?:\d{5,}|(?=.*\d)(?=.*\p{L}).{6,}|\p{L}*(?:\p{Ll}\p{Lu}+){3}\p{L}*)$/u
@@ -25,6 +27,8 @@ function wordsOf(segment: string): string[] {
 
 /** What to show as a thought's title: a bare address reads as the words of its path. */
 export function shownTitle({ title, link }: Pick<ThoughtText, 'title' | 'link'>): string {
+  // "Book at" is what is left of a sentence whose link was lifted out.
+  if (link !== null && LEADS_TO_LINK.test(title.slice(-6))) return `${title} ${domainOf(link)}`
   if (link === null || !/^(?:https?:\/\/|www\.)\S+$/i.test(title)) return title
   const address = link.replace(ORIGIN, '')
   if (!address.startsWith(title.replace(ORIGIN, ''))) return title

@@ -18,6 +18,13 @@ test.each([
   expect(shownTitle({ title: link, link })).toBe(shown)
 })
 
+test('a title that led up to its link is shown with the link’s domain', () => {
+  const link = 'https://www.example.com/book'
+  expect(shownTitle({ title: 'Parents’ evening, book at', link })).toBe(
+    'Parents’ evening, book at example.com'
+  )
+})
+
 test('a title in words, or another address, is shown as it is', () => {
   const link = 'https://example.com/lentil-soup'
   expect(shownTitle({ title: 'Soup', link })).toBe('Soup')

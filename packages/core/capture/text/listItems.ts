@@ -1,5 +1,5 @@
 import type { Board } from '../../model/records'
-import { lendsDay } from './dateWords'
+import { datedBy } from './dateWords'
 import { boardFinder, findHeadings } from './headings'
 import { readLines, type Line } from './lines'
 import { firstLink, withoutLink } from './links'
@@ -30,7 +30,7 @@ export function itemsOf(
   const boardNamed = boardFinder(boards)
   const headings = findHeadings(lines, boardNamed)
   let above: { depth: number; text: string; boardId?: string }[] = [
-    { depth: -2, text: '', boardId: title && boardNamed(title) },
+    { depth: -2, text: title, boardId: title && boardNamed(title) },
   ]
 
   return lines.map(({ text, mark, indent }, place): ListItem => {
@@ -41,7 +41,7 @@ export function itemsOf(
     // A plain heading holds all lines up to the next; a bulleted one only those indented under it.
     above = above.filter(each => each.depth < depth || (!isHeading && Number.isInteger(each.depth)))
     const boardId = (isHeading && boardNamed(text)) || above.at(-1)?.boardId
-    const day = !isHeading && above.find(each => lendsDay(each.text, text))?.text
+    const day = !isHeading && above.find(each => datedBy(each.text, text))?.text
     if (isHeading) above.push({ depth, text: text.replace(/[:：]$/, ''), boardId })
     const kind = isHeading ? 'heading' : mark === 'done' ? 'done' : undefined
     return {

@@ -1,5 +1,5 @@
 import { isCourtesy, type Letter } from './courtesies'
-import { isOnlyWhen } from './dateWords'
+import { isOnlyWhen, namesDay, openingWeek } from './dateWords'
 import type { Line } from './lines'
 import { firstLink, wholeLink } from './links'
 import { countWords } from './plainText'
@@ -40,6 +40,9 @@ export function isParticular(text: string): boolean {
   return ADDRESS.test(text) || PARTICULAR.test(text) || isOnlyWhen(text) || !!wholeLink(text)
 }
 
+/** "Friday" or "Next week" on its own heads a list. */
+const headsDays = (text: string): boolean => /^\p{L}+$|:$/u.test(text) || !!openingWeek(text)
+
 const total = (lines: readonly Line[]): number =>
   lines.reduce((sum, { text }) => sum + countWords(text), 0)
 /** Bullets with this many times their words around them are a detail of the message. */
@@ -51,12 +54,14 @@ export function isList({ body, isAddressed }: Letter): boolean {
   const plain = body.filter(({ mark, text }) => !mark && !isCourtesy(text))
   const sentences = plain.filter(isSentence)
   if (marked.length >= 2) {
+    // A letter about a trip is not its kit list: the days to remember are in its sentences.
+    const days = sentences.flatMap(({ text }) => sentencesOf(text)).filter(namesDay)
+    if (isAddressed && days.length >= 2 && !marked.some(({ text }) => namesDay(text))) return false
     return sentences.length <= marked.length || total(sentences) < MOSTLY_PROSE * total(marked)
   }
 
   const lines = [...marked, ...plain]
-  // A time on its own heads a list of several days.
-  const particulars = plain.filter(({ text }) => isParticular(text) && !/^\p{L}+:?$/u.test(text))
+  const particulars = plain.filter(({ text }) => isParticular(text) && !headsDays(text))
   const links = lines.filter(({ text }) => firstLink(text))
   if (particulars.length * 3 >= lines.length || links.length * 2 >= lines.length) return false
   const items = lines.length - sentences.length - particulars.length

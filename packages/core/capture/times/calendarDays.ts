@@ -40,6 +40,7 @@ function byDate(when: When, today: Dayjs): Dayjs[] {
   // "The 30th" is never moved past a month without one.
   if (!nearest || (when.month === undefined && !when.ahead && nearest.diff(today, 'day') > 31))
     return []
+  if (when.startsWeek && when.weekday !== undefined) return [onOrAfter(nearest, when.weekday)]
   if (when.weekday === undefined || nearest.day() === when.weekday) {
     const isSpent = when.month === undefined && nearest.isSame(today) && when.repeats
     return ahead.slice(0, isSpent ? 2 : 1)

@@ -1,5 +1,6 @@
 import { readerOf, type Match } from './pattern'
 import {
+  around,
   cueBefore,
   endsPhrase,
   isClockMark,
@@ -82,7 +83,10 @@ function dayOfMonth(match: Match): Said | false {
   }
   const isPlaced = isCued(match) && tokens[to]?.word !== 'of'
   const leadsClock = tokens[to]?.kind === 'figures' || isClockMark(tokens[to + 1])
-  return weakUnless(isPlaced || isComplete(match) || leadsClock, when)
+  // "19th cinema 2pm" is a diary's line, and "2nd dose 4pm" is not.
+  const opensLine = (from === 0 || tokens[from - 1]!.word === '\n') && day.value > 3
+  const isEntry = opensLine && around(tokens, from, to)[1].some(isClockMark)
+  return weakUnless(isPlaced || isComplete(match) || leadsClock || isEntry, when)
 }
 
 function numericDate(match: Match): Said | false {

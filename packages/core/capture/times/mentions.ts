@@ -39,6 +39,18 @@ function joinNeighbours(tokens: Token[], phrases: Phrase[]): Mention[] {
   return mentions
 }
 
+/** "Week beginning Monday 18 January" leaves the weekday open for what follows. */
+function markWeeks(tokens: Token[], mentions: Mention[]): Mention[] {
+  for (const { when, from } of mentions) {
+    const cue = cueBefore(tokens, from)
+    // The vocabulary spells every such lead-in as "on".
+    if (when.date === undefined || cue?.word !== 'on' || !cue.text.startsWith('w')) continue
+    when.startsWeek = true
+    if (tokens[from]!.kind === 'weekday') delete when.weekday
+  }
+  return mentions
+}
+
 const isMoved = (tokens: Token[], { from, to }: Phrase): boolean =>
   around(tokens, from, to).flat().some(isMove)
 
@@ -104,8 +116,7 @@ function joinHalves(tokens: Token[], mentions: Mention[]): Mention[] {
     const first = mentions[index - 1]
     if (!first || tokens.slice(first.to, mention.from).some(isSentenceEnd)) return true
     const completes = (period: When, day: When): boolean =>
-      (period.isPeriod &&
-        period.ahead?.unit === 'week' &&
+      ((period.startsWeek || (period.isPeriod && period.ahead?.unit === 'week')) &&
         day.weekday !== undefined &&
         !day.date) ||
       (period.date === undefined &&
@@ -129,7 +140,8 @@ function standing(tokens: Token[], mention: Mention): number {
 export function findMentions(tokens: Token[]): Mention[] {
   const phrases = findPhrases(tokens)
   if (phrases.length === 0) return []
-  const joined = joinHalves(tokens, joinRanges(tokens, joinNeighbours(tokens, phrases)))
+  const whole = markWeeks(tokens, joinNeighbours(tokens, phrases))
+  const joined = joinHalves(tokens, joinRanges(tokens, whole))
   const read = new Set(phrases.flatMap(({ from, to }) => [from, to - 1]))
   const planned = joined.filter(mention => !isRuledOut(tokens, mention))
   for (const mention of planned) {

@@ -21,6 +21,8 @@ export interface When {
   ahead?: Span
   /** `ahead` names a whole week or month, as "next week" does, and not one day of it. */
   isPeriod?: boolean
+  /** The date starts a week, as in "w/c 18 January", and a weekday is one of that week's. */
+  startsWeek?: boolean
   weekday?: number
   /** "Next Friday" leans to the week after this one, and "the coming Friday" to the first. */
   which?: 'this' | 'next' | 'coming'
