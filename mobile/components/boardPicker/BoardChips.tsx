@@ -1,4 +1,4 @@
-import { gutter, space } from '@/constants/scales'
+import { gutter, size, space } from '@/constants/scales'
 import { t } from '@/lib/i18n'
 import { offeredStarters, saveBoard, STARTER_NAMES } from '@/stores/boardCommands'
 import { useRecords } from '@/stores/records'
@@ -7,7 +7,13 @@ import { boardNamed, freshColor } from '@thoughts/core/organize/boards'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Plus from 'lucide-react-native/icons/plus'
 import { useRef, useState, type ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native'
 import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
 import { Icon } from '../ui/Icon'
@@ -64,22 +70,28 @@ export function BoardChips({
   onProblem,
 }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null)
+  const { width } = useWindowDimensions()
   const chooses = value !== undefined
   const pick = (choice: BoardChoice): void => {
     const id = boardIdFor(choice, onProblem)
     if (id) onPick(id)
   }
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // One that is in view from the start leaves the line where it is.
+    const isInView = layout.x + layout.width < Math.min(width, size.column) - INBOX_ROOM
+    scroller.current?.scrollTo({ x: isInView ? 0 : layout.x - PEEK, animated: false })
+  }
+  const inbox = !withoutInbox && (
+    <Chip
+      text={t('common.inbox')}
+      label={t('boards.fileIn', { board: t('common.inbox') })}
+      leading={<Icon glyph={Inbox} size="small" tone={value === null ? 'accent' : 'soft'} />}
+      on={chooses ? value === null : undefined}
+      onPress={() => onPick(null)}
+    />
+  )
   const chips = (
     <>
-      {!withoutInbox && (
-        <Chip
-          text={t('common.inbox')}
-          label={t('boards.fileIn', { board: t('common.inbox') })}
-          leading={<Icon glyph={Inbox} size="small" tone={value === null ? 'accent' : 'soft'} />}
-          on={chooses ? value === null : undefined}
-          onPress={() => onPick(null)}
-        />
-      )}
       {choices.map((choice, place) => {
         const board = typeof choice === 'string' ? undefined : choice
         const name = typeof choice === 'string' ? choice : choice.name
@@ -97,15 +109,7 @@ export function BoardChips({
             outlined={isSuggested}
             large={large}
             onPress={() => pick(choice)}
-            onLayout={
-              line && (on || (isSuggested && !value))
-                ? ({ nativeEvent }) =>
-                    scroller.current?.scrollTo({
-                      x: nativeEvent.layout.x - LEAD_IN,
-                      animated: false,
-                    })
-                : undefined
-            }
+            onLayout={line && (on || (isSuggested && !value)) ? reveal : undefined}
           />
         )
       })}
@@ -118,27 +122,39 @@ export function BoardChips({
       />
     </>
   )
-  if (!line) return <View style={[styles.wrap, large && styles.airy]}>{chips}</View>
+  if (!line) {
+    return (
+      <View style={[styles.wrap, large && styles.airy]}>
+        {inbox}
+        {chips}
+      </View>
+    )
+  }
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.line}
-    >
-      {chips}
-    </ScrollView>
+    // The Inbox stays put, or a suggestion scrolled into view would pass for the choice.
+    <View style={styles.line}>
+      {inbox}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scrolled}
+      >
+        {chips}
+      </ScrollView>
+    </View>
   )
 }
 
-// The chosen or suggested chip is scrolled into view with its neighbours to the left still showing.
-const LEAD_IN = 220
+/** How much of the chip before it shows beside one that was scrolled into view. */
+const PEEK = 2 * space.huge
+/** The pinned chip with its margins, at the usual text size. */
+const INBOX_ROOM = 120
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   airy: { rowGap: space.xs },
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  line: { gap: space.sm, paddingHorizontal: gutter },
+  line: { flexDirection: 'row', gap: space.sm, paddingLeft: gutter, paddingVertical: space.sm },
+  scrolled: { gap: space.sm, paddingRight: gutter },
 })

@@ -53,6 +53,7 @@ export function CaptureSheet({ draftKey, openedIn, startListening }: Props): Rea
 
 function headingOf({ rows, isProse, source }: Draft) {
   if (rows) return isProse ? 'capture.partsTitle' : 'capture.reviewTitle'
+  if (source === 'scan') return 'thought.source.scan'
   return source === 'shared' ? 'capture.shared' : 'capture.open'
 }
 

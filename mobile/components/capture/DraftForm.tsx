@@ -11,6 +11,7 @@ import type { FieldHandle } from '../ui/Field'
 import { FieldScroll } from '../ui/keyboard'
 import { CloseSheetButton } from '../ui/Sheet'
 import { openSheet, SheetContext, useCloseSheet } from '../ui/sheetStack'
+import { usePalette } from '../ui/theme'
 import { DraftBoards } from './DraftBoards'
 import { DraftField } from './DraftField'
 import { DraftHints, DraftLimits, EditorMessages, WaitingDrafts } from './DraftMessages'
@@ -35,6 +36,9 @@ export function DraftForm({ draft, editor, isOwn, message, onSave, onListen }: P
   const title = useRef<FieldHandle>(null)
   const text = composeText(draft)
   const isEmpty = isBlank(draft)
+  const palette = usePalette()
+  // The message that the title was taken from stands back, since it repeats it.
+  const isMessage = draft.title.includes(' ') && draft.note.includes(draft.title.slice(1))
   // The letter is painted first, and whatever is read out of the text follows.
   const settled = useDeferredValue(draft)
   const settledText = composeText(settled)
@@ -84,6 +88,7 @@ export function DraftForm({ draft, editor, isOwn, message, onSave, onListen }: P
           placeholder={t('capture.notePlaceholder')}
           value={draft.note}
           onChangeText={typeNote}
+          style={isMessage && { color: palette.soft }}
         />
       </FieldScroll>
       <View style={styles.fields}>

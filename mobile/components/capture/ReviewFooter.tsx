@@ -3,6 +3,7 @@ import type { DraftEditor } from '@/hooks/useDraftEditor'
 import type { Finding } from '@/hooks/useRowFindings'
 import { t } from '@/lib/i18n'
 import { currentReader } from '@/stores/captureCommands'
+import { useSuggestedBoardId } from '@/stores/suggestions'
 import type { Draft } from '@thoughts/core/capture/draft'
 import { rowsToSave, withOfferedReminders } from '@thoughts/core/capture/review'
 import Bell from 'lucide-react-native/icons/bell'
@@ -46,6 +47,9 @@ export function ReviewFooter({
     const time = findings.get(row.id)?.time
     return time && !time.needsTime && !row.remindAt ? row.id : []
   })
+  const suggested = useSuggestedBoardId(
+    draft.message ? { title: draft.title, note: draft.message, link: null } : null
+  )
   const setReminders = (): void =>
     update(current => ({
       ...current,
@@ -78,7 +82,7 @@ export function ReviewFooter({
         <EditorMessages editor={editor} />
         {message}
       </View>
-      <DraftBoards boardId={draft.boardId} update={update} report={report} />
+      <DraftBoards boardId={draft.boardId} suggested={suggested} update={update} report={report} />
       <View style={styles.footer}>
         {children}
         <Button

@@ -36,6 +36,7 @@ export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
       )}
       {otherTimes.map(fireAt => (
         <OfferedTime
+          small
           key={fireAt}
           offer={{ fireAt }}
           onPick={remindAt => onDraft({ ...draft, remindAt })}
@@ -43,6 +44,7 @@ export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
       ))}
       {canSplit && (
         <Chip
+          small
           outlined
           text={split}
           label={split}
@@ -52,6 +54,7 @@ export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
       )}
       {isReworded && (
         <Chip
+          small
           text={t('voice.exactWords')}
           label={t('voice.exactWords')}
           leading={<Icon glyph={Undo2} size="small" />}
