@@ -11,6 +11,7 @@ export interface Mention extends Phrase {
 }
 
 const isListMark = oneOf('and or & , /')
+const sharesHour = oneOf('and or & /')
 const leadsToEnd = oneOf('the on at about and or')
 const isMove = oneOf(`
   move moved moves moving change changed reschedule rescheduled switch switched swap swapped
@@ -67,7 +68,7 @@ function joinRanges(tokens: Token[], mentions: Mention[]): Mention[] {
     const [a, b] = [first.when, mention.when]
     if (!namesDay(a) || !namesDay(b)) return !isRange || namesDay(b)
     if (a.date !== undefined && b.date !== undefined && a.date < b.date) a.month ??= b.month
-    if (mark.word !== ',') a.clock ??= b.clock
+    if (b.clock && mark.word !== ',') a.clock ??= b.clock
     a.repeats ??= b.repeats
     if (b.weekday !== undefined && b.date === undefined) b.repeats ??= a.repeats
     return (
@@ -106,6 +107,10 @@ function joinLooseTimes(tokens: Token[], mentions: Mention[]): Mention[] {
     }
     day.when = { ...loose.when, ...day.when }
     day.parts.push(...loose.parts)
+    // "Saturday or Sunday? Around 2"
+    const other = dated[dated.indexOf(day) - 1]
+    if (other?.to === day.from - 1 && sharesHour(tokens[other.to]))
+      other.when = { ...loose.when, ...other.when }
     return []
   })
 }
