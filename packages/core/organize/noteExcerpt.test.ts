@@ -11,6 +11,7 @@ test.each([
   ['Trip money is due Friday', CLASS, ''],
   ['Photos are on 20 January', CLASS, ''],
   ['Bring PE kit tomorrow', CHAT, 'and £2 for the raffle'],
+  ['Newsletter', 'Dear Parents\nThe coach leaves early.', 'The coach leaves early.'],
   ['Trip on Friday', 'Dear parents,\n\nThe coach leaves early.', 'The coach leaves early.'],
 ])('the excerpt of a message says what %j doesn’t', (title, note, excerpt) => {
   expect(noteExcerpt({ title, note })).toBe(excerpt)

@@ -4,7 +4,7 @@ import { readChecklist } from './checklist'
 
 type Text = Pick<ThoughtText, 'title' | 'note'>
 
-const GREETING = /^(?:dear|hi|hello)\b[^\n,!]{0,30}(?:,\n|!\s)\s*/i
+const GREETING = /^(?:dear [^\n,!]{0,30},?\n|(?:hi|hello)\b[^\n,!]{0,30}(?:,\n|!\s))\s*/i
 const SENTENCE_END = /[.!?]\s|\n|$/
 /** Fewer words than this are in a note by chance, or are only a message's sign-off. */
 const FEW_WORDS = 3

@@ -104,6 +104,8 @@ describe('Keep as one comes first', () => {
   test('for a letter, under its subject', () => {
     const body = ['The class will visit the museum on Friday and will need a', 'packed lunch.']
     const letter = scan(column(0, ['Dear parents,', 'Re: Museum trip', ...body, 'Thank you']))
+    const ticked = letter.rows.filter(row => row.checked)
+    expect(ticked.map(row => row.text)).toEqual([body.join(' ')])
     expect(scanAsOne(letter)).toMatchObject({
       title: 'Re: Museum trip',
       note: `Dear parents\n${body.join(' ')}\nThank you`,

@@ -1,6 +1,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 import type { ReviewRow } from '../draft'
 import { readRows, type Reader } from '../reader'
+import { openLetter } from '../text/courtesies'
+import { readLines } from '../text/lines'
 import { readListItem } from '../text/listItems'
 import { oneLine } from '../text/plainText'
 import type { Lexicon } from './lexicon'
@@ -43,9 +45,21 @@ export function scannedItems(
   const lines = withTypedMarks(scans.map(scan => scan.map(({ text }) => text).join(' ')))
     .map((text, index) => ({ text, scan: scans[index]! }))
     .filter(({ text }) => countGraphemes(readListItem(text)?.text ?? '') >= MIN_CHARACTERS)
-  const rows = readRows(lines.slice(0, MAX_ROWS), reader).map(asShown)
+  const read = readRows(lines.slice(0, MAX_ROWS), reader).map(asShown)
+  const rows = title.length > 0 ? withoutCourtesies(read) : read
   const leftOut = Math.max(0, lines.length - MAX_ROWS)
   return { page: { photo, rowIds: rows.map(({ id }) => id), leftOut }, rows }
+}
+
+/** A letter's title, greeting and sign-off are no tasks, and start unticked. */
+function withoutCourtesies(rows: ReviewRow[]): ReviewRow[] {
+  const { body, isAddressed } = openLetter(readLines(rows.map(({ text }) => text)))
+  const said = new Set(body.map(({ index }) => index))
+  return rows.map((row, place) =>
+    isAddressed && (!said.has(place) || row.scan?.[0]?.isTitle)
+      ? { ...row, checked: false, kind: 'heading' }
+      : row
+  )
 }
 
 /** The reader has taken off marks and links, and that must not look like the user's correction. */
