@@ -78,6 +78,15 @@ test('the other starters stay on offer, and a name that is taken picks that Boar
   expect(await app.stored('board')).toHaveLength(1)
 })
 
+test('the user’s own Boards come before unused starters', async ({ app }) => {
+  await app.open('/sort', { boards: ['School', 'Shopping'], thoughts: ['First', 'Second'] })
+  const order = ['School', 'Shopping', 'Home', 'Plans', 'Personal']
+  await expect(app.button(/^File in/)).toHaveText(order)
+  await app.tap(/^File in Plans/)
+  await expect(app.field('Title')).toHaveValue('Second')
+  await expect(app.button(/^File in/)).toHaveText(order)
+})
+
 test('a Board can’t be renamed to another’s name', async ({ app }) => {
   await app.open('/boards', { boards: ['Home', 'Garden'] })
   for (const step of ['Garden, 0 thoughts', 'Board menu', 'Rename']) await app.tap(step)

@@ -135,9 +135,12 @@ test('merged thoughts are one list, which is ticked in place and is one card', a
 })
 
 test('leaving the list ends Select, and lets ticked rows go', async ({ app, page }) => {
-  await app.open('/inbox', { thoughts: ['Milk', 'Eggs'] })
+  await app.open('/', { thoughts: ['Milk', 'Eggs'] })
+  await app.tab('Inbox')
   await app.tap('Select')
-  await app.tab('Boards')
+  // The app's own step, as for a tapped reminder: the user's Back would only end Select.
+  await page.evaluate(() => history.back())
+  await expect(app.cards).toHaveCount(2)
   await app.tab('Inbox')
   await app.tap('Done: Milk')
   await app.tab('Boards')

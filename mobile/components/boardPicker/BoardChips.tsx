@@ -18,6 +18,7 @@ import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
 import { Icon } from '../ui/Icon'
 import { openSheet } from '../ui/sheetStack'
+import { themed } from '../ui/theme'
 import { BoardFormSheet } from './BoardFormSheet'
 
 /** A Board, or the name of a starter Board that a tap would create. */
@@ -26,13 +27,20 @@ export type BoardChoice = Board | string
 /** A starter keeps its place once it is created, so that no chip moves under the finger. */
 export function useBoardChoices(): BoardChoice[] {
   const boards = useRecords(state => state.boards)
-  const [starters] = useState(() => (offeredStarters(boards).length > 0 ? STARTER_NAMES : []))
-  return arrange([...boards.values()], starters)
+  const [names] = useState(() => namesInOrder(boards))
+  const all = [...boards.values()]
+  const first = names.flatMap(
+    name => boardNamed(all, name) ?? (STARTER_NAMES.includes(name) ? name : [])
+  )
+  return [...first, ...all.filter(board => !first.includes(board))]
 }
 
-function arrange(boards: Board[], starters: readonly string[]): BoardChoice[] {
-  const first = starters.map(name => boardNamed(boards, name) ?? name)
-  return [...first, ...boards.filter(board => !first.includes(board))]
+/** Boards of the user's own naming come before starters that were never used. */
+function namesInOrder(boards: ReadonlyMap<string, Board>): readonly string[] {
+  const unused = offeredStarters(boards)
+  if (unused.length === 0) return []
+  if (boards.size + unused.length === STARTER_NAMES.length) return STARTER_NAMES
+  return [...Array.from(boards.values(), ({ name }) => name), ...unused]
 }
 
 export function boardIdFor(
@@ -69,6 +77,7 @@ export function BoardChips({
   onPick,
   onProblem,
 }: Props): ReactNode {
+  const styles = useStyles()
   const scroller = useRef<ScrollView>(null)
   const { width } = useWindowDimensions()
   const chooses = value !== undefined
@@ -139,6 +148,7 @@ export function BoardChips({
         horizontal
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
         contentContainerStyle={styles.scrolled}
       >
         {chips}
@@ -152,9 +162,11 @@ const PEEK = 2 * space.huge
 /** The pinned chip with its margins, at the usual text size. */
 const INBOX_ROOM = 120
 
-const styles = StyleSheet.create({
+const useStyles = themed(palette => ({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   airy: { rowGap: space.xs },
   line: { flexDirection: 'row', gap: space.sm, paddingLeft: gutter, paddingVertical: space.sm },
-  scrolled: { gap: space.sm, paddingRight: gutter },
-})
+  // The edge that chips slide under.
+  scroller: { borderLeftWidth: StyleSheet.hairlineWidth, borderColor: palette.hairline },
+  scrolled: { gap: space.sm, paddingLeft: space.sm, paddingRight: gutter },
+}))
