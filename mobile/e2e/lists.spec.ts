@@ -1,5 +1,19 @@
 import { expect, test } from './support/app'
 
+test('Keep as one says that it keeps one reminder, and Split gives them all back', async ({
+  app,
+}) => {
+  await app.open()
+  await app.tap('Quick Capture')
+  await app.paste('Dentist Friday 3pm\nPiano Monday 4pm')
+  await app.tap('Set 2 reminders')
+  await app.tap('Keep as one')
+  await expect(app.text(/^A thought has one reminder/)).toBeVisible()
+  await app.tap('Split into 2')
+  await app.tap('Save 2 items')
+  expect(await app.stored('reminder')).toHaveLength(2)
+})
+
 test('a pasted 12-item list takes two taps, keeps its order, and Undo brings back its review', async ({
   app,
 }) => {

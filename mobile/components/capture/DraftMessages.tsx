@@ -62,6 +62,7 @@ export function DraftLimits({
 export function DraftHints({ draft, text: { title, link } }: Props): ReactNode {
   const place = link ? undefined : placeOfOpenTwin(title, draft.id)
   const shown = shownTitle({ title, link })
+  const reminders = draft.chosenFor?.filter(row => row.remindAt).length ?? 0
   return (
     <>
       {!link?.includes(shown) && shown !== title && (
@@ -69,6 +70,9 @@ export function DraftHints({ draft, text: { title, link } }: Props): ReactNode {
       )}
       {place && <Message text={t('capture.alreadyOpen', { place })} />}
       {link && <AlreadySaved link={link} draftId={draft.id} />}
+      {reminders > 1 && draft.remindAt && (
+        <Message kind="caution" text={t('capture.oneReminder', { count: reminders })} />
+      )}
       {draft.remindAt && <ReminderNotice onlyIfOff />}
     </>
   )

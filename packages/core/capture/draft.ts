@@ -49,6 +49,8 @@ export const draftSchema = v.object({
   message: v.optional(v.string()),
   // Where the rows are whole lines of the message: the rest of it, for Keep as one.
   aroundRows: v.optional(v.string()),
+  // Rows with a reminder or a Board of their own when they were kept as one, for Split to give back.
+  chosenFor: v.optional(v.array(v.pick(reviewRow, ['text', 'boardId', 'remindAt']))),
   spoken: v.optional(spokenSchema),
   pages: v.array(scannedPageSchema),
 })

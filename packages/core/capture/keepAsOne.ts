@@ -58,5 +58,14 @@ export function keepAsOne(draft: Draft): Draft {
   const boards = new Set(kept.map(row => (row.boardId === undefined ? draft.boardId : row.boardId)))
   const [boardId = draft.boardId] = boards.size === 1 ? boards : []
   const rowNotes = kept.flatMap(row => row.note ?? [])
-  return { ...rest, title, note: joinLines(note, ...rowNotes), remindAt, boardId, rows: null }
+  const chosen = kept
+    .map(row => ({
+      text: row.text,
+      remindAt: row.remindAt,
+      boardId: boards.size > 1 ? row.boardId : undefined,
+    }))
+    .filter(row => row.remindAt || row.boardId !== undefined)
+  const chosenFor = chosen.length > 0 ? chosen : undefined
+  const text = { title, note: joinLines(note, ...rowNotes) }
+  return { ...rest, ...text, remindAt, boardId, chosenFor, rows: null }
 }

@@ -5,6 +5,7 @@ import { keepAsOne } from './keepAsOne'
 import { readRows } from './reader'
 import { deleteRow, editRow, rowsToSave, toggleRow, withOfferedReminders } from './review'
 import { saveDraft } from './save'
+import { splitDraft } from './split'
 import { withTitleText } from './titleText'
 
 const device = testDevice()
@@ -23,6 +24,11 @@ test.each([
     ['A named bottle and a packed lunch', 'Old trainers'],
   ],
   ['1. Waterproofs and a\nspare jumper\n2. Torch', ['Waterproofs and a spare jumper', 'Torch']],
+  ['[Soup](https://example.com/s)\n**milk**', ['Soup', 'milk']],
+  [
+    'Term dates\nHalf term: 15-19 Feb\nTerm ends: 26 March',
+    ['(Term dates)', 'Half term: 15-19 Feb', 'Term ends: 26 March'],
+  ],
   ['milk,\neggs,\nbread', ['milk', 'eggs', 'bread']],
   ['o limes\no salt\nx cream', ['limes', 'salt', '(cream)']],
   ['a. limes\nb. salt', ['limes', 'salt']],
@@ -110,6 +116,22 @@ test.each([
   const rows = rowsToSave(withOfferedReminders(draft.rows, ids, reader))
   expect(rows.map(({ remindAt }) => remindAt?.slice(0, 16))).toEqual(times)
   expect(saveDraft(testDevice(), draft).thoughts[0].note).toBe(text.split(/:?\n/)[0])
+})
+
+test('Split after Keep as one gives each row its reminder and its Board back', () => {
+  const draft = pasted('milk\nbulb\ndefrost the chicken\nring Jo')
+  const choices = [
+    {},
+    { boardId: home },
+    { remindAt: '2027-01-06T17:00:00.000Z' },
+    { remindAt: '2027-01-07T08:00:00.000Z' },
+  ]
+  const rows = draft.rows.map((row, place) => ({ ...row, ...choices[place] }))
+  const again = splitDraft(keepAsOne({ ...draft, rows }), reader)
+  expect(again.remindAt).toBeNull()
+  expect(again.rows.slice(-4).map(({ boardId, remindAt }) => ({ boardId, remindAt }))).toEqual(
+    choices
+  )
 })
 
 test('scanned lines keep what they came with, and are never joined', () => {

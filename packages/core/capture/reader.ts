@@ -55,8 +55,13 @@ export function likeliestTime(
 }
 
 /** Puts a draft under review. A Board that all rows name becomes the list's own. */
-export function withRows(draft: Draft, items: readonly ListItem[], reader: Reader): Draft {
-  const rows = rowsOf(items, reader)
+export function withRows(
+  { chosenFor = [], ...draft }: Draft,
+  items: readonly ListItem[],
+  reader: Reader
+): Draft {
+  const earlier = new Map(chosenFor.map(row => [row.text, row]))
+  const rows = rowsOf(items, reader).map(row => ({ ...row, ...earlier.get(row.text) }))
   const [named, ...others] = new Set(
     rows.filter(row => row.kind !== 'heading').map(row => row.boardId)
   )
@@ -65,7 +70,10 @@ export function withRows(draft: Draft, items: readonly ListItem[], reader: Reade
   const { remindAt } = draft
   const reminded =
     remindAt &&
-    rows.find(row => row.checked && likeliestTime(rowTimeWords(row), reader) === remindAt)
+    (rows.find(row => row.remindAt === remindAt) ??
+      rows.find(
+        row => row.checked && !row.remindAt && likeliestTime(rowTimeWords(row), reader) === remindAt
+      ))
   if (reminded) reminded.remindAt = remindAt
   return {
     ...draft,

@@ -33,6 +33,7 @@ export const capture = {
   saveItems_one: 'Save {{count}} item',
   saveItems_other: 'Save {{count}} items',
   keepAsOne: 'Keep as one',
+  oneReminder: 'A thought has one reminder. Split it again to keep all {{count}}.',
   reviewTitle: 'Save as a list?',
   partsTitle: 'Save separately?',
   row: 'Item {{position}}',

@@ -5,7 +5,7 @@ import { comparable, countWords } from './plainText'
 
 const FILLER = /\b(?:for|the|my|our|list|stuff|things|bits|jobs|tasks|to[ -]?dos?)\b/gi
 const TITLE =
-  /\b(?:(?:check)?list|to[ -]?dos?|ingredients|groceries|jobs|chores|errands|einkaufsliste)\b|^(?:shopping|packing|(?:weekly|big|food) shop|(?:things )?to (?:buy|get|pack|bring))\b(?! bags?| tape)/i
+  /\b(?:(?:check)?list|to[ -]?dos?|ingredients|groceries|jobs|chores|errands|(?:term|diary|key|important) dates|einkaufsliste)\b|^(?:shopping|packing|(?:weekly|big|food) shop|(?:things )?to (?:buy|get|pack|bring))\b(?! bags?| tape)/i
 const SECTION =
   /^(?:dairy|produce|fridge|freezer|frozen|bakery|pantry|cupboard|household|toiletries|clothes|other|misc|fruit (?:&|and) veg|tesco|asda|aldi|lidl|sainsbury['’]?s|morrisons|waitrose|costco|walmart|target|ikea|chemist|pharmacy)$/i
 export const LONGEST_HEADING = 6

@@ -62,7 +62,8 @@ export function isList({ body, isAddressed }: Letter): boolean {
 
   const lines = [...marked, ...plain]
   const particulars = plain.filter(({ text }) => isParticular(text) && !headsDays(text))
-  const links = lines.filter(({ text }) => firstLink(text))
+  // Markdown's link is an item with words of its own.
+  const links = lines.filter(({ text }) => firstLink(text) && !text.includes(']('))
   if (particulars.length * 3 >= lines.length || links.length * 2 >= lines.length) return false
   const items = lines.length - sentences.length - particulars.length
   // "Your order has shipped!" is followed by its details, not by things to do.
