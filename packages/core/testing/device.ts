@@ -44,6 +44,7 @@ export function testDevice(seed = 1): TestDevice {
     },
     catalog: () => readCatalog(device.repository),
     restart() {
+      store.listeners.clear()
       device.repository = open()
     },
   }

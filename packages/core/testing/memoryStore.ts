@@ -1,17 +1,9 @@
 import { UserError } from '../model/userError'
-import {
-  addressOf,
-  MAIN,
-  splitAddress,
-  type DeviceStorage,
-  type Section,
-} from '../ports/keyValueStore'
+import { MAIN, splitAddress, type DeviceStorage, type Section } from '../ports/keyValueStore'
 
 export interface MemoryStore extends DeviceStorage {
   /** What a launch reads. */
   values: Map<string, string>
-  /** The other sections' values, by their name. */
-  sections: Map<string, Map<string, string>>
   /** Writes that still succeed; after them the store is full. */
   writesLeft: number
   /** Whether removing is a write too, as on a phone. It then fails without a word. */
@@ -19,8 +11,8 @@ export interface MemoryStore extends DeviceStorage {
   /** How many characters fit. As in a browser, a value may always get smaller. */
   capacity: number
   used(): number
-  /** Every value, by its address. */
-  dump(): Map<string, string>
+  /** Those of `onOutsideChange`, which keep their repository in memory. */
+  listeners: Set<(key: string | null) => void>
   /** Changes a value as another browser tab would. */
   writeFromOutside(address: string, value: string | undefined): void
 }
@@ -57,7 +49,7 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
   const store: MemoryStore = {
     ...section(MAIN),
     values,
-    sections,
+    listeners,
     section,
     reserveSize: 32 * 1024,
     keepsMarkers: true,
@@ -71,12 +63,6 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
       }
       return size
     },
-    dump: () =>
-      new Map(
-        [MAIN, ...sections.keys()].flatMap(name =>
-          [...valuesIn(name)].map(([key, value]) => [addressOf(name, key), value] as const)
-        )
-      ),
     onOutsideChange(listener) {
       listeners.add(listener)
       return () => listeners.delete(listener)
