@@ -21,8 +21,8 @@ interface Props extends FooterProps {
   rowExtra?: RowExtra
 }
 
-/** As many as show before the sheet has grown to hold the list. */
-const FIRST_PAINTED = 4
+/** A longer list shows its first rows before it is read for times and duplicates. */
+const SHORT_LIST = 5
 const NO_ROWS: ReviewRow[] = []
 const QUOTED_LENGTH = 30
 
@@ -37,7 +37,7 @@ export function ReviewList({ draft, editor, header, rowExtra, ...footer }: Props
   const [addedId, setAddedId] = useState<string | null>(null)
   const [currentId, setCurrentId] = useState<string | null>(null)
   const rows = draft.rows ?? NO_ROWS
-  const isWhole = useDeferredValue(true, rows.length <= FIRST_PAINTED + 1)
+  const isWhole = useDeferredValue(true, rows.length <= SHORT_LIST)
   const findings = useRowFindings(isWhole ? rows : NO_ROWS)
 
   const changeRows: ChangeRows = change => update(onRows(change))
@@ -65,7 +65,7 @@ export function ReviewList({ draft, editor, header, rowExtra, ...footer }: Props
       )}
       <VirtualList
         editable
-        items={isWhole ? rows : rows.slice(0, FIRST_PAINTED)}
+        items={rows}
         header={header}
         renderItem={(row, index) => (
           <ReviewRowView

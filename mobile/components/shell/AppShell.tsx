@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from '../ui/keyboard'
 import { noteTouch } from '../ui/tapRule'
 import { SchemeContext } from '../ui/theme'
+import { endLaunch } from '../ui/useFewNewRowsFirst'
 
 /** What every screen stands on, the error screen included. */
 export function AppShell({ children }: { children: ReactNode }): ReactNode {
@@ -16,6 +17,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactNode {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme
   const { page } = palettes[scheme]
   useEffect(hideSplash, [])
+  useEffect(endLaunch, [])
   return (
     <SchemeContext value={scheme}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page, card: page } }}>

@@ -1,11 +1,14 @@
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react'
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native'
 import { FieldScroll } from './keyboard'
+import { ListCell, RowLayoutContext } from './ListCell'
+import { createRowLayout, type ListItem } from './rowLayout'
 import { SwipeArea } from './SwipeArea'
+import { useFewNewRowsFirst } from './useFewNewRowsFirst'
 
 interface Props<T> {
   items: readonly T[]
-  /** Return a memoized row: an insertion calls this again for every row below it. */
+  /** An insertion calls this again for every row, and those whose props have changed are redrawn. */
   renderItem(item: T, index: number): ReactElement
   /** Its rows are text fields, and it is only as tall as they are. Otherwise they can be swiped. */
   editable?: boolean
@@ -17,7 +20,7 @@ interface Props<T> {
   paddingBottom?: number
 }
 
-const idOf = ({ id }: { id: string }): string => id
+const idOf = ({ id }: ListItem): string => id
 const scrollFields = (props: ScrollViewProps): ReactElement<ScrollViewProps> => (
   <FieldScroll {...props} />
 )
@@ -29,7 +32,7 @@ const ROWS_PER_BATCH = 3
 const BETWEEN_BATCHES = 16
 
 /** Each row has views of its own, in order, so no swipe or focus passes to another row. */
-export function VirtualList<T extends { id: string }>({
+export function VirtualList<T extends ListItem>({
   items,
   renderItem,
   editable,
@@ -40,6 +43,8 @@ export function VirtualList<T extends { id: string }>({
   paddingBottom,
 }: Props<T>): ReactNode {
   const list = useRef<FlatList<T>>(null)
+  const [layout] = useState(createRowLayout)
+  const shown = useFewNewRowsFirst(items)
   const shownKey = useRef(scrollResetKey)
   useLayoutEffect(() => {
     if (shownKey.current !== scrollResetKey)
@@ -49,9 +54,11 @@ export function VirtualList<T extends { id: string }>({
   const rows = (
     <FlatList
       ref={list}
-      data={items}
+      data={shown}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={idOf}
+      CellRendererComponent={ListCell}
+      getItemLayout={layout.placeOf}
       initialNumToRender={FIRST_ROWS}
       windowSize={SCREENS_MOUNTED}
       maxToRenderPerBatch={ROWS_PER_BATCH}
@@ -67,7 +74,11 @@ export function VirtualList<T extends { id: string }>({
       contentContainerStyle={{ paddingBottom }}
     />
   )
-  return editable ? rows : <SwipeArea style={styles.fill}>{rows}</SwipeArea>
+  return (
+    <RowLayoutContext value={layout}>
+      {editable ? rows : <SwipeArea style={styles.fill}>{rows}</SwipeArea>}
+    </RowLayoutContext>
+  )
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -22,7 +22,7 @@ export const focusAtEnd: typeof phone.focusAtEnd = input => {
 }
 
 // `autoFocus` would scroll the page. This runs within the tap, so no early keystroke is lost.
-export const focusOnMount: typeof phone.focusOnMount = focusAtEnd
+export const focusOnMount: typeof phone.focusOnMount = input => focusAtEnd(input)
 
 // Screens change at once here, so the second half of a double tap can land on a field.
 const FOCUS_PROPS = {
