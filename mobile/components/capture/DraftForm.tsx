@@ -35,13 +35,13 @@ export function DraftForm({ draft, editor, isOwn, message, onSave, onListen }: P
   const { covered } = use(SheetContext)
   const title = useRef<FieldHandle>(null)
   const text = composeText(draft)
-  const isEmpty = isBlank(draft)
   const palette = usePalette()
   // The message that the title was taken from stands back, since it repeats it.
   const isMessage = draft.title.includes(' ') && draft.note.includes(draft.title.slice(1))
   // The letter is painted first, and whatever is read out of the text follows.
   const settled = useDeferredValue(draft)
   const settledText = composeText(settled)
+  const isEmpty = isBlank(settled)
   const suggested = useSuggestedBoardId(settledText.title ? settledText : null)
 
   useEffect(() => {

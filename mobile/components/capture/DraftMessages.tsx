@@ -14,7 +14,7 @@ import { LIMITS } from '@thoughts/core/model/limits'
 import type { ThoughtText } from '@thoughts/core/model/records'
 import { UserError } from '@thoughts/core/model/userError'
 import { boardOf } from '@thoughts/core/organize/catalog'
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { ReminderNotice } from '../reminder/ReminderNotice'
 import { Message } from '../ui/Message'
@@ -28,7 +28,9 @@ interface Props {
 
 /** What went wrong or has just happened, in the form and in the review alike. */
 export function EditorMessages({ editor }: { editor: DraftEditor }): ReactNode {
-  const { problem, confirmation, isUnstored } = editor
+  const { problem, isUnstored } = editor
+  // It changes the sheet's height, which can wait for the frame that shows the deed itself.
+  const confirmation = useDeferredValue(editor.confirmation)
   useAnnouncement(confirmation?.text)
   return (
     <>

@@ -4,7 +4,7 @@ import { useRecords } from '@/stores/records'
 import { useSuggestedBoardId } from '@/stores/suggestions'
 import { runCommand } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '../ui/Chip'
 import { Dot } from '../ui/Dot'
@@ -17,7 +17,8 @@ interface Props {
 }
 
 export function SuggestedBoard({ thought, ticked }: Props): ReactNode {
-  const boardId = useSuggestedBoardId(thought)
+  // Every row gets its first answer at once, and drawing them all must not hold up a tap.
+  const boardId = useDeferredValue(useSuggestedBoardId(thought))
   return boardId && <BoardOffer id={thought.id} boardId={boardId} ticked={ticked} />
 }
 
