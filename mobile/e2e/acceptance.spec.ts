@@ -39,7 +39,7 @@ test('a thought moves into a new Board', async ({ app }) => {
   await app.tab('Inbox')
   await app.longPress(app.row('Sign field trip form'))
   await expect(app.sheet).toContainText('Move to Board')
-  await app.tap('File in School')
+  await app.tap(app.sheet.getByRole('button', { name: /^File in School/ }))
 
   await expect(app.text('Inbox is clear.')).toBeVisible()
   await app.tab('Boards')
@@ -109,8 +109,8 @@ test('cards stay across a sheet and Thought Detail, and change after another tab
 })
 
 test('every feature works offline, and sync says Unavailable', async ({ app, page, context }) => {
-  // The connection is lost as soon as the page has its one script.
-  await page.route(/\/_expo\/.*\/(?!entry-)[^/]+\.js$/, route => route.abort())
+  // The connection is lost as soon as the page has the scripts that it starts with.
+  await page.route(/\/_expo\/.*\/(?!entry-|__)[^/]+\.js$/, route => route.abort())
   await app.open('/inbox', { thoughts: ['Old form'] })
   await context.setOffline(true)
   await app.tap('Quick Capture')
