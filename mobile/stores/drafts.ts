@@ -5,7 +5,7 @@ import { wasSaved } from '@thoughts/core/capture/save'
 import { isPurged } from '@thoughts/core/model/records'
 import { unsavedEditSchema, type UnsavedEdit } from '@thoughts/core/organize/editing'
 import { readValue } from '@thoughts/core/storage/storedValue'
-import { migrateHeldEdits } from '@thoughts/core/storage/heldEdits'
+import { dropOldEdit, migrateHeldEdits } from '@thoughts/core/storage/heldEdits'
 import { create } from 'zustand'
 
 const PREFIX = 'draft/'
@@ -95,4 +95,5 @@ export function putUnsavedEdit(id: string, edit: UnsavedEdit | undefined): void 
   useDrafts.setState(({ edits }) => ({ edits: { ...edits, [id]: edit } }))
   const failure = persist(EDITS + id, edit)
   if (failure) throw failure
+  dropOldEdit(deviceStore, id)
 }

@@ -1,6 +1,6 @@
 import { DAY } from '../model/time'
 import { testDevice } from '../testing/device'
-import { migrateHeldEdits } from './heldEdits'
+import { dropOldEdit, migrateHeldEdits } from './heldEdits'
 
 const note = 'word '.repeat(1010).trim()
 const migrated = { note: { text: note, basedOn: 'lentils' } }
@@ -24,6 +24,20 @@ test("format 1's held edit keeps only its unsaved field, also if storage is full
   expect(migrate()).toEqual({ [id]: migrated })
   expect(editKeys()).toEqual([`draft/edit/${id}`])
   expect(JSON.parse(device.store.get(`draft/edit/${id}`))).toEqual(migrated)
+})
+
+test('one that storage had no room to move never replaces a newer edit', () => {
+  const { device, id, migrate, editKeys } = deviceWithHeldEdit()
+  const newer = JSON.stringify({ note: { text: `${note} and more`, basedOn: 'lentils' } })
+  device.store.set(`draft/edit/${id}`, newer)
+  expect(migrate()).toEqual({})
+  expect([editKeys(), device.store.get(`draft/edit/${id}`)]).toEqual([[`draft/edit/${id}`], newer])
+})
+
+test('nor does it return once the user has dealt with it', () => {
+  const { device, id, migrate } = deviceWithHeldEdit()
+  dropOldEdit(device.store, id)
+  expect(migrate()).toEqual({})
 })
 
 test('a held edit whose thought was purged is removed', () => {

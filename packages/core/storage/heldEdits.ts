@@ -9,6 +9,11 @@ import { readValue } from './storedValue'
 const OLD_PREFIX = 'edit/'
 const oldEdit = v.object({ title: v.string(), note: v.string(), link: v.string() })
 
+/** A newer edit replaces format 1's, which full storage may have kept from being moved. */
+export function dropOldEdit(store: KeyValueStore, id: string): void {
+  store.remove(OLD_PREFIX + id)
+}
+
 /** Moves format 1's held edits under `prefix`, and returns them by their thought's id. */
 export function migrateHeldEdits(
   store: KeyValueStore,
@@ -18,6 +23,10 @@ export function migrateHeldEdits(
   const edits: Record<string, UnsavedEdit | undefined> = {}
   for (const key of store.keys().filter(each => each.startsWith(OLD_PREFIX))) {
     const id = key.slice(OLD_PREFIX.length)
+    if (store.get(prefix + id) !== undefined) {
+      store.remove(key)
+      continue
+    }
     const [fields, thought] = [readValue(store, key, oldEdit), repository.getStored('thought', id)]
     if (!fields || !thought) continue
     if (!isPurged(thought)) edits[id] = unsavedPart(thought, textFromFields(fields, thought.title))
