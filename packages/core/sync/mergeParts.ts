@@ -30,8 +30,12 @@ export function hasSeen(viewer: Stored<'thought'>, holder: Thought, part: Part):
   }
   if (!holder.imported || known?.former.includes(digestOf(holder, part))) return true
   const [at, counts] = holder.imported
-  const isAsFirstSaved = counts ? Object.values(counts).join() === '1' : at <= holder.createdAt
-  return isAsFirstSaved || (counts !== null && !hasUnseenEdits(counts, viewer.edits))
+  if (!counts) return at <= holder.createdAt
+  // A later backup has no counts, but knew the first wording. Between devices, a count of one may
+  // be an edit: format 1's copies start at none.
+  const isLaterBackup = known?.imported?.[1] === null && known.imported[0] >= at
+  const isAsFirstSaved = isLaterBackup && Object.values(counts).join() === '1'
+  return isAsFirstSaved || !hasUnseenEdits(counts, viewer.edits)
 }
 
 /** An imported part ranks low, yet wins where it must be the newer of the two. */
@@ -88,9 +92,10 @@ export function mergePart(
   if (overrules(lower, higher, part)) {
     const after = greatest(timeOf(a, part), timeOf(b, part))
     // Format 1 says whose edit it was, so that device's next one is known to replace it.
-    const edit = Object.entries(lower.imported?.[1] ?? {})
-      .sort()
-      .find(([editor, count]) => count > (higher.edits[editor] ?? 0))
+    const unseen = Object.entries(lower.imported?.[1] ?? {}).filter(
+      ([editor, count]) => count > (higher.edits[editor] ?? 0)
+    )
+    const edit = unseen.length === 1 ? unseen[0] : undefined
     const overruled = stampAfter({ ...merged, ...fieldsOf(lower) }, part, after, edit)
     return { merged: overruled, winner: lower, loser: higher }
   }

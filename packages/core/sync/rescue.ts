@@ -3,6 +3,7 @@ import {
   isPurged,
   newThought,
   TEXT_PARTS,
+  type EditCounts,
   type Stored,
   type Thought,
   type ThoughtText,
@@ -43,16 +44,23 @@ export function deletedUnseen(holder: Thought, deletion: Stored<'thought'>): Los
   )
 }
 
+/** Format 1 counts edits to the whole text, so they say nothing once a part has a stamp. */
+function format1Counts(thought: Thought): EditCounts | undefined {
+  const isStamped = TEXT_PARTS.some(part => thought.stamps[part])
+  return (!isStamped && thought.imported?.[1]) || undefined
+}
+
 /**
  * Edits that one device made without hearing from another share an id. So every device makes the
  * same copy, and further edits of that run update it.
  */
 function copyIdFor({ holder, part }: Loss): string {
   const [, editor, , context] = holder.stamps[part] ?? []
-  const run = isFromBackup({ holder, part })
-    ? TEXT_PARTS.map(each => holder[each])
-    : [editor, context]
-  return derivedId(JSON.stringify([holder.id, run]))
+  const counts = format1Counts(holder)
+  const unstamped = counts ? Object.keys(counts).sort() : TEXT_PARTS.map(each => holder[each])
+  return derivedId(
+    JSON.stringify([holder.id, editor === undefined ? unstamped : [editor, context]])
+  )
 }
 
 /** Inbox thoughts that hold the lost words, dated as the original. */
@@ -69,10 +77,10 @@ export function copiesFor(losses: readonly Loss[], merged: Stored<'thought'>): T
       copy.stamps[loss.part] = stamp
       copy.edits = joinEdits(copy.edits, { [stamp[1]]: stamp[2] })
       copy.updatedAt = greatest(copy.updatedAt, stamp[0])
-    } else if (imported?.[1]) {
+    } else if (imported && format1Counts(loss.holder)) {
       // Format 1's counts let that device's next edit replace the copy's words.
       Object.assign(copy, { imported, edits: imported[1], updatedAt: imported[0] })
-    } else if (!isPurged(merged) && merged.completedAt) {
+    } else if (isFromBackup(loss) && !isPurged(merged) && merged.completedAt) {
       // An old backup's wording of something finished is kept, but is nothing to do.
       Object.assign(copy, { status: 'done', completedAt: merged.completedAt })
     }
