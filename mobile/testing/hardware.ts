@@ -48,6 +48,7 @@ export function installHardware(iCloud = new Map<string, string>()) {
         set: (key: string, value: string) => void file.set(key, value),
         remove: (key: string) => file.delete(key),
         trim() {},
+        clearAll: () => file.clear(),
       }
     },
   }))

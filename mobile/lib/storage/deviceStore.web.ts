@@ -26,6 +26,7 @@ const blocked: Section = {
   },
   remove() {},
   compact() {},
+  clear() {},
 }
 
 export const deviceStore: DeviceStorage = {

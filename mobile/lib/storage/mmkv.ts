@@ -22,6 +22,7 @@ function openSection(name: string, options: Options): Section {
     },
     remove: key => void mmkv().remove(key),
     compact: () => mmkv().trim(),
+    clear: () => mmkv().clearAll(),
   }
 }
 

@@ -11,6 +11,8 @@ export interface KeyValueStore {
 export interface Section extends Omit<KeyValueStore, 'onOutsideChange'> {
   /** Gives the room of removed values back to the device. */
   compact(): void
+  /** Removes every value and gives its room back. Unlike `remove`, it needs no room itself. */
+  clear(): void
 }
 
 /** The store that a launch reads, and further ones that cost nothing until they are opened. */

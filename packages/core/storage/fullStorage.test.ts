@@ -121,6 +121,14 @@ describe('storage that has no character left', () => {
     expect(device.catalog().thoughts).toHaveLength(110)
   })
 
+  test('gives up the reserve also where removing a value needs room, as on a phone', () => {
+    const { device, ids } = fullDevice()
+    const { section } = device.store
+    device.store.section = name => ({ ...section(name), remove() {} })
+    markDone(device, [ids[0]])
+    expect(device.repository.get('thought', ids[0]).status).toBe('done')
+  })
+
   test('has room again after Delete now', () => {
     const { device, long } = fullDevice()
     deleteThoughts(device, [long])

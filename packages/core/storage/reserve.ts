@@ -21,9 +21,7 @@ export function fillReserve(storage: DeviceStorage): void {
 
 /** Runs a write that storage has refused, in the room that was held back. */
 export function withReserve(storage: DeviceStorage, write: () => void): void {
-  const reserve = storage.section(SECTION)
-  reserve.keys().forEach(key => reserve.remove(key))
-  reserve.compact()
+  storage.section(SECTION).clear()
   try {
     write()
   } finally {

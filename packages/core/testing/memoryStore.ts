@@ -43,6 +43,7 @@ export function memoryStore(values = new Map<string, string>()): MemoryStore {
         if (!store.removingWrites || store.writesLeft-- > 0) held.delete(key)
       },
       compact() {},
+      clear: () => held.clear(),
     }
   }
 
