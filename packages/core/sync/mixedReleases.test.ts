@@ -67,9 +67,9 @@ test('words typed before and after an update, and on a third device, survive a d
       edits,
       updatedAt: iso(TEST_NOW + hour * HOUR),
     }) as Thought
-  const deleted = inFormat1(1, { tablet: 1 }, { deletedAt: iso(TEST_NOW + HOUR) })
-  const before = inFormat1(2, { tablet: 1, phone: 1 }, { title: 'Trip' })
-  const third = inFormat1(3, { tablet: 3 }, { note: 'there' })
+  const deleted = inFormat1(3, { tablet: 1 }, { deletedAt: iso(TEST_NOW + 3 * HOUR) })
+  const before = inFormat1(1, { tablet: 1, phone: 1 }, { title: 'Trip' })
+  const third = inFormat1(2, { tablet: 3 }, { note: 'there' })
   const updatedAt = iso(TEST_NOW + 4 * HOUR)
   const after = withStamps({ ...before, note: 'here', updatedAt }, before, () => 'phone')
   const copies = [after, third].flatMap(
