@@ -103,6 +103,7 @@ test.each([
   ['Jobs for Saturday:\nhaircut at 2pm\nbuy card', ['2027-01-09T14:00', undefined]],
   ['Monday:\nswimming 4pm\nforms by Friday', ['2027-01-11T16:00', '2027-01-08T09:00']],
   ['Next week:\nMon - kit\nFri - disco 6pm', ['2027-01-11T09:00', '2027-01-15T18:00']],
+  ['Plans for next week\n- haircut 4pm\n- bank', ['2027-01-11T16:00', undefined]],
   ['Next week:\nswimming on Friday\nbuy card', ['2027-01-15T09:00', undefined]],
   [
     'Week beginning 18 January\nMonday: kit\nFriday: assembly 9am',

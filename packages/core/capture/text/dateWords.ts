@@ -40,8 +40,10 @@ export function openingWeek(text: string): string | undefined {
  */
 export function datedBy(heading: string, row: string): string | null {
   const [week] = WEEK.exec(heading) ?? []
-  if (week)
-    return A_WEEKDAY.test(row) && !A_DATE.test(row) && !A_MONTH.test(row) ? `${week} ${row}` : null
+  if (week) {
+    const needsWeek = A_WEEKDAY.test(row) || (HOUR.test(row) && !namesDay(row))
+    return needsWeek && !A_DATE.test(row) && !A_MONTH.test(row) ? `${week} ${row}` : null
+  }
   if (!namesDay(row) && namesDay(heading)) {
     return (HOUR.test(row) ? !HOUR.test(heading) : isOnlyWhen(heading)) ? `${heading} ${row}` : null
   }

@@ -46,7 +46,8 @@ function readRequest(said: string, reader: Reader): Request {
 const UNFINISHED = /\b(?:to|at|the|a|an|my|and|for|of|with|about|add|put|remind me|reminder)$/i
 const GOES_ON = /^(?:to|about|because|and (?:put|add|file) (?:it|that))\b/i
 const OPENS_LIST = /^(?:add|put|stick|pop)\b/i
-const NEXT_REMINDER = /,? (?:and|also|then)(?: also| then)? (?=remind me (?:to|about) )/i
+const NEXT_REMINDER =
+  /,? (?:and|also|then)(?: also| then)? (?=remind me (?:\S+ ){0,6}?(?:to|about) )/i
 
 /** A pause often falls in the middle of a request: "Remind me to ring Jo … at five". */
 function joinAcrossPauses(phrases: readonly string[], reader: Reader): string[] {

@@ -49,6 +49,9 @@ describe('a reminder is set, and its words leave the title', () =>
       'the form is due on Friday @ Thu 18:00',
     'add call the teacher to school and remind me tomorrow':
       'call the teacher @ Thu 09:00 @ School',
+    'remind me at half past three to collect Sam and remind me tomorrow to pay Jo':
+      '[collect Sam @ Wed 15:30 | pay Jo @ Thu 09:00]',
+    'remind me to ring Jo and remind me at ten to three': 'ring Jo @ Wed 14:50',
     'remind me to ring Jo at five and remind me to pay Sam tomorrow':
       '[ring Jo @ Wed 17:00 | pay Sam @ Thu 09:00]',
   }))
