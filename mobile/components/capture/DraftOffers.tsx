@@ -7,7 +7,6 @@ import { withoutLinkChip, withPageTitle, type Draft } from '@thoughts/core/captu
 import { countParts, splitDraft, wordsNamingTimes } from '@thoughts/core/capture/split'
 import { domainOf } from '@thoughts/core/model/link'
 import Link from 'lucide-react-native/icons/link'
-import ListChecks from 'lucide-react-native/icons/list-checks'
 import Type from 'lucide-react-native/icons/type'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
@@ -16,6 +15,7 @@ import { OfferedTimes } from '../reminder/OfferedTimes'
 import { ReminderChip } from '../reminder/ReminderChip'
 import { Chip } from '../ui/Chip'
 import { Icon } from '../ui/Icon'
+import { SplitChip } from './SplitChip'
 import { VoiceOffers } from './VoiceOffers'
 
 interface Props {
@@ -30,16 +30,11 @@ export function DraftOffers({ draft, link, update, onReminder }: Props): ReactNo
   const { remindAt, pageTitle } = draft
   const { title, note } = useRestingText(draft)
   const parts = title ? countParts({ title, note }, currentReader()) : 0
-  const split = t('capture.split', { count: parts })
   return (
     <ChipRow>
       {parts > 1 && (
-        <Chip
-          small
-          outlined
-          text={split}
-          label={split}
-          leading={<Icon glyph={ListChecks} size="small" tone="accent" />}
+        <SplitChip
+          count={parts}
           onPress={() => update(current => splitDraft(current, currentReader()))}
         />
       )}

@@ -4,13 +4,13 @@ import { currentReader } from '@/stores/captureCommands'
 import type { Draft } from '@thoughts/core/capture/draft'
 import { countParts } from '@thoughts/core/capture/split'
 import { spokenOf, withExactWords, withSpokenParts } from '@thoughts/core/capture/voice/exactWords'
-import ListChecks from 'lucide-react-native/icons/list-checks'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 import { OfferedTime } from '../reminder/OfferedTimes'
 import { Chip } from '../ui/Chip'
 import { Icon } from '../ui/Icon'
 import { Text } from '../ui/Text'
+import { SplitChip } from './SplitChip'
 
 interface Props {
   draft: Draft
@@ -24,7 +24,6 @@ export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
   const { parts, times, once, isReworded } = spoken
   // Where the recognizer wrote commas, the sheet offers the split itself.
   const canSplit = parts.length > 1 && countParts(draft, currentReader()) < 2
-  const split = t('capture.split', { count: parts.length })
   const isAsSaid = draft.remindAt !== null && times.includes(draft.remindAt)
   const otherTimes = isAsSaid ? times.filter(time => time !== draft.remindAt) : []
   return (
@@ -43,12 +42,8 @@ export function VoiceOffers({ draft, onDraft }: Props): ReactNode {
         />
       ))}
       {canSplit && (
-        <Chip
-          small
-          outlined
-          text={split}
-          label={split}
-          leading={<Icon glyph={ListChecks} size="small" tone="accent" />}
+        <SplitChip
+          count={parts.length}
           onPress={() => onDraft(withSpokenParts(draft, currentReader()))}
         />
       )}
