@@ -111,6 +111,7 @@ test('tabs that are out of sight are out of the keyboard’s reach', async ({ ap
     'Inbox',
     'New Board',
     'Quick Capture',
+    'Search',
     'Settings',
   ])
 })
