@@ -31,6 +31,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     ['miik', 'milk'],
     ['Miik and e99s', 'Milk and eggs'],
     ['BUY MI1K', 'BUY MI1K'],
+    ['s0 g0 t0 the top 0f it', 'so go to the top of it'],
     ['tornatoes', 'tomatoes'],
     ['clean the wiudows', 'clean the windows'],
     ['swim at 4:1S', 'swim at 4:15'],
@@ -45,7 +46,7 @@ describe("with no doubts to go by, as from a phone's recognizer", () => {
     'miik@example.org www.miik.example/wiudows',
     'RSVP PTA',
     'salt+pepper, tea + milk, A+ c++ +44',
-    'O2 H2O 500ml 10oz',
+    'O2 H2O 500ml 10oz A0 S0 s10',
     'crème fraîche',
   ])('%j is left alone', async text => expect(await onPhone(text)).toBe(text))
 
@@ -72,6 +73,7 @@ describe("with the browser's doubts", () => {
     ['pay f12 or {_∈}15', 'pay £12 or €15'],
     ['E45 cream', 'E45 cream'],
     ['miik', 'miik'],
+    ['wet s0 bring boots', 'wet so bring boots'],
     ['coffee___beans 2___Packets', 'coffee beans 2 Packets'],
     ['ask A___my', 'ask Amy'],
     ['post{_ }thelettertomorrowmorning', 'post the letter tomorrow morning'],

@@ -16,7 +16,9 @@ const SURE = 4.5
 const MISREAD_NUMBER = /^(?=.*\d)(?:[\dOo]*\d[\dOo]*[.:]..|(?=.*\d.*\d)[\dOo]{5,})$/
 const DIGITS: Record<string, string> = { S: '5', O: '0', o: '0', l: '1', I: '1' }
 /** Digits stand for letters only inside a word, or as the 0, 1, 5 or 6 that starts one. */
-const MISREAD_LETTERS = /^\p{L}\D*\d{1,2}\D*\p{Ll}$|^[0156]\p{Ll}{3,}$|^0[fnr]$/u
+const MISREAD_LETTERS = /^\p{L}\D*\d{1,2}\D*\p{Ll}$|^[0156]\p{Ll}{3,}$/u
+/** Too short to weigh, and never meant with a zero: s0, t0, 0f. */
+const ZERO_FOR_O = /^(?:[dgnst]0|0[fnr])$/
 
 /** The word lists that apply to a page: the English one only if the page is in English. */
 export function wordsFor(
@@ -68,6 +70,8 @@ function repairWord(
 ): string {
   if (MISREAD_NUMBER.test(read)) return read.replace(/[SOolI]/g, letter => DIGITS[letter]!)
   const costOf = (word: string): number => Math.min(...roots.map(root => root.costOf(word)))
+  if (ZERO_FOR_O.test(read) && costOf(read.replace('0', 'o')) < Infinity)
+    return read.replace('0', 'o')
   if (read.includes('+')) {
     // A t without its hook, if that makes a word: not in "salt+pepper".
     const word = read.replace(/\+/g, 't')
