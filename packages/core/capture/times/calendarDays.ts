@@ -78,6 +78,9 @@ export function daysOf(when: When, now: Dayjs): Dayjs[] {
   const today = now.startOf('day')
   const isDated = when.date !== undefined || when.nth !== undefined
   if (when.isVague && when.month === undefined) return []
+  // "Next week at 4pm" is on one of its days, and doesn't say which.
+  const isStretch = when.startsWeek || (when.isPeriod && !isDated)
+  if (isStretch && when.clock && when.weekday === undefined) return []
   if (isDated) return byDate(when, today)
   if (when.isVague || when.month !== undefined) return []
   if (when.ahead) return byDistance(when, now)

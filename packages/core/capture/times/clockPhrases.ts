@@ -1,21 +1,11 @@
-import {
-  around,
-  cueBefore,
-  endsPhrase,
-  isCounting,
-  isDayWord,
-  isLabelled,
-  oneOf,
-} from './surroundings'
+import { isAmount, isVerse } from './otherFigures'
+import { cueBefore, endsPhrase, isCounting, isDayWord, isLabelled, oneOf } from './surroundings'
 import { isSpelled, USUAL_HOURS, type Token } from './tokens'
 import { NOON, type Phrase } from './when'
 import { readRange } from './writtenClocks'
 
 const isDeadline = oneOf('by before after about until between')
 const isLength = oneOf('lasts in every')
-const isAboutMoney = oneOf(
-  'owe owes owed pay paid cost costs price refund claim spent fee money total only now'
-)
 const isLookedAt = oneOf('look looking looked aim good bad rated priced valued')
 const isAmountVerb = oneOf(
   'buy order get bring take need give make pack print send only turns turning'
@@ -47,7 +37,7 @@ export function clockPhraseAt(tokens: Token[], from: number): Phrase | undefined
     // "John 3:16" and a race's "in 0:48" are not appointments.
     const isOdd = clock.minute % 5 !== 0 && (clock.eitherHalf || isLength(cue))
     const isLed = from === 0 || cue?.word === 'at' || isDeadline(cue)
-    return phrase(isOdd && !isLed)
+    return phrase((isOdd && !isLed) || isVerse(tokens, from, clock.minute))
   }
 
   const next = tokens[to]
@@ -64,10 +54,10 @@ export function clockPhraseAt(tokens: Token[], from: number): Phrase | undefined
   if (form === 'spoken')
     return phrase(!isCued && !isComplete && tokens[from]!.word !== 'half' && from > 0)
   if (form === 'dotted') {
-    const isPrice = around(tokens, from, to).flat().some(isAboutMoney)
     const isUsual = isRound && clock.hour > 0 && (clock.hour > 2 || clock.minute % 15 === 0)
-    if (isPrice && !isCued && !tokens[from - 1]?.kind && !isDayWord(tokens[from - 1]))
-      return undefined
+    const followsDay = tokens[from - 1]?.kind || isDayWord(tokens[from - 1])
+    const isDue = isDeadline(cue) && cue!.word !== 'about'
+    if (!followsDay && !isDue && isAmount(tokens, from, to)) return undefined
     return phrase(!isCued && !isUsual)
   }
   if (form === 'digits') {

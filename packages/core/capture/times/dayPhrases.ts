@@ -1,7 +1,7 @@
 import { readDate, firm, isComplete, isCued, weakUnless, type Said } from './datePhrases'
 import { readerOf, type Match, type Rule } from './pattern'
 import { readSpan } from './spanPhrases'
-import { cueBefore, endsPhrase, isDayWord, oneOf } from './surroundings'
+import { cueBefore, isDayWord, oneOf } from './surroundings'
 import { USUAL_HOURS, type Token } from './tokens'
 import { days, weeks, type Phrase, type When } from './when'
 
@@ -16,10 +16,6 @@ const isSitter = oneOf(
 const followsSat = oneOf(
   'nav down in on by next up still prep practice test tests paper papers with there exam'
 )
-const followsSunday = oneOf(
-  'roast times best school league paper papers lunch dinner service job club'
-)
-const isTheme = oneOf('ideas recipe recipes')
 const isOccasionCue = oneOf('on in at during over')
 const isWeekendCue = oneOf('at for over by before on during')
 
@@ -35,10 +31,7 @@ function weekday(match: Match): Said | false {
     const isAlone = day.word === 'sunday' ? !next || /^[.,:\n-]/.test(next.word) : !followsSat(next)
     return weakUnless((isCued(match) && isComplete(match)) || isAlone, when)
   }
-  // "Sunday roast" and "a Saturday job" are kinds of thing.
-  const isKind = values[0] === 0 && followsSunday(next) && !/^(?:lunch|dinner)$/.test(next!.word)
-  const isDescribing = (before?.word === 'a' || before?.text === 'the') && !endsPhrase(next)
-  return weakUnless(isCued(match) || !(isKind || isDescribing || isTheme(next)), when)
+  return firm(when)
 }
 
 const whichOf = ({ has }: Match): When['which'] =>

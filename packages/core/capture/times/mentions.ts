@@ -1,3 +1,4 @@
+import { withoutKindsOfThing } from './kindsOfThing'
 import { areAdjacent, findPhrases } from './phrases'
 import { isRuledOut, leavesWordsOver } from './ruledOut'
 import { around, cueBefore, isRangeMark, isSentenceEnd, oneOf } from './surroundings'
@@ -148,7 +149,9 @@ export function findMentions(tokens: Token[]): Mention[] {
   const whole = markWeeks(tokens, joinNeighbours(tokens, phrases))
   const joined = joinHalves(tokens, joinRanges(tokens, whole))
   const read = new Set(phrases.flatMap(({ from, to }) => [from, to - 1]))
-  const planned = joined.filter(mention => !isRuledOut(tokens, mention))
+  const planned = withoutKindsOfThing(tokens, joined).filter(
+    mention => !isRuledOut(tokens, mention)
+  )
   for (const mention of planned) {
     if (leavesWordsOver(tokens, mention, read)) mention.when.isVague = true
   }

@@ -81,6 +81,11 @@ function isMereNumber(
   )
 }
 
+/** Whether figures in a text are a time of day, and not a price or a size. */
+export function namesClock(text: string): boolean {
+  return findMentions(tokenize(text, vocabularyFor('en'))).some(({ when }) => when.clock)
+}
+
 /** The moments still to come that a text names, the likeliest to be wanted first. */
 export function findTimes(text: string, { now, locale, writtenAt }: Reading): NamedTime[] {
   const vocabulary = vocabularyFor(locale)

@@ -11,12 +11,12 @@ const isLinkingWord = oneOf(`
   please sharp latest ish until before after by not but because when as is today tomorrow thanks`)
 const isMeasure = oneOf(`
   of each per a x % + ° kg g km m cm mm ml l mg mph ft oz lb tog inch percent quid grand k pound
-  degree dozen pack piece person people children different more other new old star`)
+  degree dozen pack piece person people children different more other new old star wide tall`)
 const isStreet = oneOf('road rd street st lane avenue ave close drive way court gardens place')
 const isLabel = oneOf(`
   size age aged ages year page pages p chapter flat version score scored got rated ratio scale room
   number no level grade stage pitch row seat seats under x step unit episode season exercise ios
-  weight height width length mix`)
+  weight height width length mix section question figure verse rate weighed weighs dilute pb`)
 const isPlural = (word: string): boolean => /^[a-z]{2,}[^\Wsu]s$/.test(word)
 
 export const isSentenceEnd = (token?: Token): boolean => token?.word === '.' || token?.word === '\n'

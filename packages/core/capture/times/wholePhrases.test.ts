@@ -59,6 +59,8 @@ describe('a day that is left open gets no offer, and neither does its hour', () 
     'Bake 2 days before the party at 5': '',
     'the Friday after half term': '',
     'in March at 5': '',
+    'haircut next week at 4pm': '',
+    'w/c 18 Jan haircut 4pm': '',
     '3 Fridays from now': '',
     'at the start of this week': '',
   }))
@@ -73,6 +75,23 @@ describe('what has happened, or is called off, is not offered', () =>
     'the form needs to be sent on Friday': '8 Jan 09:00',
     'she was sick last night ring GP at 2': '6 Jan 14:00',
     'Cleaner Thursday not Friday': '7 Jan 09:00',
+  }))
+
+describe('a time that stands near money, a name or a club is still one', () =>
+  gives({
+    'Budget meeting 2.30': '6 Jan 14:30',
+    'Pay the fees by 4.30': '6 Jan 16:30',
+    'Collect tickets at 4.50': '6 Jan 16:50',
+    'Spend 4.50 on Friday': '8 Jan 09:00',
+    'Piano lesson 5.10': '6 Jan 17:10',
+    'Collect Luke 2:10': '6 Jan 14:10',
+    'Luke 2:30': '6 Jan 14:30',
+    'Luke 2:10 tomorrow': '7 Jan 14:10',
+    'Friday school trip': '8 Jan 09:00',
+    'Saturday club 10am': '9 Jan 10:00',
+    'Sunday school 10am': '10 Jan 10:00',
+    'Saturday club fees due Friday': '8 Jan 09:00',
+    'a Saturday job interview tomorrow at 4': '7 Jan 16:00',
   }))
 
 describe('two fair readings, or two dates, are two chips', () =>

@@ -10,7 +10,7 @@ type Written = { clock: Clock; form: Form }
 const OFFSETS = [5, 10, 20, 25]
 
 function written(form: Form, hour: number, minute = 0, isExact = false): Written | undefined {
-  if (hour > 24 || minute > 59) return undefined
+  if (hour * 60 + minute > 24 * 60 || minute > 59) return undefined
   return { form, clock: { hour, minute, eitherHalf: !isExact && hour >= 1 && hour <= NOON } }
 }
 

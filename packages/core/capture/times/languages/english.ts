@@ -63,7 +63,9 @@ export const english: Language = {
     _:
       "24/7, c'mon, wednesday addams, friday night lights, friday night dinner, freaky friday, " +
       'saturday night fever, saturday night live, saturday kitchen, ruby tuesday, man friday, ' +
-      'blue monday, tgi friday, tgi fridays, mon cheri, usa today, psychology today, today programme, dinner money, good morning, ' +
+      "sheffield wednesday, thursday murder club, monday blues, meatless monday, tomorrow's world, " +
+      'blue monday, tgi friday, tgi fridays, mon cheri, usa today, psychology today, ' +
+      'today programme, dinner money, good morning, ' +
       'good afternoon, good evening, good night, high noon, after eight, after eights, 9 to 5 job',
   },
   slips: [
