@@ -1,6 +1,7 @@
 import { space } from '@/constants/scales'
 import { formatMoment } from '@/lib/formatTime'
 import { t } from '@/lib/i18n'
+import { deviceLocale } from '@/lib/locale'
 import { useRecords } from '@/stores/records'
 import { changeReminder, takeOfferedTime } from '@/stores/thoughtCommands'
 import type { Thought } from '@thoughts/core/model/records'
@@ -29,7 +30,7 @@ export function ReminderChips({ thought, small, children }: Props): ReactNode {
   const reminder = useReminder(thought)
   const ringTime = ringsAt(thought, reminder, now)
   const rang = lastRing(thought, reminder, now)
-  const words = timedWords(useDeferredValue(thought))
+  const words = timedWords(useDeferredValue(thought), deviceLocale)
   return (
     <>
       <View style={styles.chips}>

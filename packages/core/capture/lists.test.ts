@@ -1,8 +1,9 @@
+import { timedWords } from '../organize/namedTimes'
 import { testDevice } from '../testing/device'
 import { addBoard, readerOf } from '../testing/reader'
 import { blankDraft, type Draft } from './draft'
 import { keepAsOne } from './keepAsOne'
-import { readRows } from './reader'
+import { likeliestTime, readRows, rowTimeWords } from './reader'
 import { deleteRow, editRow, rowsToSave, toggleRow, withOfferedReminders } from './review'
 import { saveDraft } from './save'
 import { splitDraft } from './split'
@@ -103,7 +104,9 @@ test.each([
   ['Jobs for Saturday:\nhaircut at 2pm\nbuy card', ['2027-01-09T14:00', undefined]],
   ['Monday:\nswimming 4pm\nforms by Friday', ['2027-01-11T16:00', '2027-01-08T09:00']],
   ['Next week:\nMon - kit\nFri - disco 6pm', ['2027-01-11T09:00', '2027-01-15T18:00']],
-  ['Plans for next week\n- haircut 4pm\n- bank', ['2027-01-11T16:00', undefined]],
+  ['Plans for next week\n- haircut 4pm\n- bank', [undefined, undefined]],
+  ['This week:\nhaircut 4pm\nbank', [undefined, undefined]],
+  ['February half term\n- cinema 2pm\n- zoo', [undefined, undefined]],
   ['Next week:\nswimming on Friday\nbuy card', ['2027-01-15T09:00', undefined]],
   [
     'Week beginning 18 January\nMonday: kit\nFriday: assembly 9am',
@@ -117,6 +120,29 @@ test.each([
   const rows = rowsToSave(withOfferedReminders(draft.rows, ids, reader))
   expect(rows.map(({ remindAt }) => remindAt?.slice(0, 16))).toEqual(times)
   expect(saveDraft(testDevice(), draft).thoughts[0].note).toBe(text.split(/:?\n/)[0])
+})
+
+test.each([
+  ['Swimming gala Saturday\nwarm up 8.30am', '2027-01-09T08:30'],
+  ['Gala 16 January\nbring a towel\nwarm up half eight', '2027-01-16T08:30'],
+  ['milk\nGala Saturday\nwarm up 8.30am\nraces 9.15 in the big pool', '2027-01-09T09:15'],
+  ['Gala Saturday 9am\nwarm up 8.30am', undefined],
+  [
+    'Hi all,\nThe swimming gala is on Saturday at the big pool.\n\nTimings:\n- meet 8am\n- warm up 8.30am',
+    '2027-01-09T08:30',
+  ],
+  ['forms for the museum trip are due Friday\nmilk\neggs\npick up 3.15', undefined],
+  ['forms due Friday\npick up 3.15', undefined],
+  ['Camp next week\ndrop off 8.30am', undefined],
+  ['Gala Saturday\nspend 4.50', undefined],
+  ['dentist today 2pm\npick up 3.15', '2027-01-06T15:15'],
+  ['sun cream\npick up 3.15', '2027-01-06T15:15'],
+  ['milk\nbins Thursday\neggs\npick up 3.15', '2027-01-06T15:15'],
+])('the last row of %j is offered %s, before and after saving', (text, time) => {
+  const draft = pasted(text)
+  const saved = saveDraft(testDevice(), draft).thoughts.at(-1)
+  const offered = [rowTimeWords(draft.rows.at(-1)), timedWords(saved, reader.locale)]
+  expect(offered.map(words => likeliestTime(words, reader)?.slice(0, 16))).toEqual([time, time])
 })
 
 test('Split after Keep as one gives each row its reminder and its Board back', () => {

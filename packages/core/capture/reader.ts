@@ -42,7 +42,7 @@ export function readPastedRows(text: string, reader: Reader): ReviewRow[] {
 
 /** The words in which to look for a row's time. */
 export function rowTimeWords({ text, day }: ReviewRow): string {
-  return (day && datedBy(day, text)) || text
+  return (day ? datedBy(day, text) : null) ?? text
 }
 
 /** The time that one tap would set for a text, if it names one in full. */

@@ -7,7 +7,7 @@ import type { Repository } from '../ports/repository'
 import { setReminder } from '../reminders/reminder'
 import { composeText, noteExcess, type Draft, type ReviewRow } from './draft'
 import { rowsToSave } from './review'
-import { datedBy } from './text/dateWords'
+import { bearsOnDate } from './text/dateWords'
 import { joinLines } from './text/plainText'
 
 export interface SavedDraft {
@@ -28,7 +28,7 @@ function textOfRow(
   })
   const secondLink = link && shared && link !== shared ? shared : ''
   // First in the note, where the thought's time is read from it later.
-  const day = row.day && datedBy(row.day, row.text) ? row.day : ''
+  const day = row.day && bearsOnDate(row.day, row.text) ? row.day : ''
   return { title, note: joinLines(day, note, listNote, message, secondLink), link: link ?? shared }
 }
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '../model/limits'
-import type { Draft } from './draft'
+import { composeText, type Draft } from './draft'
 import { withRows, type Reader } from './reader'
 import { openLetter } from './text/courtesies'
 import { datedParts } from './text/datedParts'
@@ -26,6 +26,18 @@ function wholeText({ title, note }: Text): string {
 export function wordsNamingTimes(text: Text): string {
   if (!text.note) return text.title
   return joinLines(...bodyOf(wholeText(text).slice(0, LIMITS.note)).map(line => line.text))
+}
+
+/** Whether a title is one part or one item of the message in its note, where others have dates. */
+export function isPartOfNote(
+  { title, note }: Text,
+  clock: Pick<Reader, 'now' | 'locale'>
+): boolean {
+  const body = bodyOf(note)
+  const parts = datedParts(realSentences(body), clock)
+  const isTitle = ({ text }: { text: string }): boolean =>
+    comparable(composeText({ title: text, note: '' }).title) === comparable(title)
+  return parts.length > 1 && [...parts, ...body.filter(({ mark }) => mark)].some(isTitle)
 }
 
 function underHeading(items: ListItem[], { boards }: Reader): ListItem[] {

@@ -31,12 +31,19 @@ test('a part of a message never takes another part’s date for its row', () => 
   expect(rowTimes(thought, 11)).toBeNull()
 })
 
-test('on its own page, a part’s time comes before the others in its note', () => {
-  const words = timedWords(written('Photos are on 20 January', MESSAGE))
-  expect(offerTimes(words, after(0)).map(({ fireAt }) => fireAt.slice(0, 10))).toEqual([
-    '2027-01-20',
-    '2027-01-15',
-  ])
+const LIST = 'Hi all,\n- PE kit on Monday\n- wellies\n- disco on Friday\nThanks, Jo'
+
+test.each([
+  ['Photos are on 20 January', MESSAGE, ['01-20']],
+  ['Trip money is due Friday 15th', MESSAGE, ['01-15']],
+  ['disco on Friday', LIST, ['01-08']],
+  ['wellies', LIST, []],
+  ['From school', MESSAGE, ['01-15', '01-20']],
+  ['Drop off at 8.30am', 'Drop off at 8.30am. The trip is on Friday.', ['01-08']],
+  ['Party Saturday', 'Reply by Thursday', ['01-09', '01-07']],
+])('on its page, %j with the note %j is offered %j', (title, note, days) => {
+  const offers = offerTimes(timedWords(written(title, note), 'en-GB'), after(0))
+  expect(offers.map(({ fireAt }) => fireAt.slice(5, 10))).toEqual(days)
 })
 
 test.each([
@@ -48,6 +55,6 @@ test.each([
   ['Dentist 4pm', 'Bring the card', '2027-01-06T16:00'],
 ])('%j with the note %j is offered one time, in its row and on its page', (title, note, time) => {
   const thought = written(title, note)
-  const onPage = offerTimes(timedWords(thought), after(0)).map(({ fireAt }) => fireAt)
+  const onPage = offerTimes(timedWords(thought, 'en-GB'), after(0)).map(({ fireAt }) => fireAt)
   expect([rowTimes(thought, 0), onPage]).toEqual(Array(2).fill([`${time}:00.000Z`]))
 })

@@ -1,6 +1,6 @@
-import { wordsNamingTimes } from '../capture/split'
+import { isPartOfNote, wordsNamingTimes } from '../capture/split'
 import { whatIsNamed } from '../capture/text/datedParts'
-import { datedBy, namesDay } from '../capture/text/dateWords'
+import { datedBy, leansOnRow, namesDay } from '../capture/text/dateWords'
 import { LONGEST_HEADING } from '../capture/text/headings'
 import { countWords, splitFirstLine } from '../capture/text/plainText'
 import { offerTimes } from '../capture/times/offeredTime'
@@ -11,13 +11,17 @@ type Written = Pick<Thought, 'title' | 'note' | 'createdAt'>
 /** The title, with the day that it stood under in its list, which is its note's first line. */
 function datedTitle({ title, note }: Written): string | null {
   const [heading] = splitFirstLine(note)
-  return countWords(heading) <= LONGEST_HEADING ? datedBy(heading, title) : null
+  const stoodAbove =
+    countWords(heading) <= LONGEST_HEADING ||
+    (!heading.includes(title) && leansOnRow(heading, title))
+  return stoodAbove ? datedBy(heading, title) : null
 }
 
-/** The title leads, since a part of a message has the other parts' dates in its note. */
-export function timedWords(thought: Written): string {
+/** A part of a message speaks for itself, since its note has the other parts' dates. */
+export function timedWords(thought: Written, locale: string): string {
   const dated = datedTitle(thought)
-  if (dated) return dated
+  if (dated !== null) return dated
+  if (isPartOfNote(thought, { now: Date.parse(thought.createdAt), locale })) return thought.title
   const words = wordsNamingTimes(thought)
   return words.startsWith(thought.title) ? words : `${thought.title}\n${words}`
 }
@@ -33,6 +37,6 @@ export function wordsWithTimeAhead(
   const { title, note, createdAt: writtenAt } = thought
   const named = note && whatIsNamed(title, { now: Date.parse(writtenAt), locale })
   const titleSpeaks = !note || named === 'day' || (named === 'hour' && !namesDay(note))
-  const words = datedTitle(thought) ?? (titleSpeaks ? title : timedWords(thought))
+  const words = datedTitle(thought) ?? (titleSpeaks ? title : timedWords(thought, locale))
   return offerTimes(words, { now, locale, writtenAt }).length > 0 ? words : null
 }

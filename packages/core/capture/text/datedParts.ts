@@ -1,6 +1,6 @@
 import { DAY } from '../../model/time'
 import { findTimes, offerTimes } from '../times/offeredTime'
-import { datedBy, isOnlyWhen, namesDay, openingWeek } from './dateWords'
+import { bearsOnDate, isOnlyWhen, namesDay, openingWeek } from './dateWords'
 import { firstLink } from './links'
 import type { ListItem } from './listItems'
 import { asOpening, asTitle } from './sentences'
@@ -78,7 +78,7 @@ function partsOfSentence(sentence: string, clock: Clock): Piece[] {
 function inOpeningWeek(parts: ListItem[], opening = ''): ListItem[] {
   const day = openingWeek(opening)
   if (!day) return parts
-  const dated = parts.map(part => (datedBy(day, part.text) ? { ...part, day } : part))
+  const dated = parts.map(part => (bearsOnDate(day, part.text) ? { ...part, day } : part))
   return dated.some(part => part.day) && !namesDay(dated[0]!.text) ? dated.slice(1) : dated
 }
 

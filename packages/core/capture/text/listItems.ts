@@ -1,5 +1,5 @@
 import type { Board } from '../../model/records'
-import { datedBy } from './dateWords'
+import { bearsOnDate, leansOnRow, namesDay } from './dateWords'
 import { boardFinder, findHeadings } from './headings'
 import { readLines, type Line } from './lines'
 import { firstLink, withoutLink } from './links'
@@ -33,15 +33,28 @@ export function itemsOf(
     { depth: -2, text: title, boardId: title && boardNamed(title) },
   ]
 
-  return lines.map(({ text, mark, indent }, place): ListItem => {
+  // The row that may name the day of an hour: the one just above, its paragraph's first, or a sentence.
+  let [opening, previous, sentence] = ['', '', '']
+
+  return lines.map(({ text, mark, indent, afterGap }, place): ListItem => {
     const isHeading = headings[place]
+    if (isHeading || afterGap) opening = previous = ''
     // A heading straight above another is the title of them all.
     const isTitle = isHeading && headings[place + 1]
     const depth = isTitle ? indent - 1 : indent + (mark && mark !== 'heading' ? 0.5 : 0)
     // A plain heading holds all lines up to the next; a bulleted one only those indented under it.
     above = above.filter(each => each.depth < depth || (!isHeading && Number.isInteger(each.depth)))
     const boardId = (isHeading && boardNamed(text)) || above.at(-1)?.boardId
-    const day = !isHeading && above.find(each => datedBy(each.text, text))?.text
+    const day =
+      !isHeading &&
+      (above.find(each => bearsOnDate(each.text, text))?.text ??
+        [previous, opening, sentence].find(row => row && leansOnRow(row, text)))
+    if (namesDay(text)) sentence = /[.!]$/.test(text) ? text : ''
+    if (!isHeading) {
+      if (place === 0 || afterGap) opening = text
+      else if (namesDay(text)) opening = ''
+      previous = day || text
+    }
     if (isHeading) above.push({ depth, text: text.replace(/[:：]$/, ''), boardId })
     const kind = isHeading ? 'heading' : mark === 'done' ? 'done' : undefined
     return {
