@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: space.xs,
     paddingTop: space.xs,
     paddingLeft: space.md,
     paddingRight: gutter,
