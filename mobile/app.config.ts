@@ -92,7 +92,7 @@ const config: ExpoConfig = {
     ['./plugins/withIosShares', { extension: ICON_LABEL }],
     './plugins/withAndroidShares',
     './plugins/withMissedReminders',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-localization',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT.light }],
     [

@@ -4,7 +4,7 @@ import { groupThoughts, hasThoughts } from '@thoughts/core/organize/listing'
 import { router } from 'expo-router'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Search from 'lucide-react-native/icons/search'
-import type { ReactNode } from 'react'
+import { useDeferredValue, type ReactNode } from 'react'
 import { Button, IconButton } from '../ui/Button'
 import { Header, Screen } from '../ui/Screen'
 import { InboxStrip } from './InboxStrip'
@@ -15,6 +15,8 @@ const EMPTY = { glyph: Inbox, title: t('inbox.empty'), hint: t('inbox.emptyHint'
 export function InboxScreen(): ReactNode {
   const records = useVisibleRecords()
   const groups = groupThoughts(records, null, records.now)
+  // A new row is painted before the suggestions are counted again.
+  const unsorted = useDeferredValue(groups.current)
   const hasCurrent = groups.current.length > 0
   return (
     <Screen inTabs>
@@ -22,7 +24,7 @@ export function InboxScreen(): ReactNode {
         groups={groups}
         boardId={null}
         empty={EMPTY}
-        strip={<InboxStrip unsorted={groups.current} />}
+        strip={<InboxStrip unsorted={unsorted} />}
       >
         <Header title={t('inbox.title')}>
           <IconButton

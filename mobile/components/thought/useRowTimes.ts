@@ -2,7 +2,7 @@ import { afterPaint } from '@/lib/afterPaint'
 import { crashLogger } from '@/lib/crash/crashLogger'
 import { inSlices } from '@/lib/inSlices'
 import type { Thought } from '@thoughts/core/model/records'
-import { useEffect, useState, type ReactElement } from 'react'
+import { startTransition, useEffect, useState, type ReactElement } from 'react'
 
 type Chips = ReactElement | null
 
@@ -15,7 +15,7 @@ function* answerWaiting(read: (thought: Thought) => Chips): Generator<void, void
   for (const [show, thought] of waiting) {
     waiting.delete(show)
     if (!known.has(thought)) known.set(thought, read(thought))
-    show(known.get(thought)!)
+    startTransition(() => show(known.get(thought)!))
     yield
   }
   isReading = false

@@ -27,8 +27,8 @@ const scrollFields = (props: ScrollViewProps): ReactElement<ScrollViewProps> => 
 
 const FIRST_ROWS = 12
 const SCREENS_MOUNTED = 3
-// Few enough that drawing them never holds up a tap.
-const ROWS_PER_BATCH = 3
+// Until the list is scrolled nobody waits for the rows out of sight, and a tap must not wait for them.
+const ROWS_PER_BATCH = { atRest: 1, scrolled: 4 }
 const BETWEEN_BATCHES = 16
 
 /** Each row has views of its own, in order, so no swipe or focus passes to another row. */
@@ -45,6 +45,7 @@ export function VirtualList<T extends ListItem>({
   const list = useRef<FlatList<T>>(null)
   const [layout] = useState(createRowLayout)
   const shown = useFewNewRowsFirst(items)
+  const [pace, setPace] = useState<keyof typeof ROWS_PER_BATCH>('atRest')
   const shownKey = useRef(scrollResetKey)
   useLayoutEffect(() => {
     if (shownKey.current !== scrollResetKey)
@@ -61,7 +62,8 @@ export function VirtualList<T extends ListItem>({
       getItemLayout={layout.placeOf}
       initialNumToRender={FIRST_ROWS}
       windowSize={SCREENS_MOUNTED}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH[pace]}
+      onScroll={() => setPace('scrolled')}
       updateCellsBatchingPeriod={BETWEEN_BATCHES}
       // Android would detach a field that scrolls out of sight, and its keyboard would close.
       removeClippedSubviews={false}
