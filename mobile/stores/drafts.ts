@@ -40,11 +40,10 @@ function readDrafts(keys: string[], known: Drafts = { captures: {}, edits: {} })
 }
 
 export const useDrafts = create<Drafts>(() => {
-  const known = readDrafts(deviceStore.keys())
-  return {
-    ...known,
-    edits: { ...known.edits, ...migrateHeldEdits(deviceStore, context.repository, EDITS) },
-  }
+  const keys = deviceStore.keys()
+  const known = readDrafts(keys)
+  const migrated = migrateHeldEdits(deviceStore, keys, context.repository, EDITS)
+  return { ...known, edits: { ...known.edits, ...migrated } }
 })
 
 deviceStore.onOutsideChange(key =>

@@ -104,16 +104,15 @@ const MARKER_CHECKS: Checks<PurgeMarker> = {
   rank: string,
 }
 
-/** The record that a value holds, without any other fields, or undefined if one is wrong. */
+/** The record or marker with these values in its fields, or undefined if one is wrong. */
 export function toStored<K extends Kind>(
   kind: K,
-  value: Record<string, unknown>
+  valueOf: (field: string) => unknown
 ): Stored<K> | undefined {
-  const checks: Record<string, Check> = value.purged ? MARKER_CHECKS : FIELD_CHECKS[kind]
+  const checks: Record<string, Check> = valueOf('purged') ? MARKER_CHECKS : FIELD_CHECKS[kind]
   const stored: Record<string, unknown> = { ...checks }
   for (const field in checks) {
-    if (!checks[field]!(value[field])) return undefined
-    stored[field] = value[field]
+    if (!checks[field]!((stored[field] = valueOf(field)))) return undefined
   }
   return stored as unknown as Stored<K>
 }

@@ -50,12 +50,23 @@ export function encodeRecord(stored: Stored<Kind>): string {
   return JSON.stringify([FORMAT_VERSION, ...values(FIELDS[kind])])
 }
 
+const placesOf = (fields: string[], first: number): Map<string, number> =>
+  new Map(fields.map((field, index) => [field, first + index]))
+
+const PLACES = {
+  board: placesOf(FIELDS.board, 1),
+  thought: placesOf(FIELDS.thought, 1),
+  reminder: placesOf(FIELDS.reminder, 1),
+  marker: placesOf(MARKER_FIELDS, 2),
+}
+
+// Straight from the row, since a launch does this for every open thought.
 function fromRow<K extends Kind>(kind: K, id: string, row: unknown[]): Stored<K> | undefined {
   const purged = row[1] === PURGED
-  const value: Record<string, unknown> = { id, purged }
-  const fields = purged ? MARKER_FIELDS : (FIELDS[kind] as string[])
-  fields.forEach((field, index) => (value[field] = row[index + (purged ? 2 : 1)]))
-  return toStored(kind, value)
+  const places = PLACES[purged ? 'marker' : kind]
+  return toStored(kind, field =>
+    field === 'id' ? id : field === 'purged' ? purged : row[places.get(field)!]
+  )
 }
 
 export function isFormat1(text: string): boolean {

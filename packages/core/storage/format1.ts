@@ -14,12 +14,13 @@ export function fromFormat1<K extends Kind>(
   value: Record<string, unknown>
 ): Stored<K> | undefined {
   const { updatedAt, edits } = value
-  return toStored(kind, {
+  const upgraded: Record<string, unknown> = {
     ...value,
     ...noBookkeeping(),
     edits,
     tickets: value.status === 'active' && value.deletedAt === null ? [ticketOf(value.id)] : [],
     imported: [updatedAt, edits],
     rank: kind === 'thought' ? importedRank(String(updatedAt)) : '',
-  })
+  }
+  return toStored(kind, field => upgraded[field])
 }

@@ -9,7 +9,8 @@ function deviceWithHeldEdit() {
   const device = testDevice()
   const { id } = device.capture('Soup', { note: 'lentils' })
   device.store.set(`edit/${id}`, JSON.stringify({ title: 'Soup', note, link: '' }))
-  const migrate = () => migrateHeldEdits(device.store, device.repository, 'draft/edit/')
+  const migrate = () =>
+    migrateHeldEdits(device.store, device.store.keys(), device.repository, 'draft/edit/')
   const editKeys = () => device.store.keys().filter(key => key.includes('edit/'))
   return { device, id, migrate, editKeys }
 }

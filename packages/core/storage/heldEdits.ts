@@ -14,14 +14,15 @@ export function dropOldEdit(store: KeyValueStore, id: string): void {
   store.remove(OLD_PREFIX + id)
 }
 
-/** Moves format 1's held edits under `prefix`, and returns them by their thought's id. */
+/** Moves format 1's held edits among `keys` under `prefix`, and returns them by their thought's id. */
 export function migrateHeldEdits(
   store: KeyValueStore,
+  keys: readonly string[],
   repository: LocalRepository,
   prefix: string
 ): Record<string, UnsavedEdit | undefined> {
   const edits: Record<string, UnsavedEdit | undefined> = {}
-  for (const key of store.keys().filter(each => each.startsWith(OLD_PREFIX))) {
+  for (const key of keys.filter(each => each.startsWith(OLD_PREFIX))) {
     const id = key.slice(OLD_PREFIX.length)
     if (store.get(prefix + id) !== undefined) {
       store.remove(key)

@@ -73,7 +73,7 @@ export function unpackChunk(text: string, format: number): Chunk {
     for (const [name, columns] of unseal(text) as Table[]) {
       const kind = v.parse(v.picklist(KINDS), name)
       for (const row of toRows(columns)) {
-        const stored = (format === 1 ? fromFormat1 : toStored)(kind, row)
+        const stored = format === 1 ? fromFormat1(kind, row) : toStored(kind, field => row[field])
         if (stored) entries.push({ kind, stored })
         else damaged = true
       }
