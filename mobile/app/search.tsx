@@ -1,1 +1,1 @@
-export { SearchScreen as default } from '@/components/search/SearchScreen'
+export { FindScreen as default } from '@/components/search/FindScreen'

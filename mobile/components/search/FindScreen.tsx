@@ -11,10 +11,10 @@ import { Button } from '../ui/Button'
 import { Field } from '../ui/Field'
 import { Header, Screen } from '../ui/Screen'
 import { askToDeleteNow } from './DeletedActions'
-import { SearchResults } from './SearchResults'
+import { FoundThoughts } from './FoundThoughts'
 
 /** Searches everything, or with `?in=` shows one collection and searches within it. */
-export function SearchScreen(): ReactNode {
+export function FindScreen(): ReactNode {
   const asked = useAddressParams().in
   const collection = COLLECTIONS.find(name => name === asked)
   const scope = useSearchScope(collection)
@@ -50,7 +50,7 @@ export function SearchScreen(): ReactNode {
         />
       </View>
       <View style={styles.fill}>
-        <SearchResults collection={collection} scope={scope} query={query} />
+        <FoundThoughts collection={collection} scope={scope} query={query} />
         <FloatingSnackbar />
       </View>
     </Screen>

@@ -1,6 +1,6 @@
 import { gutter, space } from '@/constants/scales'
 import { useRowsWhileTyping } from '@/hooks/useRowsWhileTyping'
-import { useSearchResults } from '@/hooks/useSearchResults'
+import { useFoundThoughts } from '@/hooks/useFoundThoughts'
 import { t } from '@/lib/i18n'
 import type { Thought } from '@thoughts/core/model/records'
 import type { Collection } from '@thoughts/core/organize/search/collections'
@@ -31,8 +31,8 @@ const emptyCollection = (collection: Collection): EmptyLook => ({
 
 const actionsOf = (thought: Thought): ReactNode => <DeletedActions thought={thought} />
 
-export function SearchResults({ collection, scope, query }: Props): ReactNode {
-  const { found, complete } = useSearchResults(scope.open, scope.past, query)
+export function FoundThoughts({ collection, scope, query }: Props): ReactNode {
+  const { found, complete } = useFoundThoughts(scope.open, scope.past, query)
   const words = readQuery(query)
   const browsing = words.length === 0 ? collection : undefined
   const thoughts = browsing ? scope.open.concat(scope.past) : found

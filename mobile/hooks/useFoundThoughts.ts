@@ -17,7 +17,7 @@ interface Older {
   matches: Matches
 }
 
-interface SearchResults {
+interface Found {
   found: Thought[]
   /** False while older thoughts are still being searched. */
   complete: boolean
@@ -29,11 +29,11 @@ function withoutRepeats(thoughts: Thought[]): Thought[] {
   return thoughts.filter(({ id }) => !seen.has(id) && seen.add(id))
 }
 
-export function useSearchResults(
+export function useFoundThoughts(
   open: readonly Thought[],
   past: readonly Thought[],
   query: string
-): SearchResults {
+): Found {
   const [older, setOlder] = useState<Older>()
   const isBlank = query.trim() === ''
 
