@@ -25,10 +25,10 @@ const scrollFields = (props: ScrollViewProps): ReactElement<ScrollViewProps> => 
   <FieldScroll {...props} />
 )
 
-const FIRST_ROWS = 12
-const SCREENS_MOUNTED = 3
+const FIRST_ROWS = 10
 // Until the list is scrolled nobody waits for the rows out of sight, and a tap must not wait for them.
-const ROWS_PER_BATCH = { atRest: 1, scrolled: 4 }
+const AT_REST = { screens: 2, rowsPerBatch: 1 }
+const SCROLLED = { screens: 3, rowsPerBatch: 4 }
 const BETWEEN_BATCHES = 16
 
 /** Each row has views of its own, in order, so no swipe or focus passes to another row. */
@@ -45,7 +45,7 @@ export function VirtualList<T extends ListItem>({
   const list = useRef<FlatList<T>>(null)
   const [layout] = useState(createRowLayout)
   const shown = useFewNewRowsFirst(items)
-  const [pace, setPace] = useState<keyof typeof ROWS_PER_BATCH>('atRest')
+  const [pace, setPace] = useState(AT_REST)
   const shownKey = useRef(scrollResetKey)
   useLayoutEffect(() => {
     if (shownKey.current !== scrollResetKey)
@@ -61,16 +61,16 @@ export function VirtualList<T extends ListItem>({
       CellRendererComponent={ListCell}
       getItemLayout={layout.placeOf}
       initialNumToRender={FIRST_ROWS}
-      windowSize={SCREENS_MOUNTED}
-      maxToRenderPerBatch={ROWS_PER_BATCH[pace]}
-      onScroll={() => setPace('scrolled')}
+      windowSize={pace.screens}
+      maxToRenderPerBatch={pace.rowsPerBatch}
+      onScroll={() => setPace(SCROLLED)}
       updateCellsBatchingPeriod={BETWEEN_BATCHES}
       // Android would detach a field that scrolls out of sight, and its keyboard would close.
       removeClippedSubviews={false}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onNearEnd}
-      onEndReachedThreshold={SCREENS_MOUNTED}
+      onEndReachedThreshold={SCROLLED.screens}
       keyboardShouldPersistTaps={editable ? 'always' : 'handled'}
       renderScrollComponent={editable ? scrollFields : undefined}
       contentContainerStyle={{ paddingBottom }}
