@@ -95,11 +95,3 @@ export function updateCatalog(
 export function boardOf(boards: Catalog['boards'], item: { boardId: string | null }): Board | null {
   return item.boardId === null ? null : (boards.get(item.boardId) ?? null)
 }
-
-export function countActiveByBoard({ thoughts }: Catalog): Map<string, number> {
-  const counts = new Map<string, number>()
-  for (const { boardId } of thoughts) {
-    if (boardId !== null) counts.set(boardId, (counts.get(boardId) ?? 0) + 1)
-  }
-  return counts
-}
