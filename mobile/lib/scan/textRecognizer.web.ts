@@ -56,7 +56,10 @@ function readInWorker(
 
 /** PaddleOCR, fetched from the app's own files when the scanner is first opened. */
 export const textRecognizer: TextRecognizer = {
-  prepare: () => void (idleWorker ??= startWorker()),
+  prepare() {
+    // On a first visit the service worker isn't in charge yet, and couldn't keep the engine's files.
+    if (navigator.serviceWorker?.controller !== null) idleWorker ??= startWorker()
+  },
   recognize: (photo, options = {}) =>
     cancellable(options.signal, async () => {
       const address = await photos.resolve(photo)
