@@ -48,7 +48,7 @@ test.describe('with notifications allowed', () => {
     await app.sheetIsGone()
     await expect(app.field('Title')).toHaveValue('Call the vet')
     await app.tap('Back')
-    await expect(app.rows).toHaveText(['Call the vet'])
+    await expect(app.rows).toHaveText([/^Call the vetRang Today 10:0\d$/])
   })
 
   for (const [undo, expected] of [
